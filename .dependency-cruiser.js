@@ -1,0 +1,63 @@
+const TESTS = '\\.test\\.tsx?$|/testing/';
+
+const forbid = (name, from, to) => ({
+  name,
+  severity: 'error',
+  from: {pathNot: TESTS, ...from},
+  to,
+});
+
+module.exports = {
+  forbidden: [
+    forbid('no-cycles', {}, {circular: true, viaOnly: {dependencyTypesNot: ['type-only']}}),
+    forbid('services-are-lowest', {path: '^src/services'}, {path: '^src/(?!services)'}),
+    forbid(
+      'components-below-screens',
+      {path: '^src/components'},
+      {path: '^src/(screens|navigation)'},
+    ),
+    forbid(
+      'components-are-pure',
+      {path: '^src/components'},
+      {
+        path: '^src/services/(?!sampling/|en15259/|records/|text/)',
+        dependencyTypesNot: ['type-only'],
+      },
+    ),
+    forbid(
+      'screens-take-only-route-types',
+      {path: '^src/screens'},
+      {path: '^src/navigation', dependencyTypesNot: ['type-only']},
+    ),
+    forbid(
+      'maths-runs-under-plain-node',
+      {path: '^src/services/(sampling|en15259|text)/'},
+      {pathNot: '^src/services/(sampling|en15259|text)/'},
+    ),
+    forbid(
+      'records-are-pure',
+      {path: '^src/services/records/'},
+      {path: '^src/services/(?!sampling/|en15259/|records/|text/)'},
+    ),
+    forbid(
+      'only-platform-touches-the-device',
+      {path: '^src/', pathNot: `${TESTS}|^src/services/platform/`},
+      {
+        path: 'node_modules/(@react-native-async-storage|idb-keyval|react-native-(fs|share|permissions|wifi-reborn|network-info))/',
+      },
+    ),
+    forbid(
+      'app-stands-alone',
+      {path: '^(src/|App|index)'},
+      {path: `^(simulator|web|e2e|bench)/|${TESTS}`},
+    ),
+  ],
+  options: {
+    doNotFollow: {path: 'node_modules'},
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'require', 'default'],
+    },
+  },
+};

@@ -1,0 +1,116 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {test as base, expect} from '@playwright/test';
+
+const test = base.extend({
+  page: async ({page}, run) => {
+    const server = spawn(process.execPath, ['dist/serve.mjs'], {env: {...process.env, PORT: '0'}});
+    const [line] = await once(server.stdout, 'data');
+    await page.goto(/http:\S+/.exec(String(line))[0]);
+    await run(page);
+    server.kill();
+  },
+});
+
+const button = (page, name) => page.getByRole('button', {name, exact: true});
+const field = (page, name) => page.getByRole('textbox', {name: new RegExp(`^${name}`)});
+const status = page => page.getByTestId('status').filter({visible: true});
+async function enter(page, values) {
+  await button(page, 'New calculation').click();
+  for (const [name, text] of Object.entries(values)) await field(page, name).fill(text);
+}
+const FOUR_POINTS = {Diameter: '1200', Upstream: '8000', Downstream: '8000', Points: '4'};
+async function corrected(page) {
+  await enter(page, FOUR_POINTS);
+  await button(page, 'Correct automatically').click();
+  await button(page, 'Accept').click();
+}
+
+test('acceptance 5: 4 points become 8, and the change survives a restart', async ({page}, info) => {
+  await corrected(page);
+  await expect(field(page, 'Points')).toHaveValue('8');
+  await page.screenshot({path: info.outputPath('change-list.png')});
+  await button(page, 'Save').click();
+  await expect(button(page, 'View positions')).toBeVisible();
+  await page.reload();
+  await page.getByRole('button', {name: /Ø 1,200 mm/}).click();
+  await expect(status(page)).toHaveText('Corrected');
+  await expect(page.getByTestId('change')).toContainText('4 → 8');
+});
+
+for (const [Diameter, Upstream, short] of [
+  ['1200', '2400', '3,600'],
+  ['2500', '5000', '7,500'],
+]) {
+  test(`acceptance 6: 2 Dh upstream at Ø ${Diameter} has no fix`, async ({page}, info) => {
+    await enter(page, {Diameter, Upstream, Downstream: '8000'});
+    await expect(status(page)).toHaveText('Noncompliant');
+    await expect(page.getByTestId('finding-upstream')).toContainText(`${short} mm short`);
+    await expect(page.getByRole('button', {name: /^Correct/})).toHaveCount(0);
+    await page.getByTestId('save-bar').click();
+    await page.screenshot({path: info.outputPath('explanation.png')});
+  });
+}
+
+test('acceptance 7: a tapped point shows the depth in the table', async ({page}, info) => {
+  await corrected(page);
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('table-row').nth(2)).toHaveText('31900');
+  await button(page, 'View positions').click();
+  const numbers = page.getByTestId('probe-diagram').locator('text');
+  await expect(numbers).toHaveCount(8);
+  await numbers.nth(2).click();
+  await expect(page.getByTestId('depth')).toHaveText('Depth 900 mm');
+  await page.screenshot({path: info.outputPath('diagram.png')});
+});
+
+test('Discard and Undo keep the plan and its readings', async ({page}) => {
+  await enter(page, FOUR_POINTS);
+  await page.getByRole('button', {name: /^Flow readings/}).click();
+  await field(page, 'Δp 1').fill('100');
+  await button(page, 'Correct automatically').click();
+  await button(page, 'Discard').click();
+  await expect(status(page)).toHaveText('Draft');
+  await button(page, 'Correct automatically').click();
+  await button(page, 'Accept').click();
+  await expect(field(page, 'Δp 1')).toHaveValue('');
+  await button(page, 'Undo').click();
+  await expect(field(page, 'Δp 1')).toHaveValue('100');
+});
+
+test('mixed failures offer the points only', async ({page}) => {
+  await enter(page, {...FOUR_POINTS, Upstream: '2400'});
+  await button(page, 'Correct the points only').click();
+  await button(page, 'Accept').click();
+  await expect(field(page, 'Points')).toHaveValue('8');
+  await expect(status(page)).toHaveText('Noncompliant');
+});
+
+test('the verdict waits for the outlet question', async ({page}) => {
+  await enter(page, {Diameter: '1200', Upstream: '10000', Downstream: '3000'});
+  await expect(status(page)).toHaveText('Draft');
+  await button(page, 'Yes').click();
+  await expect(page.getByTestId('port-advice')).toContainText('3,000 to 4,000 mm further upstream');
+});
+
+test('a rectangle has its lines moved', async ({page}) => {
+  await enter(page, {Upstream: '5000', Downstream: '5000'});
+  await page.getByLabel('Shape').selectOption('rectangular');
+  await field(page, 'Width').fill('180');
+  await field(page, 'Depth').fill('600');
+  await field(page, 'Points').fill('5');
+  await button(page, 'Correct automatically').click();
+  await expect(page.getByTestId('change')).toContainText(['45 → 50 mm', '135 → 130 mm']);
+});
+
+test('an open editor survives a restart, and leaving asks first', async ({page}) => {
+  await enter(page, {Diameter: '1.2'});
+  await expect(page.getByRole('alert')).toContainText('metres');
+  await expect(button(page, 'Save')).toBeDisabled();
+  await page.waitForTimeout(500);
+  await page.reload();
+  await expect(field(page, 'Diameter')).toHaveValue('1.2');
+  await button(page, 'Back').click();
+  await button(page, 'Leave').click();
+  await expect(page.getByText('No calculations yet')).toBeVisible();
+});

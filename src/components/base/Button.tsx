@@ -1,0 +1,87 @@
+import type {ReactElement} from 'react';
+import {Pressable, StyleSheet, View, type ViewProps} from 'react-native';
+import {colours, hasLargeText, RADIUS, space, TARGET} from '../theme';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+
+const INKS = {primary: 'inverse', secondary: 'accent', quiet: 'accent', danger: 'fail'} as const;
+
+export type ButtonProps = {
+  label: string;
+  onPress: () => void;
+  kind?: keyof typeof INKS;
+  icon?: IconName;
+  /** Shows the icon alone; the label is still its name. */
+  iconOnly?: boolean;
+  disabled?: boolean;
+  /** Shares the width of a `ButtonRow`. */
+  grow?: boolean;
+};
+
+export function Button({
+  label,
+  onPress,
+  kind = 'secondary',
+  icon,
+  iconOnly,
+  disabled,
+  grow,
+}: ButtonProps): ReactElement {
+  const tone = disabled ? 'muted' : INKS[kind];
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={({pressed}) => [
+        styles.button,
+        styles[kind],
+        iconOnly && styles.iconOnly,
+        grow && styles.grow,
+        disabled && kind !== 'quiet' && styles.disabled,
+        pressed && styles.pressed,
+      ]}
+    >
+      {icon && (iconOnly || !hasLargeText) && (
+        <Icon name={icon} colour={tone === 'inverse' ? colours.surface : colours[tone]} />
+      )}
+      {!iconOnly && (
+        <Text face="strong" tone={tone} style={styles.label}>
+          {label}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+/** Buttons side by side, wrapping when they do not fit. */
+export function ButtonRow({children}: Pick<ViewProps, 'children'>): ReactElement {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    maxWidth: '100%',
+    paddingHorizontal: space.l,
+    paddingVertical: space.xs,
+    borderRadius: RADIUS,
+    borderWidth: 1.5,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.s,
+  },
+  primary: {backgroundColor: colours.accent, borderColor: colours.accent},
+  secondary: {backgroundColor: colours.surface, borderColor: colours.accent},
+  quiet: {borderColor: 'transparent'},
+  danger: {backgroundColor: colours.surface, borderColor: colours.fail},
+  disabled: {backgroundColor: colours.page, borderColor: colours.rule},
+  iconOnly: {paddingHorizontal: 0},
+  grow: {flexGrow: 1},
+  pressed: {opacity: 0.65},
+  label: {flexShrink: 1, textAlign: 'center'},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: space.s},
+});

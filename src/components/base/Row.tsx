@@ -1,0 +1,63 @@
+import type {ReactElement, ReactNode} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {colours, space, TARGET} from '../theme';
+import {Text} from './Text';
+
+type Props = {
+  title: string;
+  detail?: string;
+  onPress?: () => void;
+  /** A button of its own at the row's end. */
+  trailing?: ReactNode;
+  children?: ReactNode;
+};
+
+/** One entry of a list. */
+export function Row({title, detail, onPress, trailing, children}: Props): ReactElement {
+  const content = (
+    <>
+      <Text face="strong">{title}</Text>
+      {detail ? (
+        <Text face="small" tone="muted">
+          {detail}
+        </Text>
+      ) : null}
+      {children}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Pressable
+          role="button"
+          onPress={onPress}
+          style={({pressed}) => [styles.main, pressed && styles.pressed]}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    backgroundColor: colours.surface,
+    borderBottomWidth: 1,
+    borderColor: colours.rule,
+  },
+  main: {
+    flex: 1,
+    minHeight: TARGET,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+    gap: space.xs,
+    justifyContent: 'center',
+  },
+  pressed: {backgroundColor: colours.accentTint},
+  trailing: {justifyContent: 'center', paddingRight: space.s},
+});

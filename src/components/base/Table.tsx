@@ -1,0 +1,79 @@
+import {memo, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {colours, hasLargeText, space} from '../theme';
+import {Text} from './Text';
+
+type RowProps = {columns: readonly string[]; cells: readonly string[]; failing?: boolean};
+
+export function TableHeader({columns}: {columns: readonly string[]}): ReactElement | null {
+  if (hasLargeText) return null;
+  return (
+    <View aria-hidden style={[styles.row, styles.header]}>
+      {columns.map(column => (
+        <Text key={column} face="smallStrong" tone="muted" style={styles.cell}>
+          {column}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+/** Read out with its column names, and laid out that way too when text is large. */
+export const TableRow = memo(function TableRow({columns, cells, failing}: RowProps): ReactElement {
+  const named = cells.map((cell, column) => `${columns[column]?.replace('\n', ' ')}: ${cell}`);
+  return (
+    <View
+      testID="table-row"
+      accessible
+      role="group"
+      aria-label={named.join(', ')}
+      style={[styles.row, hasLargeText && styles.stacked, failing && styles.failing]}
+    >
+      {(hasLargeText ? named : cells).map((cell, column) => (
+        <Text
+          key={column}
+          face="cell"
+          tone={failing ? 'fail' : 'text'}
+          style={!hasLargeText && styles.cell}
+        >
+          {cell}
+        </Text>
+      ))}
+    </View>
+  );
+});
+
+export function Table({
+  columns,
+  rows,
+  testID,
+}: {
+  columns: readonly string[];
+  rows: readonly string[][];
+  testID?: string;
+}): ReactElement {
+  return (
+    <View testID={testID}>
+      <TableHeader columns={columns} />
+      {rows.map((cells, position) => (
+        <TableRow key={position} columns={columns} cells={cells} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: space.xs,
+    paddingVertical: 6,
+    paddingRight: space.s,
+    borderBottomWidth: 1,
+    borderColor: colours.rule,
+    backgroundColor: colours.surface,
+  },
+  header: {borderColor: colours.outline},
+  stacked: {flexDirection: 'column', paddingLeft: space.s},
+  failing: {backgroundColor: colours.failTint},
+  cell: {flex: 1, textAlign: 'right'},
+});

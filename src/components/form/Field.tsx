@@ -1,0 +1,160 @@
+import {memo, useCallback, useContext, useRef, useState, type ReactElement} from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputInstance,
+  type TextInputProps,
+  type ViewInstance,
+} from 'react-native';
+import type {Problem} from '../../services/records/typedNumber';
+import {Button, ButtonRow} from '../base/Button';
+import {PageContext} from '../base/pageController';
+import {Text} from '../base/Text';
+import {colours, faces, hasLargeText, RADIUS, space, TARGET} from '../theme';
+
+export type FieldProps<Id extends string> = {
+  field: Id;
+  label: string;
+  value: string;
+  onChange: (field: Id, text: string) => void;
+  problem?: Problem;
+  hint?: string;
+  /** The field that the Next key moves to. */
+  next?: string;
+  onNext?: (next: string) => void;
+  onBlur?: () => void;
+  /** Makes it a short figure beside its label, even when empty. Without it, a full line of text. */
+  unit?: string;
+} & Pick<
+  TextInputProps,
+  'keyboardType' | 'autoFocus' | 'autoCapitalize' | 'placeholder' | 'secureTextEntry'
+>;
+
+function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
+  const {field, label, value, onChange, problem, hint, next, onNext, onBlur, unit, ...input} =
+    props;
+  const page = useContext(PageContext);
+  const whole = useRef<ViewInstance>(null);
+  const [focused, setFocused] = useState(false);
+  const [touched, setTouched] = useState(false);
+  const register = useCallback(
+    (instance: TextInputInstance | null) => page?.register(field, instance),
+    [page, field],
+  );
+
+  const shown = touched || value !== '' ? problem : undefined;
+  const isWrong = shown !== undefined && !(shown.unfinished && focused);
+  const isFigure = unit !== undefined;
+  const beside = isFigure && !hasLargeText;
+  return (
+    <View ref={whole} collapsable={false} style={styles.field}>
+      <View style={beside ? styles.beside : styles.field}>
+        <View style={beside && styles.words}>
+          <Text>{label}</Text>
+          {hint ? (
+            <Text face="small" tone="muted">
+              {hint}
+            </Text>
+          ) : null}
+        </View>
+        <View
+          style={[
+            styles.box,
+            beside && styles.short,
+            focused && styles.focused,
+            isWrong && styles.wrong,
+          ]}
+        >
+          <TextInput
+            {...input}
+            ref={register}
+            aria-label={unit ? `${label}, ${unit}` : label}
+            aria-invalid={isWrong}
+            accessibilityHint={shown?.message ?? hint}
+            value={value}
+            autoCorrect={false}
+            autoComplete="off"
+            placeholderTextColor={colours.muted}
+            returnKeyType={next ? 'next' : 'done'}
+            submitBehavior={next ? 'submit' : 'blurAndSubmit'}
+            style={[styles.input, isFigure && styles.figure]}
+            onChangeText={text => {
+              setTouched(true);
+              onChange(field, text);
+            }}
+            onSubmitEditing={() => next && (onNext ? onNext(next) : page?.focus(next))}
+            onFocus={() => {
+              setFocused(true);
+              page?.keepInView(whole.current);
+            }}
+            onBlur={() => {
+              setFocused(false);
+              page?.keepInView(null);
+              onBlur?.();
+            }}
+          />
+          {unit ? (
+            <Text face="small" tone="muted" style={styles.unit} aria-hidden>
+              {unit}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+      {shown && (
+        <Text face="small" tone={isWrong ? 'fail' : 'muted'} role={isWrong ? 'alert' : undefined}>
+          {shown.message}
+        </Text>
+      )}
+      {shown?.choices && (
+        <ButtonRow>
+          {shown.choices.map(choice => (
+            <Button
+              key={choice.text}
+              grow
+              label={`Use ${choice.label}`}
+              onPress={() => onChange(field, choice.text)}
+            />
+          ))}
+        </ButtonRow>
+      )}
+    </View>
+  );
+}
+
+/** A labelled input with its message. It shows no problem until it has been typed in. */
+export const Field = memo(AnyField) as typeof AnyField;
+
+// A line height would push the text off centre in an iOS input.
+const {lineHeight: _bodyLine, ...bodyFace} = faces.body;
+const {lineHeight: _figureLine, ...figureFace} = faces.figure;
+
+const styles = StyleSheet.create({
+  field: {gap: space.xs},
+  beside: {flexDirection: 'row', alignItems: 'center', gap: space.m},
+  words: {flex: 1},
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 2,
+    borderColor: colours.outline,
+    borderRadius: RADIUS,
+    backgroundColor: colours.surface,
+  },
+  short: {width: 140},
+  focused: {borderColor: colours.accent, backgroundColor: colours.accentTint},
+  wrong: {borderColor: colours.fail},
+  input: {
+    ...bodyFace,
+    flex: 1,
+    minWidth: 0,
+    minHeight: TARGET,
+    paddingHorizontal: space.s,
+    paddingVertical: 0,
+    color: colours.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  figure: {...figureFace, textAlign: 'right'},
+  unit: {paddingRight: space.s},
+});

@@ -1,0 +1,70 @@
+import type {ReactElement, ReactNode} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import type {FieldProblem} from '../../services/records/form';
+import {Button} from '../base/Button';
+import {Failure} from '../base/Notice';
+import {Text} from '../base/Text';
+import {space, TARGET} from '../theme';
+
+type Props = {
+  /** What stands in the way of saving. */
+  problem: FieldProblem | undefined;
+  failure: string | undefined;
+  busy: boolean;
+  onSave: () => void;
+  onShowProblem: (field: string) => void;
+  /** What to show beside Save, and where a tap on it leads. */
+  children?: ReactNode;
+  onPress?: () => void;
+};
+
+/** Save, and beside it the reason whenever it is disabled. A tap on the reason goes to its field. */
+export function SaveBar({
+  problem,
+  failure,
+  busy,
+  onSave,
+  onShowProblem,
+  children,
+  onPress,
+}: Props): ReactElement {
+  const save = (
+    <Button
+      kind="primary"
+      label="Save"
+      grow={!problem && !children}
+      disabled={busy || Boolean(problem)}
+      onPress={onSave}
+    />
+  );
+  return (
+    <>
+      <Failure text={failure} />
+      <View style={styles.bar}>
+        {(problem || children) && (
+          <Pressable
+            role="button"
+            testID="save-bar"
+            aria-live="polite"
+            onPress={problem ? () => onShowProblem(problem.field) : onPress}
+            style={({pressed}) => [styles.state, pressed && styles.pressed]}
+          >
+            {children}
+            {problem && (
+              <Text face="smallStrong" tone={problem.unfinished ? 'muted' : 'fail'}>
+                {problem.reason}
+              </Text>
+            )}
+          </Pressable>
+        )}
+        {save}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {flexDirection: 'row', alignItems: 'center', gap: space.m},
+  state: {flex: 1, minHeight: TARGET, justifyContent: 'center', gap: 2},
+  pressed: {opacity: 0.65},
+});

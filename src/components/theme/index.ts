@@ -1,0 +1,34 @@
+import {PixelRatio, type TextStyle} from 'react-native';
+import {browserTextScale} from './browserTextScale';
+
+export * from './colours';
+
+export const fonts = {regular: 'Inter-Regular', strong: 'Inter-SemiBold'} as const;
+export const space = {xs: 4, s: 8, m: 12, l: 16, xl: 24} as const;
+export const RADIUS = 6;
+/** The least size of anything that is tapped, for gloves. */
+export const TARGET = 48;
+
+/** How much the user has enlarged text. */
+export const textScale: number = PixelRatio.getFontScale() * browserTextScale;
+/** Things that sit side by side are stacked instead. */
+export const hasLargeText: boolean = textScale > 1.3;
+
+const face = (size: number, line: number, fontFamily: string): TextStyle => ({
+  fontFamily,
+  fontSize: size * browserTextScale,
+  lineHeight: line * browserTextScale,
+});
+
+export const faces = {
+  heading: face(18, 24, fonts.strong),
+  strong: face(16, 22, fonts.strong),
+  body: face(16, 22, fonts.regular),
+  small: face(14, 20, fonts.regular),
+  smallStrong: face(14, 20, fonts.strong),
+  figure: {...face(18, 24, fonts.strong), fontVariant: ['tabular-nums']},
+  cell: {...face(15, 22, fonts.regular), fontVariant: ['tabular-nums']},
+  display: {...face(26, 32, fonts.strong), fontVariant: ['tabular-nums']},
+} satisfies Record<string, TextStyle>;
+
+export type Face = keyof typeof faces;

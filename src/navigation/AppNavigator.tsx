@@ -1,0 +1,96 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useState, type ReactElement} from 'react';
+import {Button} from '../components/base/Button';
+import {Icon, type IconName} from '../components/base/Icon';
+import {colours, fonts} from '../components/theme';
+import {EditorScreen} from '../screens/calculate/EditorScreen';
+import {HomeScreen} from '../screens/calculate/HomeScreen';
+import {PositionsScreen} from '../screens/calculate/PositionsScreen';
+import {ResultScreen} from '../screens/calculate/ResultScreen';
+import {InstrumentsScreen, LibrariesScreen, ReportsScreen} from '../screens/EmptyTabs';
+import {useServices} from '../screens/shared/services';
+import type {Routes} from './routes';
+
+const Stack = createNativeStackNavigator<Routes>();
+const Tab = createBottomTabNavigator();
+
+const strong = {fontFamily: fonts.strong, fontWeight: 'normal'} as const;
+const THEME = {
+  dark: false,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colours.accent,
+    background: colours.page,
+    text: colours.text,
+    border: colours.rule,
+  },
+  fonts: {
+    regular: {...strong, fontFamily: fonts.regular},
+    medium: strong,
+    bold: strong,
+    heavy: strong,
+  },
+};
+
+const tab = (icon: IconName): BottomTabNavigationOptions => ({
+  tabBarInactiveTintColor: colours.muted,
+  tabBarIcon: ({focused}) => <Icon name={icon} colour={focused ? colours.accent : colours.muted} />,
+});
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator>
+      <Tab.Screen name="Calculate" component={HomeScreen} options={tab('calculate')} />
+      <Tab.Screen name="Libraries" component={LibrariesScreen} options={tab('libraries')} />
+      <Tab.Screen name="Instruments" component={InstrumentsScreen} options={tab('instruments')} />
+      <Tab.Screen name="Reports" component={ReportsScreen} options={tab('reports')} />
+    </Tab.Navigator>
+  );
+}
+
+export function AppNavigator(): ReactElement {
+  const {editor} = useServices().database;
+  const [initialState] = useState(() => {
+    const [open] = editor.items;
+    return (
+      open && {
+        index: 1,
+        routes: [
+          {name: 'Tabs'},
+          {name: 'Editor', params: {opened: open.opened, resumed: open.draft}},
+        ],
+      }
+    );
+  });
+  return (
+    <NavigationContainer theme={THEME} initialState={initialState}>
+      <Stack.Navigator
+        screenOptions={({navigation}) => ({
+          headerLeft: () => (
+            <Button
+              kind="quiet"
+              icon="back"
+              iconOnly
+              label="Back"
+              onPress={() => navigation.goBack()}
+            />
+          ),
+        })}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} options={{headerShown: false}} />
+        <Stack.Screen name="Editor" component={EditorScreen} options={{title: 'Calculation'}} />
+        <Stack.Screen name="Result" component={ResultScreen} />
+        <Stack.Screen
+          name="Positions"
+          component={PositionsScreen}
+          options={{title: 'Probe positions'}}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

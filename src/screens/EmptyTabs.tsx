@@ -1,0 +1,32 @@
+import type {ReactElement} from 'react';
+import {EmptyState} from '../components/base/EmptyState';
+
+export function LibrariesScreen(): ReactElement {
+  return (
+    <EmptyState
+      icon="libraries"
+      title="No library items"
+      text="This version has no libraries. Enter each duct in its calculation."
+    />
+  );
+}
+
+export function InstrumentsScreen(): ReactElement {
+  return (
+    <EmptyState
+      icon="instruments"
+      title="No instruments yet"
+      text="This version does not connect to instruments."
+    />
+  );
+}
+
+export function ReportsScreen(): ReactElement {
+  return (
+    <EmptyState
+      icon="reports"
+      title="No reports yet"
+      text="This version does not download reports."
+    />
+  );
+}

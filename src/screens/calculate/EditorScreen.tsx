@@ -1,0 +1,154 @@
+import {usePreventRemove, type NavigationAction} from '@react-navigation/native';
+import {useCallback, useEffect, useRef, useState, type ReactElement} from 'react';
+import type {ViewInstance} from 'react-native';
+import {Dialog} from '../../components/base/Dialog';
+import {Failure} from '../../components/base/Notice';
+import {Page, usePageController} from '../../components/base/Page';
+import {Panel} from '../../components/base/Panel';
+import {Text} from '../../components/base/Text';
+import {CompliancePanel} from '../../components/check/CompliancePanel';
+import {OutletQuestion} from '../../components/check/OutletQuestion';
+import {StatusBadge} from '../../components/check/StatusBadge';
+import {Field} from '../../components/form/Field';
+import {SaveBar} from '../../components/form/SaveBar';
+import {SectionFields} from '../../components/form/SectionFields';
+import type {StackProps} from '../../navigation/routes';
+import {OUTLET_QUESTION_REASON, verdictAwaitsRunEnd} from '../../services/en15259';
+import type {Draft} from '../../services/records/draft';
+import type {SectionForm} from '../../services/records/duct';
+import {hasFlowReadings, settled, withGridForm, withSection} from '../../services/records/edits';
+import {readDraft} from '../../services/records/readDraft';
+import {stamp} from '../../services/records/stamps';
+import {useServices} from '../shared/services';
+import {useAction} from '../shared/useAction';
+import {Corrections} from './Corrections';
+import {PointsPanel} from './PointsPanel';
+import {ReadingsPanel} from './ReadingsPanel';
+import {SaveQuestion, withAnswer} from './SaveQuestion';
+import {useDraft} from './useDraft';
+import {useShareStatement} from './useShareStatement';
+
+const UNKEPT = 'This form could not be stored, so it would not survive a restart.';
+
+export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>): ReactElement {
+  const {database, editorKeeper} = useServices();
+  const {changed, unkept, ...editing} = useDraft(params.opened, params.resumed);
+  const {draft, state, edit} = editing;
+  const {assessment, problems} = state;
+  const page = usePageController();
+  const checkPanel = useRef<ViewInstance>(null);
+  const saving = useAction();
+  const statement = useShareStatement(draft.name);
+  const [asking, setAsking] = useState(false);
+  const [saved, setSaved] = useState(false);
+  const [leaving, setLeaving] = useState<NavigationAction>();
+
+  usePreventRemove(changed && !saved, ({data}) => setLeaving(data.action));
+  // If this write fails, the worst outcome is that the editor opens again after a restart.
+  useEffect(() => () => void editorKeeper.keep(undefined).catch(() => undefined), [editorKeeper]);
+  useEffect(() => {
+    if (saved) navigation.popTo('Result', {id: draft.id});
+  }, [saved, navigation, draft.id]);
+
+  const save = (next: Draft, unanswered = false): void => {
+    const read = readDraft(next);
+    const {calculation} = read;
+    const mustAsk =
+      Boolean(read.proposal) || (read.assessment?.verdict.heldForAnswer === true && !unanswered);
+    edit(() => ({...next, proposing: Boolean(read.proposal)}));
+    setAsking(mustAsk);
+    if (mustAsk || !calculation) return;
+    saving.run('Not saved.', async () => {
+      await database.calculations.save({...calculation, ...stamp(calculation)});
+      await editorKeeper.keep(undefined).catch(() => undefined);
+      setSaved(true);
+    });
+  };
+  const editSection = useCallback(
+    (change: (form: SectionForm) => SectionForm) =>
+      edit(old => withSection(old, change(old.section))),
+    [edit],
+  );
+  const settle = useCallback(() => edit(settled), [edit]);
+  const answer = useCallback(
+    (endsAtOutlet: boolean) => edit(old => withAnswer(old, endsAtOutlet)),
+    [edit],
+  );
+  const asksHere =
+    assessment && !assessment.verdict.advice && verdictAwaitsRunEnd(assessment.section);
+
+  const footer = (
+    <SaveBar
+      problem={[...problems.values()][0]}
+      failure={saving.failure ?? statement.failure}
+      busy={saving.busy}
+      onSave={() => save(draft)}
+      onShowProblem={field => page.focus(field)}
+      onPress={() => page.scrollTo(checkPanel.current)}
+    >
+      {assessment && (
+        <>
+          <StatusBadge status={assessment.verdict.status} />
+          <Text face="small" tone="muted" numberOfLines={3}>
+            {assessment.verdict.summary}
+          </Text>
+        </>
+      )}
+    </SaveBar>
+  );
+  return (
+    <Page controller={page} footer={footer}>
+      <Panel title="Duct">
+        <SectionFields
+          form={draft.section}
+          problems={problems}
+          onEdit={editSection}
+          onBlur={settle}
+          autoFocus={!changed && draft.section.texts.diameterMm === ''}
+          question={
+            asksHere && <OutletQuestion reason={OUTLET_QUESTION_REASON} onAnswer={answer} />
+          }
+        />
+      </Panel>
+      <PointsPanel {...editing} />
+      <ReadingsPanel {...editing} startsOpen={hasFlowReadings(draft)} />
+      <Panel ref={checkPanel} title="EN 15259 check">
+        {assessment ? (
+          <CompliancePanel
+            section={assessment.section}
+            verdict={assessment.verdict}
+            onShareStatement={statement.share}
+            onAnswer={answer}
+            onTakeOffer={() => edit(old => settled(withGridForm(old, undefined)))}
+          >
+            <Corrections state={state} edit={edit} />
+          </CompliancePanel>
+        ) : (
+          <Text tone="muted">
+            The verdict appears once the entries above are complete and valid.
+          </Text>
+        )}
+      </Panel>
+      <Panel>
+        <Field
+          field="name"
+          label="Name"
+          value={draft.name}
+          problem={problems.get('name')}
+          onChange={(_, name) => edit(old => ({...old, name}))}
+        />
+        <Failure text={unkept ? UNKEPT : undefined} />
+      </Panel>
+      {asking && <SaveQuestion draft={draft} onSave={save} onClose={() => setAsking(false)} />}
+      {leaving && (
+        <Dialog
+          title="Leave without saving?"
+          text="Your changes will be lost."
+          closeLabel="Keep editing"
+          onClose={() => setLeaving(undefined)}
+          actions={[{kind: 'danger', label: 'Leave', onPress: () => navigation.dispatch(leaving)}]}
+        />
+      )}
+    </Page>
+  );
+}

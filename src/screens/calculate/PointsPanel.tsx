@@ -1,0 +1,81 @@
+import type {ReactElement} from 'react';
+import {Button} from '../../components/base/Button';
+import {Notice} from '../../components/base/Notice';
+import {Panel} from '../../components/base/Panel';
+import {NumberField} from '../../components/form/NumberField';
+import {Segments} from '../../components/form/Segments';
+import {describeChange, sharedSpotNote} from '../../services/en15259';
+import type {Assessment} from '../../services/records/assessment';
+import {gridForm, type GridForm} from '../../services/records/draft';
+import {settled, withGridForm} from '../../services/records/edits';
+import type {DraftProps} from './useDraft';
+
+const LINES = [
+  {value: '2', label: 'Two lines'},
+  {value: '1', label: 'One line'},
+];
+
+export function SuggestedMoves({
+  assessment: {suggestedMoves, plan},
+}: {
+  assessment: Assessment;
+}): ReactElement | null {
+  if (suggestedMoves.length === 0) return null;
+  const moves = suggestedMoves
+    .map(move => `${move.field.toLowerCase()}, ${describeChange(move)}`)
+    .join('; ');
+  return (
+    <Notice text={`Already held clear of the wall: ${moves}. ${sharedSpotNote(plan) ?? ''}`} />
+  );
+}
+
+export function PointsPanel({
+  draft,
+  state: {grid, problems, assessment},
+  edit,
+}: DraftProps): ReactElement {
+  const {shape} = draft.section;
+  const byHand = draft.grids[shape];
+  const shown = byHand ?? (grid ? gridForm(shape, grid) : {lines: '', points: ''});
+  const form = shape === 'circular' && !byHand ? {...shown, lines: '2'} : shown;
+  const set = (part: Partial<GridForm>): void => edit(old => withGridForm(old, {...form, ...part}));
+  const setLines = (lines: string): void => {
+    const points = grid ? String(Number(lines) * Math.max(grid.pointsPerLine, 2)) : form.points;
+    edit(old => settled(withGridForm(old, {lines, points})));
+  };
+  const field = (id: 'points' | 'lines' | 'pointsPerLine', part: keyof GridForm): ReactElement => (
+    <NumberField
+      key={id}
+      field={id}
+      hint={byHand ? 'Set by hand' : 'Suggested'}
+      value={form[part]}
+      problem={problems.get(id)}
+      onChange={(_, text) => set({[part]: text})}
+      onBlur={() => edit(settled)}
+    />
+  );
+  return (
+    <Panel title="Sampling plan">
+      {shape === 'circular'
+        ? field('points', 'points')
+        : [field('lines', 'lines'), field('pointsPerLine', 'points')]}
+      {shape === 'circular' && (
+        <Segments
+          label="Sampling lines"
+          hideLabel
+          value={grid ? String(grid.lines) : form.lines}
+          options={LINES}
+          onChange={setLines}
+        />
+      )}
+      {byHand && (
+        <Button
+          kind="quiet"
+          label="Use the suggested points"
+          onPress={() => edit(old => settled(withGridForm(old, undefined)))}
+        />
+      )}
+      {assessment && <SuggestedMoves assessment={assessment} />}
+    </Panel>
+  );
+}

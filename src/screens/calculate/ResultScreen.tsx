@@ -1,0 +1,122 @@
+import {useState, type ReactElement} from 'react';
+import {useStore} from 'zustand';
+import {Button, ButtonRow} from '../../components/base/Button';
+import {Dialog} from '../../components/base/Dialog';
+import {Failure, Notice} from '../../components/base/Notice';
+import {Page} from '../../components/base/Page';
+import {Panel} from '../../components/base/Panel';
+import {Table} from '../../components/base/Table';
+import {Text} from '../../components/base/Text';
+import {ChangeList} from '../../components/check/ChangeList';
+import {CompliancePanel} from '../../components/check/CompliancePanel';
+import {StatusBadge} from '../../components/check/StatusBadge';
+import type {StackProps} from '../../navigation/routes';
+import {assess} from '../../services/records/assessment';
+import {draftForNewVisit} from '../../services/records/copies';
+import {draftOf} from '../../services/records/draft';
+import {describeDuct} from '../../services/records/duct';
+import {positionsKey, positionsOf} from '../../services/records/positions';
+import {stamp} from '../../services/records/stamps';
+import {describeGrid} from '../../services/sampling';
+import {useServices} from '../shared/services';
+import {useAction} from '../shared/useAction';
+import {SuggestedMoves} from './PointsPanel';
+import {useShareStatement} from './useShareStatement';
+
+export function ResultScreen({navigation, route}: StackProps<'Result'>): ReactElement | null {
+  const {calculations, pitots} = useServices().database;
+  const {id} = route.params;
+  const calculation = useStore(calculations.state, state =>
+    state.items.find(item => item.id === id),
+  );
+  const statement = useShareStatement(calculation?.name ?? '');
+  const removal = useAction();
+  const [deleting, setDeleting] = useState(false);
+  if (!calculation) return null;
+
+  const assessment = assess(calculation);
+  const {section, plan, before, corrections, earlier, verdict} = assessment;
+  const {columns, rows} = positionsOf(section, plan);
+  const remove = (): void =>
+    removal.run('Not deleted.', () => calculations.remove(id).then(() => navigation.goBack()));
+  return (
+    <Page
+      footer={
+        <>
+          <Failure text={statement.failure} />
+          <Button
+            kind="primary"
+            icon="calculate"
+            label="View positions"
+            onPress={() => navigation.navigate('Positions', {id})}
+          />
+        </>
+      }
+    >
+      <Panel title={calculation.name}>
+        <Text>{`${describeDuct(section, calculation.duct)} · ${describeGrid(section.shape, plan)}`}</Text>
+        <StatusBadge status={verdict.status} />
+        <Text face="small" tone="muted">
+          {verdict.summary}
+        </Text>
+        <ButtonRow>
+          <Button
+            grow
+            label="Edit"
+            onPress={() => navigation.navigate('Editor', {opened: draftOf(calculation)})}
+          />
+          <Button
+            grow
+            label="Duplicate"
+            onPress={() =>
+              navigation.navigate('Editor', {
+                opened: draftForNewVisit(calculation, stamp(), pitots.items),
+              })
+            }
+          />
+          <Button grow kind="danger" label="Delete" onPress={() => setDeleting(true)} />
+        </ButtonRow>
+      </Panel>
+      <Panel title="EN 15259 check">
+        <CompliancePanel section={section} verdict={verdict} onShareStatement={statement.share}>
+          {corrections.length > 0 && (
+            <ChangeList
+              title="Corrections applied"
+              section={section}
+              before={before}
+              after={plan}
+              corrections={corrections}
+            />
+          )}
+        </CompliancePanel>
+        {earlier.map((traverse, position) => (
+          <Notice
+            key={position}
+            title={`Earlier traverse, ${describeGrid(traverse.shape, traverse)}`}
+            text={`${traverse.deltaPPa.map(reading => reading ?? '–').join('; ')} Pa`}
+          />
+        ))}
+      </Panel>
+      <Panel title="Probe positions">
+        <Table
+          testID="positions"
+          columns={columns.map(({name, unit}) => (unit ? `${name}\n${unit}` : name))}
+          rows={rows.map(row => row.map(String))}
+        />
+        <Text face="small" tone="muted">
+          {positionsKey(section)}
+        </Text>
+        <SuggestedMoves assessment={assessment} />
+      </Panel>
+      {deleting && (
+        <Dialog
+          title="Delete this calculation?"
+          text={`“${calculation.name}” and its readings cannot be restored.`}
+          failure={removal.failure}
+          onClose={() => setDeleting(false)}
+          actions={[{kind: 'danger', label: 'Delete', disabled: removal.busy, onPress: remove}]}
+        />
+      )}
+    </Page>
+  );
+}

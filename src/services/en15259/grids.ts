@@ -1,0 +1,84 @@
+import {areaM2, MOST_DIVISIONS, pointCount, type Grid, type Section, type Size} from '../sampling';
+import {settle} from '../text/numbers';
+import {LIMITS} from './limits';
+
+/** What a grid must reach: in all, and each way. */
+export type Minimum = Grid & {points: number};
+
+type Rectangle = Extract<Size, {shape: 'rectangular'}>;
+
+const holds = (value: number) => (band: {under: number} | {upTo: number}) =>
+  'under' in band ? value < band.under : value <= band.upTo;
+
+const roundUp = (value: number): number => Math.ceil(settle(value));
+
+function rectangularMinimum(size: Rectangle): Minimum {
+  const {bands, beyond, cellRatio} = LIMITS.rectangular;
+  const area = areaM2(size);
+  const byArea = Math.max(beyond.leastPoints, roundUp(area * LIMITS.pointsPerM2));
+  const {points, divisions} = bands.find(holds(area)) ?? {
+    points: Math.min(byArea, beyond.mostPoints),
+    divisions: beyond.divisions,
+  };
+  const along = (sideMm: number, otherMm: number): number =>
+    points === 1 ? 1 : Math.max(divisions, roundUp((divisions * sideMm) / (cellRatio * otherMm)));
+  const lines = along(size.widthMm, size.depthMm);
+  const pointsPerLine = along(size.depthMm, size.widthMm);
+  return {points: Math.max(points, lines * pointsPerLine), lines, pointsPerLine};
+}
+
+export function minimumFor(size: Size): Minimum {
+  if (size.shape === 'rectangular') return rectangularMinimum(size);
+  const {points, lines} =
+    LIMITS.circular.bands.find(holds(size.diameterMm)) ?? LIMITS.circular.beyond;
+  return {points, lines, pointsPerLine: points / lines};
+}
+
+export function meetsMinimum(size: Size, grid: Grid): boolean {
+  const least = minimumFor(size);
+  return (
+    pointCount(grid) >= least.points &&
+    grid.lines >= least.lines &&
+    grid.pointsPerLine >= least.pointsPerLine
+  );
+}
+
+/**
+ * The best grid that meets the minimums and is no smaller than `floor` either way: one that fits
+ * the ports if any does, then the fewest points, the squarest cells and the fewest lines.
+ */
+export function raiseGrid(section: Section, floor: Grid): Grid {
+  const least = minimumFor(section);
+  const withLines = (lines: number): Grid => ({
+    lines,
+    pointsPerLine: Math.max(
+      floor.pointsPerLine,
+      least.pointsPerLine,
+      Math.ceil(least.points / lines),
+    ),
+  });
+  const fewestLines = Math.max(floor.lines, least.lines);
+  let best = withLines(fewestLines);
+  if (section.shape === 'circular') return best;
+
+  const sliver = (grid: Grid): number => {
+    const ratio = (section.widthMm * grid.pointsPerLine) / (section.depthMm * grid.lines);
+    return settle(Math.max(ratio, 1 / ratio));
+  };
+  const {portCount = MOST_DIVISIONS} = section;
+  const mostLines = portCount >= fewestLines ? Math.min(portCount, MOST_DIVISIONS) : MOST_DIVISIONS;
+  for (let lines = fewestLines + 1; lines <= mostLines; lines++) {
+    const grid = withLines(lines);
+    if ((pointCount(grid) - pointCount(best) || sliver(grid) - sliver(best)) < 0) best = grid;
+  }
+  return best;
+}
+
+/** The grid that a new plan follows until the user sets the points. */
+export function suggestGrid(section: Section): Grid {
+  const {from, upTo, points} = LIMITS.circular.thin;
+  const grid = raiseGrid(section, {lines: 1, pointsPerLine: 1});
+  const isThin =
+    section.shape === 'circular' && section.diameterMm >= from && section.diameterMm <= upTo;
+  return isThin ? {...grid, pointsPerLine: points / grid.lines} : grid;
+}

@@ -1,0 +1,12 @@
+export type {PortAdvice} from './advice';
+export {describeChange, listChanges} from './changes';
+export {check, describeFinding, statusOf} from './check';
+export {correct} from './correct';
+export {suggestGrid} from './grids';
+export * from './lengths';
+export {LIMITS} from './limits';
+export {RULES, ruleTitle} from './rules';
+export {isComplete, takenOf} from './rules/traverseRule';
+export type * from './types';
+export * from './verdict';
+export {clearOfWall, sharedSpotNote} from './wall';

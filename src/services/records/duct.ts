@@ -1,0 +1,126 @@
+import {z} from 'zod';
+import {describeSize, type Section, type Size} from '../sampling';
+import {settle} from '../text/numbers';
+import {nameSchema, textsOf, type FormReader} from './form';
+import {numberSchema, QUANTITIES} from './quantities';
+
+const MOST_SIDE_RATIO = 20;
+
+function isTooFlat(size: Size): boolean {
+  if (size.shape === 'circular') return false;
+  const {widthMm, depthMm} = size;
+  return Math.max(widthMm, depthMm) > settle(MOST_SIDE_RATIO * Math.min(widthMm, depthMm));
+}
+
+export const shapeSchema = z.enum(['circular', 'rectangular']);
+
+const run = {
+  upstreamStraightMm: numberSchema('upstreamStraightMm'),
+  downstreamStraightMm: numberSchema('downstreamStraightMm'),
+  distanceToOutletMm: numberSchema('distanceToOutletMm').optional(),
+  portCount: numberSchema('portCount').optional(),
+  portLengthMm: numberSchema('portLengthMm').optional(),
+  endsAtOutlet: z.boolean().optional(),
+};
+
+export const sectionSchema = z.discriminatedUnion('shape', [
+  z.object({shape: z.literal('circular'), diameterMm: numberSchema('diameterMm'), ...run}),
+  z
+    .object({
+      shape: z.literal('rectangular'),
+      widthMm: numberSchema('widthMm'),
+      depthMm: numberSchema('depthMm'),
+      ...run,
+    })
+    .refine(size => !isTooFlat(size)),
+]);
+
+/** Where a calculation's copy came from. Without an id, its values were copied for good. */
+export const originSchema = z.object({libraryId: z.string().optional(), name: nameSchema});
+export type Origin = z.infer<typeof originSchema>;
+
+export function describeOrigin({name, libraryId}: Origin): string {
+  return libraryId === undefined ? `${name} (copied values)` : name;
+}
+
+export function describeDuct(size: Size, origin?: Origin): string {
+  return origin ? `${describeOrigin(origin)} · ${describeSize(size)}` : describeSize(size);
+}
+
+const SECTION_FIELDS = [
+  'diameterMm',
+  'widthMm',
+  'depthMm',
+  'upstreamStraightMm',
+  'downstreamStraightMm',
+  'distanceToOutletMm',
+  'portCount',
+  'portLengthMm',
+] as const;
+
+export type SectionField = (typeof SECTION_FIELDS)[number];
+
+export const sectionFormSchema = z.object({
+  shape: shapeSchema,
+  texts: z.record(z.enum(SECTION_FIELDS), z.string()),
+  endsAtOutlet: z.boolean().optional(),
+});
+export type SectionForm = z.infer<typeof sectionFormSchema>;
+
+export function sectionForm(section?: Section): SectionForm {
+  return {
+    shape: section?.shape ?? 'circular',
+    texts: textsOf(SECTION_FIELDS, section ?? {}),
+    endsAtOutlet: section?.endsAtOutlet,
+  };
+}
+
+/** Yes makes the downstream length the outlet distance; taking it back clears that distance. */
+export function answerRunEnd(form: SectionForm, endsAtOutlet: boolean | undefined): SectionForm {
+  const otherwise = form.endsAtOutlet ? '' : form.texts.distanceToOutletMm;
+  const distanceToOutletMm = endsAtOutlet ? form.texts.downstreamStraightMm : otherwise;
+  return {...form, endsAtOutlet, texts: {...form.texts, distanceToOutletMm}};
+}
+
+/** After a Yes, the outlet distance follows the downstream length until it is typed over. */
+export function typeInSection(form: SectionForm, field: SectionField, text: string): SectionForm {
+  const typed = {...form, texts: {...form.texts, [field]: text}};
+  if (!form.endsAtOutlet) return typed;
+  return field === 'distanceToOutletMm'
+    ? {...typed, endsAtOutlet: undefined}
+    : answerRunEnd(typed, true);
+}
+
+function readSize(reader: FormReader, {shape, texts}: SectionForm): Size | undefined {
+  if (shape === 'circular') {
+    const diameterMm = reader.required('diameterMm', texts.diameterMm);
+    return diameterMm === undefined ? undefined : {shape, diameterMm};
+  }
+  const widthMm = reader.required('widthMm', texts.widthMm);
+  const depthMm = reader.required('depthMm', texts.depthMm);
+  if (widthMm === undefined || depthMm === undefined) return undefined;
+  const size = {shape, widthMm, depthMm};
+  if (!isTooFlat(size)) return size;
+  return reader.refuse('depthMm', QUANTITIES.depthMm.label, {
+    message: `One side can be at most ${MOST_SIDE_RATIO} times the other.`,
+  });
+}
+
+export function readSection(reader: FormReader, form: SectionForm): Section | undefined {
+  const {texts, endsAtOutlet} = form;
+  const problemsBefore = reader.problems.size;
+  const size = readSize(reader, form);
+  const upstreamStraightMm = reader.required('upstreamStraightMm', texts.upstreamStraightMm);
+  const downstreamStraightMm = reader.required('downstreamStraightMm', texts.downstreamStraightMm);
+  const optional = {
+    distanceToOutletMm: endsAtOutlet
+      ? downstreamStraightMm
+      : reader.optional('distanceToOutletMm', texts.distanceToOutletMm),
+    portCount: reader.optional('portCount', texts.portCount),
+    portLengthMm: reader.optional('portLengthMm', texts.portLengthMm),
+  };
+  if (!size || upstreamStraightMm === undefined || downstreamStraightMm === undefined)
+    return undefined;
+  if (reader.problems.size > problemsBefore) return undefined;
+  return {...size, upstreamStraightMm, downstreamStraightMm, ...optional, endsAtOutlet};
+}

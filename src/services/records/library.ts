@@ -1,0 +1,93 @@
+import {z} from 'zod';
+import type {Section} from '../sampling';
+import {figure, mm} from '../text/numbers';
+import {folded} from '../text/words';
+import {readSection, sectionSchema, type SectionForm} from './duct';
+import {FormReader, nameSchema, type FormResult} from './form';
+import {numberSchema} from './quantities';
+
+export const stampsShape = {
+  id: z.string().min(1),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+};
+export type Stamps = {id: string; createdAt: string; updatedAt: string};
+
+export const pitotValuesSchema = z.object({
+  name: nameSchema,
+  type: z.enum(['L', 'S']),
+  coefficientKp: numberSchema('coefficientKp'),
+  serial: nameSchema.optional(),
+});
+export const nozzleValuesSchema = z.object({
+  label: nameSchema,
+  diameterMm: numberSchema('nozzleMm'),
+});
+
+export const ductSchema = z.object({...stampsShape, name: nameSchema, section: sectionSchema});
+export const pitotSchema = pitotValuesSchema.extend(stampsShape);
+export const nozzleSchema = nozzleValuesSchema.extend(stampsShape);
+
+export type PitotValues = z.infer<typeof pitotValuesSchema>;
+export type NozzleValues = z.infer<typeof nozzleValuesSchema>;
+export type Duct = z.infer<typeof ductSchema>;
+export type Pitot = z.infer<typeof pitotSchema>;
+export type Nozzle = z.infer<typeof nozzleSchema>;
+
+export type DuctForm = {name: string; section: SectionForm};
+export type PitotForm = {
+  name: string;
+  type: PitotValues['type'];
+  coefficientKp: string;
+  serial: string;
+};
+export type NozzleForm = {nozzleMm: string; label: string};
+
+export function readDuct(form: DuctForm): FormResult<{name: string; section: Section}> {
+  const reader = new FormReader();
+  const name = reader.requiredText('name', 'Name', form.name);
+  const section = readSection(reader, form.section);
+  return reader.result(name && section ? {name, section} : undefined);
+}
+
+export function readPitot(form: PitotForm): FormResult<PitotValues> {
+  const reader = new FormReader();
+  const name = reader.requiredText('name', 'Name', form.name);
+  const coefficientKp = reader.required('coefficientKp', form.coefficientKp);
+  const serial = reader.optionalText('serial', 'Serial number', form.serial);
+  return reader.result(
+    name && coefficientKp ? {name, type: form.type, coefficientKp, serial} : undefined,
+  );
+}
+
+/** A nozzle without a label goes by its diameter. */
+export function readNozzle(form: NozzleForm): FormResult<NozzleValues> {
+  const reader = new FormReader();
+  const diameterMm = reader.required('nozzleMm', form.nozzleMm);
+  const label = reader.optionalText('label', 'Label', form.label);
+  return reader.result(diameterMm ? {diameterMm, label: label ?? mm(diameterMm)} : undefined);
+}
+
+export function describePitot({type, coefficientKp, serial}: PitotValues): string {
+  return `Type ${type} · Kp ${figure(coefficientKp)}${serial ? ` · serial ${serial}` : ''}`;
+}
+
+export function describeNozzle({label, diameterMm}: NozzleValues): string {
+  return label === mm(diameterMm) ? label : `${mm(diameterMm)} (${label})`;
+}
+
+/** Sorts once by name, and gives a search that ignores case and accents and takes words in any order. */
+export function indexByName<T>(
+  items: readonly T[],
+  nameOf: (item: T) => string,
+): (query: string) => T[] {
+  const padded = (key: string): string => key.replace(/\d+/g, digits => digits.padStart(12, '0'));
+  const entries = items
+    .map(item => ({item, key: folded(nameOf(item))}))
+    .map(entry => ({...entry, order: padded(entry.key)}))
+    .sort((a, b) => Number(a.order > b.order) - Number(a.order < b.order));
+  return query => {
+    const words = folded(query).split(/\s+/);
+    return entries.filter(({key}) => words.every(word => key.includes(word))).map(({item}) => item);
+  };
+}

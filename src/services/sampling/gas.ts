@@ -1,0 +1,37 @@
+export type Gas = {
+  tempC: number;
+  /** Relative to the air outside. */
+  staticHPa: number;
+  baroHPa: number;
+  /** Of the dry gas, g/mol. */
+  molarMass: number;
+  moisturePct: number;
+};
+
+/** The temperature and absolute pressure at which a dry volume is stated. */
+export type Reference = {tempC: number; pressureHPa: number};
+
+export const NORMAL: Reference = {tempC: 0, pressureHPa: 1013.25};
+
+const GAS_CONSTANT = 8.314;
+const WATER_KG_MOL = 0.018;
+
+const kelvin = (tempC: number): number => tempC + 273.15;
+const absoluteHPa = (gas: Gas): number => gas.baroHPa + gas.staticHPa;
+
+/** ρ = p·M / (R·T), with M = M_dry·(1 − h) + 0.018·h. Dry air, 150 °C, 1013 hPa: 0.834 kg/m³. */
+export function densityKgM3(gas: Gas): number {
+  const water = gas.moisturePct / 100;
+  const wetKgMol = (gas.molarMass / 1000) * (1 - water) + WATER_KG_MOL * water;
+  return (absoluteHPa(gas) * 100 * wetKgMol) / (GAS_CONSTANT * kelvin(gas.tempC));
+}
+
+/**
+ * Litres in the duct for each dry litre at the reference: (p_ref / p)·(T / T_ref) / (1 − h).
+ * Dry gas at 150 °C and 1013 hPa, against normal conditions: 1.5495.
+ */
+export function expansion(gas: Gas, reference: Reference): number {
+  const pressure = reference.pressureHPa / absoluteHPa(gas);
+  const temperature = kelvin(gas.tempC) / kelvin(reference.tempC);
+  return (pressure * temperature) / (1 - gas.moisturePct / 100);
+}

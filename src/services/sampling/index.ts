@@ -1,0 +1,5 @@
+export * from './flow';
+export * from './gas';
+export * from './layout';
+export * from './nozzle';
+export * from './section';

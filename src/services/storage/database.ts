@@ -1,0 +1,48 @@
+import type {KeyValueStore} from '../platform/types';
+import {
+  calculationSchema,
+  preferencesSchema,
+  type Calculation,
+  type Preferences,
+} from '../records/calculation';
+import {openEditorSchema, type OpenEditor} from '../records/draft';
+import {
+  ductSchema,
+  nozzleSchema,
+  pitotSchema,
+  type Duct,
+  type Nozzle,
+  type Pitot,
+} from '../records/library';
+import type {z} from 'zod';
+import {Collection} from './collection';
+import {createQueue} from './queue';
+
+export type Database = {
+  calculations: Collection<Calculation>;
+  editor: Collection<OpenEditor>;
+  ducts: Collection<Duct>;
+  pitots: Collection<Pitot>;
+  nozzles: Collection<Nozzle>;
+  preferences: Collection<Preferences>;
+};
+
+/** Reads every collection. Never rejects: each one shows its own trouble. */
+export async function openDatabase(store: KeyValueStore): Promise<Database> {
+  const queue = createQueue();
+  const collection = <T extends {id: string}>(
+    key: string,
+    schema: z.ZodType<T>,
+    label = key,
+  ): Collection<T> => new Collection(store, queue, {key, label, schema});
+  const database = {
+    calculations: collection('calculations', calculationSchema),
+    editor: collection('editor', openEditorSchema, 'editor contents'),
+    ducts: collection('ducts', ductSchema),
+    pitots: collection('pitots', pitotSchema),
+    nozzles: collection('nozzles', nozzleSchema),
+    preferences: collection('preferences', preferencesSchema),
+  };
+  await Promise.all(Object.values(database).map(each => each.load()));
+  return database;
+}

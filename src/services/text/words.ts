@@ -1,0 +1,36 @@
+/** "1 point", "8 points". */
+export function counted(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** "a", "a and b", "a, b and c". */
+export function listed(items: readonly (string | number)[]): string {
+  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
+export function capitalised(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+const MOST_NAMED = 8;
+
+/** "point 4", "points 1 and 4", or the first few and how many more. */
+export function numbered(noun: string, numbers: readonly number[]): string {
+  const named =
+    numbers.length > MOST_NAMED
+      ? [...numbers.slice(0, MOST_NAMED - 1), `${numbers.length - MOST_NAMED + 1} more`]
+      : numbers;
+  return `${noun}${numbers.length === 1 ? '' : 's'} ${listed(named)}`;
+}
+
+/** Text without case or accents, for searching and sorting. */
+export function folded(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+export function messageOf(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}

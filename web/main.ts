@@ -1,0 +1,6 @@
+import {createElement} from 'react';
+import {createRoot} from 'react-dom/client';
+import App from '../App';
+
+const root = document.getElementById('root');
+if (root) createRoot(root).render(createElement(App));
