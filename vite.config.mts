@@ -11,5 +11,12 @@ export default defineConfig({
     alias: {'react-native': 'react-native-web'},
     extensions: [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS, '.json'],
   },
-  build: {outDir: '../dist/app', emptyOutDir: true, chunkSizeWarningLimit: 2000},
+  build: {
+    outDir: '../dist/app',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 2000,
+    rolldownOptions: {
+      onwarn: (warning, warn) => warning.code === 'MODULE_LEVEL_DIRECTIVE' || warn(warning),
+    },
+  },
 });

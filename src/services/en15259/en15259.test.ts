@@ -1,6 +1,7 @@
+import {readFileSync} from 'node:fs';
 import fc from 'fast-check';
-import {check, correct, relocation} from '.';
-import {layOut} from '../sampling';
+import {check, correct, relocation, RULES, sharedSpotNote, statusOf, suggestGrid} from '.';
+import {ductFlow, layOut} from '../sampling';
 
 const run = {upstreamStraightMm: 60000, downstreamStraightMm: 60000};
 const round = (diameterMm, more = {}) => ({shape: 'circular', diameterMm, ...run, ...more});
@@ -57,3 +58,125 @@ test('one correction mends everything, and a second changes nothing', () => {
     {seed: 15259},
   );
 });
+
+test.each([
+  [round(1200), 4, [80, 300, 900, 1120]],
+  // Depths printed in a public Chilean stack-test report.
+  [round(540), 4, [36, 135, 405, 504]],
+  [box(2500, 1000), 3, [167, 500, 833]],
+])('lays out %j', (section, each, depths) => {
+  expect(plan(section, 1, each).points.map(point => point.depthMm)).toEqual(depths);
+});
+
+test.each([
+  [round(349), 1, 1],
+  [round(350), 2, 2],
+  [round(1600), 2, 4],
+  [round(1601), 2, 6],
+  [round(1954), 2, 6],
+  [round(1955), 2, 8],
+  [round(2000), 2, 8],
+  [round(2001), 2, 10],
+  [box(399, 250), 1, 1],
+  [box(400, 250), 2, 2],
+  [box(1000, 1000), 2, 2],
+  [box(1001, 1000), 3, 3],
+  [box(2000, 1000), 3, 3],
+  [box(2001, 1000), 4, 3],
+])('suggests for %j', (section, lines, pointsPerLine) =>
+  expect(suggestGrid(section)).toEqual({lines, pointsPerLine}),
+);
+
+test.each([
+  [80, 'noncompliant'],
+  [99, 'noncompliant'],
+  [100, 'compliant'],
+])('Ø %i is %s', (diameter, status) => {
+  expect(statusOf(check(round(diameter), plan(round(diameter), 1, 1)))).toBe(status);
+});
+
+test.each([
+  [74, ['wall-distance']],
+  [75, []],
+])('3 percent of Ø 2500 against %i mm', (depthMm, failed) => {
+  const section = round(2500);
+  const points = plan(section, 2, 10).points.map(point => ({...point, depthMm}));
+  expect(failures(section, {lines: 2, pointsPerLine: 10, points})).toEqual(failed);
+});
+
+test('points on one spot are kept, with a note', () => {
+  const mended = correct(round(400), plan(round(400), 2, 10)).plan;
+  expect(mended.points.slice(0, 2).map(point => point.depthMm)).toEqual([50, 50]);
+  expect(sharedSpotNote(mended)).toContain('Points 1 and 2 share one spot');
+});
+
+test('a zero reading fails and counts in the mean: three quarters of 13.0 m/s', () => {
+  const gas = {
+    coefficientKp: 0.84,
+    tempC: 150,
+    staticHPa: 0,
+    baroHPa: 1013,
+    molarMass: 28.96,
+    moisturePct: 0,
+    deltaPPa: [100, 100, 100, 0],
+  };
+  expect(failures(round(800), plan(round(800), 2, 2), gas)).toEqual([
+    'min-pressure',
+    'velocity-ratio',
+  ]);
+  expect(ductFlow(round(800), gas).velocityMs).toBeCloseTo(9.75, 1);
+});
+
+test('a failing length never looks like the limit', () => {
+  expect(check(round(1200, {upstreamStraightMm: 5999}), plan(round(1200), 2, 4))[0].measured).toBe(
+    '5,999 mm (4.999 Dh)',
+  );
+});
+
+test('replaying the change list gives the corrected plan', () => {
+  const side = fc.integer({min: 100, max: 2000});
+  fc.assert(
+    fc.property(side, side, fc.integer({min: 1, max: 12}), (width, depth, count) => {
+      const section = box(width, depth);
+      const {plan: after, corrections} = correct(section, plan(section, count, count));
+      const valueOf = (field, old) =>
+        Number(
+          corrections.find(c => c.field === field && c.oldValue === String(old))?.newValue ?? old,
+        );
+      const replayed = layOut(section, after).points.map((point, i) => ({
+        ...point,
+        depthMm: valueOf(`Point ${i + 1}`, point.depthMm),
+        offsetMm: valueOf(`Line ${point.line}`, point.offsetMm),
+      }));
+      expect([valueOf('Points', count * count), replayed]).toEqual([
+        after.points.length,
+        after.points,
+      ]);
+    }),
+    {seed: 15259},
+  );
+});
+
+test('ports moved by the suggested distance pass', () => {
+  const length = fc.integer({min: 0, max: 120000}).map(tenths => tenths / 10);
+  fc.assert(
+    fc.property(length, length, length, (up, down, outlet) => {
+      const moved = x =>
+        round(800, {
+          upstreamStraightMm: up + x,
+          downstreamStraightMm: down - x,
+          distanceToOutletMm: outlet - x,
+        });
+      const place = relocation(moved(0));
+      fc.pre(place !== undefined && 'fromMm' in place);
+      expect(
+        [place.fromMm, place.toMm].flatMap(x => failures(moved(x), plan(moved(x), 2, 2))),
+      ).toEqual([]);
+    }),
+    {seed: 15259},
+  );
+});
+
+test.each(RULES)('$rule is documented', ({rule}) =>
+  expect(readFileSync('docs/en15259.md', 'utf8')).toContain(`\`${rule}\``),
+);

@@ -1,0 +1,71 @@
+import {calculationSchema} from './calculation';
+import {draftOf, newDraft} from './draft';
+import {typeInSection} from './duct';
+import {settled, withGridForm, withProposalAccepted, withReading, withSection} from './edits';
+import {QUANTITIES} from './quantities';
+import {readDraft} from './readDraft';
+import {stamp} from './stamps';
+import {readNumber} from './typedNumber';
+
+test.each([
+  ['coefficientKp', '0,84', 0.84],
+  ['diameterMm', ' 1 200 ', 1200],
+  ['diameterMm', '1.200', 1200],
+  ['diameterMm', '800 mm', 800],
+  ['upstreamStraightMm', '6,000', 6000],
+  ['tempC', '−5', -5],
+  ['tempC', '+5', 5],
+  ['baroHPa', '1.013,25', 1013.25],
+  ['deltaPPa', '5.1250', 5.125],
+])('%s reads "%s"', (id, text, value) => expect(readNumber(text, QUANTITIES[id])).toEqual({value}));
+
+test.each([
+  ['upstreamStraightMm', '60.000', 'can mean'],
+  ['upstreamStraightMm', '6', 'metres'],
+  ['diameterMm', '12abc', 'abc'],
+  ['diameterMm', '1.2.3', 'decimal mark'],
+  ['diameterMm', '1e999', 'Exponents'],
+  ['baroHPa', '101.3', 'kPa'],
+  ['staticHPa', '-150', 'Which'],
+])('%s refuses "%s"', (id, text, cause) =>
+  expect(readNumber(text, QUANTITIES[id]).problem.message).toContain(cause),
+);
+
+const type = (draft, field, text) => withSection(draft, typeInSection(draft.section, field, text));
+function duct(diameter, points) {
+  const run = type(
+    type(newDraft(stamp()), 'upstreamStraightMm', '20000'),
+    'downstreamStraightMm',
+    '20000',
+  );
+  return withGridForm(type(run, 'diameterMm', diameter), {lines: '2', points});
+}
+const accept = draft => withProposalAccepted({...draft, proposing: true});
+const status = draft => readDraft(draft).assessment.verdict.status;
+const read = (draft, ...texts) =>
+  texts.reduce((d, text, i) => withReading(d, readDraft(d).grid, i, text), draft);
+
+test('a passing value costs no correction; settling on another size drops it', () => {
+  const corrected = accept(duct('1200', '4'));
+  expect(status(type(type(corrected, 'diameterMm', '120'), 'diameterMm', '1200'))).toBe(
+    'corrected',
+  );
+  expect(status(type(settled(type(corrected, 'diameterMm', '1250')), 'diameterMm', '1200'))).toBe(
+    'compliant',
+  );
+});
+
+test('an earlier traverse fails until the new one is complete', () => {
+  const corrected = accept(read(duct('1200', '4'), '100', '100', '100', '0'));
+  expect(status(read(corrected, ...Array(7).fill('90')))).toBe('noncompliant');
+  expect(status(read(corrected, ...Array(8).fill('90')))).toBe('corrected');
+});
+
+test('a 20-point calculation reopens unchanged, and 800 fit in 1.9 MB', () => {
+  const {calculation} = readDraft(read(accept(duct('2500', '12')), ...Array(20).fill('123.4560')));
+  const text = JSON.stringify({...calculation, updatedAt: calculation.createdAt});
+  expect(readDraft(draftOf(calculationSchema.parse(JSON.parse(text)))).calculation).toEqual(
+    calculation,
+  );
+  expect(Buffer.byteLength(text) * 800).toBeLessThan(1_900_000);
+});

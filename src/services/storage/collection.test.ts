@@ -1,0 +1,53 @@
+import {z} from 'zod';
+import {Collection} from './collection';
+import {createQueue} from './queue';
+
+const schema = z.object({id: z.string()});
+const stored = (...items) => JSON.stringify({version: 1, items});
+
+async function open(values, failAt = -1) {
+  let calls = 0;
+  const step = async job => {
+    if (calls++ === failAt) throw new Error('disk');
+    return job();
+  };
+  const store = {
+    getItem: key => step(() => values[key] ?? null),
+    setItem: (key, text) => step(() => void (values[key] = text)),
+  };
+  const collection = new Collection(store, createQueue(), {key: 'k', label: 'things', schema});
+  await collection.load();
+  return collection;
+}
+
+describe.each([
+  ['whole', stored({id: 'old'})],
+  ['damaged', stored({id: 'old'}, {id: 7})],
+])('%s data', (kind, text) => {
+  test.each([0, 1, 2, 3, 4, 5, 6])('loses nothing when storage call %i fails', async failAt => {
+    const values = {k: text};
+    const saved = await (await open(values, failAt)).save({id: 'new'}).then(
+      () => true,
+      () => false,
+    );
+    const {items} = await open(values);
+    expect(items.map(item => item.id)).toEqual(saved ? ['new', 'old'] : ['old']);
+    expect(Object.values(values).includes(text)).toBe(kind === 'damaged' || !saved);
+  });
+});
+
+test('corrupt JSON is set aside, and still offered after a restart', async () => {
+  const values = {k: '{"version":1,"ite'};
+  await open(values);
+  expect(await (await open(values)).setAsideText()).toBe('{"version":1,"ite');
+});
+
+test('a newer format is not written over', async () => {
+  const values = {k: '{"version":2}'};
+  await expect((await open(values)).save({id: 'a'})).rejects.toThrow('newer version');
+  expect(values).toEqual({k: '{"version":2}'});
+});
+
+test('the size limit counts UTF-8 bytes', async () => {
+  await expect((await open({})).save({id: 'é'.repeat(950_000)})).rejects.toThrow('1.9 MB');
+});
