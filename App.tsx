@@ -5,6 +5,7 @@ import {AppNavigator} from './src/navigation/AppNavigator';
 import {ServicesContext} from './src/screens/shared/services';
 import {startServices, type Services} from './src/services';
 import {device} from './src/services/platform';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 
 export default function App(): ReactElement {
   const [services, setServices] = useState<Services>();
@@ -12,9 +13,11 @@ export default function App(): ReactElement {
     startServices(device).then(setServices);
   }, []);
   return (
-    <SafeAreaProvider>
-      <StatusBar barStyle="dark-content" />
-      <ServicesContext value={services}>{services && <AppNavigator />}</ServicesContext>
-    </SafeAreaProvider>
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StatusBar barStyle="dark-content" />
+        <ServicesContext value={services}>{services && <AppNavigator />}</ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }

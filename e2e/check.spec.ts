@@ -1,24 +1,6 @@
-import {spawn} from 'node:child_process';
-import {once} from 'node:events';
-import {test as base, expect} from '@playwright/test';
+import {expect} from '@playwright/test';
+import {button, enter, field, status, test} from './app';
 
-const test = base.extend({
-  page: async ({page}, run) => {
-    const server = spawn(process.execPath, ['dist/serve.mjs'], {env: {...process.env, PORT: '0'}});
-    const [line] = await once(server.stdout, 'data');
-    await page.goto(/http:\S+/.exec(String(line))[0]);
-    await run(page);
-    server.kill();
-  },
-});
-
-const button = (page, name) => page.getByRole('button', {name, exact: true});
-const field = (page, name) => page.getByRole('textbox', {name: new RegExp(`^${name}`)});
-const status = page => page.getByTestId('status').filter({visible: true});
-async function enter(page, values) {
-  await button(page, 'New calculation').click();
-  for (const [name, text] of Object.entries(values)) await field(page, name).fill(text);
-}
 const FOUR_POINTS = {Diameter: '1200', Upstream: '8000', Downstream: '8000', Points: '4'};
 async function corrected(page) {
   await enter(page, FOUR_POINTS);

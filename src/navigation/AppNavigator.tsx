@@ -12,9 +12,11 @@ import {EditorScreen} from '../screens/calculate/EditorScreen';
 import {HomeScreen} from '../screens/calculate/HomeScreen';
 import {PositionsScreen} from '../screens/calculate/PositionsScreen';
 import {ResultScreen} from '../screens/calculate/ResultScreen';
-import {InstrumentsScreen, LibrariesScreen, ReportsScreen} from '../screens/EmptyTabs';
+import {InstrumentsScreen, ReportsScreen} from '../screens/EmptyTabs';
 import {useServices} from '../screens/shared/services';
 import type {Routes} from './routes';
+import {DuctScreen, NozzleScreen, PitotScreen} from '../screens/libraries/FormScreens';
+import {LibrariesScreen} from '../screens/libraries/LibrariesScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator();
@@ -90,6 +92,9 @@ export function AppNavigator(): ReactElement {
           component={PositionsScreen}
           options={{title: 'Probe positions'}}
         />
+        <Stack.Screen name="Duct" component={DuctScreen} />
+        <Stack.Screen name="Pitot" component={PitotScreen} />
+        <Stack.Screen name="Nozzle" component={NozzleScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,10 +1,15 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Draft} from '../services/records/draft';
+import type {Section} from '../services/sampling';
 
 export type Routes = {
   Tabs: undefined;
   /** `resumed` is the draft as it stood before a restart. */
   Editor: {opened: Draft; resumed?: Draft};
+  /** A new duct starts from `section` when it is given. */
+  Duct: {id?: string; section?: Section};
+  Pitot: {id?: string};
+  Nozzle: {id?: string};
   Result: {id: string};
   Positions: {id: string};
 };

@@ -1,16 +1,6 @@
 import type {ReactElement} from 'react';
 import {EmptyState} from '../components/base/EmptyState';
 
-export function LibrariesScreen(): ReactElement {
-  return (
-    <EmptyState
-      icon="libraries"
-      title="No library items"
-      text="This version has no libraries. Enter each duct in its calculation."
-    />
-  );
-}
-
 export function InstrumentsScreen(): ReactElement {
   return (
     <EmptyState

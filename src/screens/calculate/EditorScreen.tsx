@@ -1,7 +1,6 @@
-import {usePreventRemove, type NavigationAction} from '@react-navigation/native';
 import {useCallback, useEffect, useRef, useState, type ReactElement} from 'react';
 import type {ViewInstance} from 'react-native';
-import {Dialog} from '../../components/base/Dialog';
+import {Button} from '../../components/base/Button';
 import {Failure} from '../../components/base/Notice';
 import {Page, usePageController} from '../../components/base/Page';
 import {Panel} from '../../components/base/Panel';
@@ -27,6 +26,9 @@ import {ReadingsPanel} from './ReadingsPanel';
 import {SaveQuestion, withAnswer} from './SaveQuestion';
 import {useDraft} from './useDraft';
 import {useShareStatement} from './useShareStatement';
+import {useLeaveGuard} from '../shared/useLeaveGuard';
+import {DuctPicker} from './DuctPicker';
+import {SamplingPanels} from './SamplingPanels';
 
 const UNKEPT = 'This form could not be stored, so it would not survive a restart.';
 
@@ -41,9 +43,8 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
   const statement = useShareStatement(draft.name);
   const [asking, setAsking] = useState(false);
   const [saved, setSaved] = useState(false);
-  const [leaving, setLeaving] = useState<NavigationAction>();
+  const guard = useLeaveGuard(changed && !saved);
 
-  usePreventRemove(changed && !saved, ({data}) => setLeaving(data.action));
   // If this write fails, the worst outcome is that the editor opens again after a restart.
   useEffect(() => () => void editorKeeper.keep(undefined).catch(() => undefined), [editorKeeper]);
   useEffect(() => {
@@ -51,7 +52,7 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
   }, [saved, navigation, draft.id]);
 
   const save = (next: Draft, unanswered = false): void => {
-    const read = readDraft(next);
+    const read = readDraft(next, database.nozzles.items);
     const {calculation} = read;
     const mustAsk =
       Boolean(read.proposal) || (read.assessment?.verdict.heldForAnswer === true && !unanswered);
@@ -99,6 +100,7 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
   return (
     <Page controller={page} footer={footer}>
       <Panel title="Duct">
+        <DuctPicker draft={draft} edit={edit} />
         <SectionFields
           form={draft.section}
           problems={problems}
@@ -109,6 +111,14 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
             asksHere && <OutletQuestion reason={OUTLET_QUESTION_REASON} onAnswer={answer} />
           }
         />
+        {!draft.duct && (
+          <Button
+            kind="quiet"
+            label="Add duct to library"
+            disabled={!state.section}
+            onPress={() => navigation.navigate('Duct', {section: state.section})}
+          />
+        )}
       </Panel>
       <PointsPanel {...editing} />
       <ReadingsPanel {...editing} startsOpen={hasFlowReadings(draft)} />
@@ -139,16 +149,9 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
         />
         <Failure text={unkept ? UNKEPT : undefined} />
       </Panel>
+      <SamplingPanels {...editing} onAddPitot={() => navigation.navigate('Pitot', {})} />
       {asking && <SaveQuestion draft={draft} onSave={save} onClose={() => setAsking(false)} />}
-      {leaving && (
-        <Dialog
-          title="Leave without saving?"
-          text="Your changes will be lost."
-          closeLabel="Keep editing"
-          onClose={() => setLeaving(undefined)}
-          actions={[{kind: 'danger', label: 'Leave', onPress: () => navigation.dispatch(leaving)}]}
-        />
-      )}
+      {guard}
     </Page>
   );
 }

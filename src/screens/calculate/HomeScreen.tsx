@@ -18,7 +18,7 @@ import {useServices} from '../shared/services';
 import {StorageNotice} from '../shared/StorageNotice';
 
 export function HomeScreen({navigation}: TabProps): ReactElement {
-  const {calculations, editor} = useServices().database;
+  const {calculations, editor, preferences} = useServices().database;
   const items = useStore(calculations.state, state => state.items);
   const row = ({item}: {item: Calculation}): ReactElement => {
     const {verdict} = assess(item);
@@ -43,7 +43,9 @@ export function HomeScreen({navigation}: TabProps): ReactElement {
           kind="primary"
           icon="add"
           label="New calculation"
-          onPress={() => navigation.navigate('Editor', {opened: newDraft(stamp())})}
+          onPress={() =>
+            navigation.navigate('Editor', {opened: newDraft(stamp(), preferences.items[0]?.basis)})
+          }
         />
       }
     >
@@ -54,6 +56,7 @@ export function HomeScreen({navigation}: TabProps): ReactElement {
           <>
             <StorageNotice of={calculations} />
             <StorageNotice of={editor} />
+            <StorageNotice of={preferences} />
           </>
         }
         ListEmptyComponent={

@@ -14,7 +14,7 @@ import type {StackProps} from '../../navigation/routes';
 import {assess} from '../../services/records/assessment';
 import {draftForNewVisit} from '../../services/records/copies';
 import {draftOf} from '../../services/records/draft';
-import {describeDuct} from '../../services/records/duct';
+import {describeDuct, describeOrigin} from '../../services/records/duct';
 import {positionsKey, positionsOf} from '../../services/records/positions';
 import {stamp} from '../../services/records/stamps';
 import {describeGrid} from '../../services/sampling';
@@ -22,6 +22,11 @@ import {useServices} from '../shared/services';
 import {useAction} from '../shared/useAction';
 import {SuggestedMoves} from './PointsPanel';
 import {useShareStatement} from './useShareStatement';
+import {ResultFigures} from '../../components/check/ResultFigures';
+import {calculationParts} from '../../services/export/calculation';
+import {describePitot} from '../../services/records/library';
+import {resultsOf} from '../../services/records/results';
+import {ShareDialog} from '../shared/ShareDialog';
 
 export function ResultScreen({navigation, route}: StackProps<'Result'>): ReactElement | null {
   const {calculations, pitots} = useServices().database;
@@ -32,6 +37,7 @@ export function ResultScreen({navigation, route}: StackProps<'Result'>): ReactEl
   const statement = useShareStatement(calculation?.name ?? '');
   const removal = useAction();
   const [deleting, setDeleting] = useState(false);
+  const [sharing, setSharing] = useState(false);
   if (!calculation) return null;
 
   const assessment = assess(calculation);
@@ -44,12 +50,15 @@ export function ResultScreen({navigation, route}: StackProps<'Result'>): ReactEl
       footer={
         <>
           <Failure text={statement.failure} />
-          <Button
-            kind="primary"
-            icon="calculate"
-            label="View positions"
-            onPress={() => navigation.navigate('Positions', {id})}
-          />
+          <ButtonRow>
+            <Button
+              grow
+              kind="primary"
+              label="View positions"
+              onPress={() => navigation.navigate('Positions', {id})}
+            />
+            <Button grow label="Share" onPress={() => setSharing(true)} />
+          </ButtonRow>
         </>
       }
     >
@@ -76,6 +85,15 @@ export function ResultScreen({navigation, route}: StackProps<'Result'>): ReactEl
           />
           <Button grow kind="danger" label="Delete" onPress={() => setDeleting(true)} />
         </ButtonRow>
+      </Panel>
+      <Panel title="Results">
+        {calculation.pitot && (
+          <Text
+            face="small"
+            tone="muted"
+          >{`${describeOrigin(calculation.pitot)} · ${describePitot(calculation.pitot)}`}</Text>
+        )}
+        <ResultFigures results={resultsOf(calculation, assessment)} />
       </Panel>
       <Panel title="EN 15259 check">
         <CompliancePanel section={section} verdict={verdict} onShareStatement={statement.share}>
@@ -108,6 +126,14 @@ export function ResultScreen({navigation, route}: StackProps<'Result'>): ReactEl
         </Text>
         <SuggestedMoves assessment={assessment} />
       </Panel>
+      {sharing && (
+        <ShareDialog
+          kind="calculation"
+          name={calculation.name}
+          parts={calculationParts(calculation)}
+          onClose={() => setSharing(false)}
+        />
+      )}
       {deleting && (
         <Dialog
           title="Delete this calculation?"

@@ -2,6 +2,7 @@ import {useEffect, useMemo, useState} from 'react';
 import {hasChanges, type Draft} from '../../services/records/draft';
 import {readDraft, type DraftState} from '../../services/records/readDraft';
 import {useServices} from '../shared/services';
+import {useStore} from 'zustand';
 
 export type Edit = (edit: (draft: Draft) => Draft) => void;
 export type DraftProps = {draft: Draft; state: DraftState; edit: Edit};
@@ -11,10 +12,11 @@ export function useDraft(
   opened: Draft,
   resumed = opened,
 ): DraftProps & {changed: boolean; unkept: boolean} {
-  const {editorKeeper} = useServices();
+  const {editorKeeper, database} = useServices();
+  const nozzles = useStore(database.nozzles.state, library => library.items);
   const [draft, edit] = useState(resumed);
   const [unkept, setUnkept] = useState(false);
-  const state = useMemo(() => readDraft(draft), [draft]);
+  const state = useMemo(() => readDraft(draft, nozzles), [draft, nozzles]);
   useEffect(() => {
     editorKeeper.keep({id: 'editor', draft, opened}).then(
       () => setUnkept(false),

@@ -6,6 +6,9 @@ import {readSection, sectionSchema, type SectionForm} from './duct';
 import {FormReader, nameSchema, type FormResult} from './form';
 import {numberSchema} from './quantities';
 
+export const KP_FORMULA =
+  'v = Kp·√(2·Δp / ρ). If the certificate gives Kp², enter its square root.';
+
 export const stampsShape = {
   id: z.string().min(1),
   createdAt: z.iso.datetime(),

@@ -1,0 +1,42 @@
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {Animated, StyleSheet, View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import {colours} from '../theme';
+
+const DISTANCE = 80;
+
+/** A row that slides left, and asks to be deleted when it is let go far enough. */
+export function Swipe({
+  onSwipe,
+  children,
+}: {
+  onSwipe: () => void;
+  children: ReactNode;
+}): ReactElement {
+  const [shift] = useState(() => new Animated.Value(0));
+  // In a browser the release would otherwise also count as a click on the row.
+  const [sliding, setSliding] = useState(false);
+  const pan = usePanGesture({
+    activeOffsetX: -12,
+    failOffsetY: [-12, 12],
+    onActivate: () => setSliding(true),
+    onUpdate: event => shift.setValue(Math.min(0, event.translationX)),
+    onDeactivate: event => {
+      shift.setValue(0);
+      setSliding(false);
+      if (event.translationX < -DISTANCE) onSwipe();
+    },
+  });
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View style={styles.behind}>
+        <Animated.View style={{transform: [{translateX: shift}]}}>
+          {children}
+          {sliding && <View style={StyleSheet.absoluteFill} />}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({behind: {backgroundColor: colours.fail}});

@@ -1,0 +1,101 @@
+import type {ReactElement} from 'react';
+import {Text} from '../../components/base/Text';
+import {Field} from '../../components/form/Field';
+import {NumberField} from '../../components/form/NumberField';
+import {SectionFields} from '../../components/form/SectionFields';
+import {Select} from '../../components/form/Select';
+import type {StackProps} from '../../navigation/routes';
+import {sectionForm} from '../../services/records/duct';
+import {KP_FORMULA, readDuct, readNozzle, readPitot} from '../../services/records/library';
+import {QUANTITIES} from '../../services/records/quantities';
+import {stamp} from '../../services/records/stamps';
+import {textOf} from '../../services/records/typedNumber';
+import {mm} from '../../services/text/numbers';
+import {useServices} from '../shared/services';
+import {ItemForm} from './ItemForm';
+
+const TYPES = [
+  {value: 'S', label: 'Type S'},
+  {value: 'L', label: 'Type L'},
+] as const;
+
+export function DuctScreen({route: {params}}: StackProps<'Duct'>): ReactElement {
+  const {ducts} = useServices().database;
+  const old = ducts.find(params.id);
+  return (
+    <ItemForm
+      initial={{name: old?.name ?? '', section: sectionForm(old?.section ?? params.section)}}
+      read={readDuct}
+      save={value => ducts.save({...value, ...stamp(old)})}
+    >
+      {({form, problems, edit, bind}) => (
+        <>
+          <Field {...bind('name')} label="Name" value={form.name} />
+          <SectionFields
+            form={form.section}
+            problems={problems}
+            onEdit={change => edit(was => ({...was, section: change(was.section)}))}
+          />
+        </>
+      )}
+    </ItemForm>
+  );
+}
+
+export function PitotScreen({route}: StackProps<'Pitot'>): ReactElement {
+  const {pitots} = useServices().database;
+  const old = pitots.find(route.params.id);
+  const initial = {
+    name: old?.name ?? '',
+    type: old?.type ?? 'S',
+    coefficientKp: textOf(old?.coefficientKp, QUANTITIES.coefficientKp),
+    serial: old?.serial ?? '',
+  };
+  return (
+    <ItemForm
+      initial={initial}
+      read={readPitot}
+      save={value => pitots.save({...value, ...stamp(old)})}
+    >
+      {({form, edit, bind}) => (
+        <>
+          <Field {...bind('name')} label="Name" value={form.name} next="coefficientKp" />
+          <Select
+            label="Type"
+            value={form.type}
+            options={TYPES}
+            onChange={type => edit(was => ({...was, type}))}
+          />
+          <NumberField {...bind('coefficientKp')} value={form.coefficientKp} next="serial" />
+          <Text face="small" tone="muted">
+            {KP_FORMULA}
+          </Text>
+          <Field {...bind('serial')} label="Serial number" hint="Optional" value={form.serial} />
+        </>
+      )}
+    </ItemForm>
+  );
+}
+
+export function NozzleScreen({route}: StackProps<'Nozzle'>): ReactElement {
+  const {nozzles} = useServices().database;
+  const old = nozzles.find(route.params.id);
+  const initial = {
+    nozzleMm: textOf(old?.diameterMm, QUANTITIES.nozzleMm),
+    label: old && old.label !== mm(old.diameterMm) ? old.label : '',
+  };
+  return (
+    <ItemForm
+      initial={initial}
+      read={readNozzle}
+      save={value => nozzles.save({...value, ...stamp(old)})}
+    >
+      {({form, bind}) => (
+        <>
+          <NumberField {...bind('nozzleMm')} value={form.nozzleMm} next="label" />
+          <Field {...bind('label')} label="Label" hint="Optional" value={form.label} />
+        </>
+      )}
+    </ItemForm>
+  );
+}

@@ -1,0 +1,142 @@
+import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
+import {useStore} from 'zustand';
+import {Button} from '../../components/base/Button';
+import {EmptyState} from '../../components/base/EmptyState';
+import {List} from '../../components/base/List';
+import {Frame} from '../../components/base/Page';
+import {Panel} from '../../components/base/Panel';
+import {Row} from '../../components/base/Row';
+import {Swipe} from '../../components/base/Swipe';
+import {Field} from '../../components/form/Field';
+import {Segments} from '../../components/form/Segments';
+import type {TabProps} from '../../navigation/routes';
+import {describeNozzle, describePitot, indexByName} from '../../services/records/library';
+import {describeSize} from '../../services/sampling';
+import type {Collection} from '../../services/storage/collection';
+import {useServices} from '../shared/services';
+import {StorageNotice} from '../shared/StorageNotice';
+import {DeleteDialog} from './DeleteDialog';
+
+const KINDS = [
+  {value: 'Duct', label: 'Ducts'},
+  {value: 'Pitot', label: 'Pitots'},
+  {value: 'Nozzle', label: 'Nozzles'},
+] as const;
+
+type Props<T extends {id: string}> = {
+  collection: Collection<T>;
+  noun: string;
+  nameOf: (item: T) => string;
+  detailOf?: (item: T) => string;
+  onOpen: (id?: string) => void;
+  segments: ReactNode;
+};
+
+const byName = (item: {name: string}): string => item.name;
+
+function Library<T extends {id: string}>({
+  collection,
+  noun,
+  nameOf,
+  detailOf,
+  onOpen,
+  segments,
+}: Props<T>): ReactElement {
+  const items = useStore(collection.state, state => state.items);
+  const search = useMemo(() => indexByName(items, nameOf), [items, nameOf]);
+  const [query, setQuery] = useState('');
+  const [doomed, setDoomed] = useState<T>();
+  const row = ({item}: {item: T}): ReactElement => (
+    <Swipe onSwipe={() => setDoomed(item)}>
+      <Row
+        title={nameOf(item)}
+        detail={detailOf?.(item)}
+        onPress={() => onOpen(item.id)}
+        trailing={
+          <Button
+            kind="quiet"
+            icon="delete"
+            iconOnly
+            label={`Delete ${nameOf(item)}`}
+            onPress={() => setDoomed(item)}
+          />
+        }
+      />
+    </Swipe>
+  );
+  const empty =
+    items.length === 0 ? (
+      <EmptyState
+        icon="libraries"
+        title={`Add your first ${noun}`}
+        text="Enter it once, then use it in any calculation."
+      />
+    ) : (
+      <EmptyState icon="search" title="Nothing found" text="Try fewer letters." />
+    );
+  return (
+    <Frame
+      inTab
+      footer={<Button kind="primary" icon="add" label={`Add ${noun}`} onPress={() => onOpen()} />}
+    >
+      <List
+        data={search(query)}
+        renderItem={row}
+        ListEmptyComponent={empty}
+        ListHeaderComponent={
+          <Panel>
+            {segments}
+            <Field
+              field="search"
+              label="Search"
+              value={query}
+              onChange={(_, text) => setQuery(text)}
+            />
+            <StorageNotice of={collection} />
+          </Panel>
+        }
+      />
+      {doomed && (
+        <DeleteDialog
+          id={doomed.id}
+          name={nameOf(doomed)}
+          remove={() => collection.remove(doomed.id)}
+          onClose={() => setDoomed(undefined)}
+        />
+      )}
+    </Frame>
+  );
+}
+
+export function LibrariesScreen({navigation}: TabProps): ReactElement {
+  const {ducts, pitots, nozzles} = useServices().database;
+  const [kind, setKind] = useState<(typeof KINDS)[number]['value']>('Duct');
+  const shared = {
+    noun: kind.toLowerCase(),
+    onOpen: (id?: string) => navigation.navigate(kind, {id}),
+    segments: (
+      <Segments label="Library" hideLabel value={kind} options={KINDS} onChange={setKind} />
+    ),
+  };
+  if (kind === 'Duct')
+    return (
+      <Library
+        key={kind}
+        {...shared}
+        collection={ducts}
+        nameOf={byName}
+        detailOf={duct => describeSize(duct.section)}
+      />
+    );
+  if (kind === 'Pitot')
+    return (
+      <Library
+        key={kind}
+        {...shared}
+        collection={pitots}
+        nameOf={byName}
+        detailOf={describePitot}
+      />
+    );
+  return <Library key={kind} {...shared} collection={nozzles} nameOf={describeNozzle} />;
+}
