@@ -96,3 +96,31 @@ test('an open editor survives a restart, and leaving asks first', async ({page})
   await button(page, 'Leave').click();
   await expect(page.getByText('No calculations yet')).toBeVisible();
 });
+
+test('a calculation is edited, duplicated and deleted', async ({page}, info) => {
+  await corrected(page);
+  await button(page, 'Save').click();
+  await button(page, 'Edit').click();
+  await field(page, 'Port length').fill('100');
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('table-row').first()).toHaveText('1180180');
+  await button(page, 'Duplicate').click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', {name: /\(copy\)/})).toBeVisible();
+  await button(page, 'Delete').click();
+  await page.getByRole('dialog').getByRole('button', {name: 'Delete'}).click();
+  await expect(page.getByRole('button', {name: /Ø 1,200 mm/})).toHaveCount(1);
+  await page.screenshot({path: info.outputPath('home.png')});
+});
+
+test('20 points are all numbered, with the outer ones held clear of the wall', async ({
+  page,
+}, info) => {
+  await enter(page, {Diameter: '2500', Upstream: '20000', Downstream: '20000'});
+  await button(page, 'Save').click();
+  await button(page, 'View positions').click();
+  await expect(page.getByTestId('probe-diagram').locator('text')).toHaveCount(20);
+  await button(page, 'Previous').click();
+  await expect(page.getByTestId('depth')).toHaveText('Depth 2425 mm');
+  await page.screenshot({path: info.outputPath('twenty.png')});
+});

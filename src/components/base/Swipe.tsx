@@ -4,6 +4,7 @@ import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {colours} from '../theme';
 
 const DISTANCE = 80;
+const CLICK_MS = 100;
 
 /** A row that slides left, and asks to be deleted when it is let go far enough. */
 export function Swipe({
@@ -11,10 +12,10 @@ export function Swipe({
   children,
 }: {
   onSwipe: () => void;
-  children: ReactNode;
+  children: (sliding: boolean) => ReactNode;
 }): ReactElement {
   const [shift] = useState(() => new Animated.Value(0));
-  // In a browser the release would otherwise also count as a click on the row.
+  // In a browser the release is also a click, which the row must ignore.
   const [sliding, setSliding] = useState(false);
   const pan = usePanGesture({
     activeOffsetX: -12,
@@ -23,7 +24,7 @@ export function Swipe({
     onUpdate: event => shift.setValue(Math.min(0, event.translationX)),
     onDeactivate: event => {
       shift.setValue(0);
-      setSliding(false);
+      setTimeout(() => setSliding(false), CLICK_MS);
       if (event.translationX < -DISTANCE) onSwipe();
     },
   });
@@ -31,8 +32,7 @@ export function Swipe({
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View style={styles.behind}>
         <Animated.View style={{transform: [{translateX: shift}]}}>
-          {children}
-          {sliding && <View style={StyleSheet.absoluteFill} />}
+          {children(sliding)}
         </Animated.View>
       </View>
     </GestureDetector>

@@ -48,20 +48,22 @@ function Library<T extends {id: string}>({
   const [doomed, setDoomed] = useState<T>();
   const row = ({item}: {item: T}): ReactElement => (
     <Swipe onSwipe={() => setDoomed(item)}>
-      <Row
-        title={nameOf(item)}
-        detail={detailOf?.(item)}
-        onPress={() => onOpen(item.id)}
-        trailing={
-          <Button
-            kind="quiet"
-            icon="delete"
-            iconOnly
-            label={`Delete ${nameOf(item)}`}
-            onPress={() => setDoomed(item)}
-          />
-        }
-      />
+      {sliding => (
+        <Row
+          title={nameOf(item)}
+          detail={detailOf?.(item)}
+          onPress={() => !sliding && onOpen(item.id)}
+          trailing={
+            <Button
+              kind="quiet"
+              icon="delete"
+              iconOnly
+              label={`Delete ${nameOf(item)}`}
+              onPress={() => setDoomed(item)}
+            />
+          }
+        />
+      )}
     </Swipe>
   );
   const empty =
