@@ -18,7 +18,7 @@ import {
   type Pitot,
 } from '../../services/records/library';
 import {QUANTITIES} from '../../services/records/quantities';
-import {copyOfNozzle} from '../../services/records/results';
+import {copyOfNozzle, pickedNozzle} from '../../services/records/results';
 import {readNumber} from '../../services/records/typedNumber';
 import {figure} from '../../services/text/numbers';
 import {capitalised} from '../../services/text/words';
@@ -38,7 +38,7 @@ export function SamplingPanels({
   onAddPitot,
 }: DraftProps & {onAddPitot: () => void}): ReactElement {
   const {pitots, nozzles, preferences} = useServices().database;
-  const picked = draft.nozzle?.nearestToMm === undefined ? draft.nozzle : undefined;
+  const picked = pickedNozzle(draft);
   const pitotChoice = useLibraryOptions(
     useStore(pitots.state, state => state.items),
     nameOf,

@@ -25,7 +25,7 @@ import {readSection} from './duct';
 import {FormReader, type Problems} from './form';
 import type {Nozzle} from './library';
 import {QUANTITIES} from './quantities';
-import {chosenNozzle, resultsOf, type Results} from './results';
+import {chosenNozzle, pickedNozzle, resultsOf, type Results} from './results';
 
 /** What a draft's text means. A part is absent whenever any text that it depends on is not valid. */
 export type DraftState = {
@@ -154,7 +154,7 @@ export function readDraft(draft: Draft, nozzles: readonly Nozzle[] = []): DraftS
 
   const results = resultsOf({pitot, conditions, basis, nozzle: draft.nozzle}, assessment, nozzles);
   if (name === undefined) return {...checked, results};
-  const picked = draft.nozzle?.nearestToMm === undefined ? draft.nozzle : undefined;
+  const picked = pickedNozzle(draft);
   const nozzle = chosenNozzle(results) ?? picked;
   return {
     ...checked,

@@ -149,6 +149,11 @@ export function resultsOf(
   return {densityKgM3: flow.densityKgM3, flow, preliminary, sizing, missing};
 }
 
+/** The nozzle that the user picked, as opposed to one that the app chose. */
+export function pickedNozzle({nozzle}: Pick<Sampling, 'nozzle'>): NozzleCopy | undefined {
+  return nozzle?.nearestToMm === undefined ? nozzle : undefined;
+}
+
 export function chosenNozzle({sizing}: Results): NozzleCopy | undefined {
   return sizing?.kind === 'sized' ? sizing.chosen?.nozzle : undefined;
 }
