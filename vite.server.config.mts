@@ -10,7 +10,7 @@ export default defineConfig({
     outDir: 'dist',
     emptyOutDir: false,
     rolldownOptions: {
-      input: {serve: 'web/serve.ts'},
+      input: {serve: 'web/serve.ts', simulator: 'simulator/main.ts'},
       output: {entryFileNames: '[name].mjs', chunkFileNames: '[name].mjs'},
     },
   },

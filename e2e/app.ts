@@ -1,21 +1,110 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {test as base} from '@playwright/test';
+import {readFileSync} from 'node:fs';
+import {expect, test as base} from '@playwright/test';
+
+/** Starts a command that serves the app and a simulator, on free ports. */
+export async function serve(command = process.execPath, args = ['dist/serve.mjs']) {
+  const env = {...process.env, PORT: '0', SIMULATOR_PORT: '0'};
+  const child = spawn(command, args, {env, stdio: ['ignore', 'pipe', 'inherit']});
+  const [lines] = await once(child.stdout, 'data');
+  const [app, simulator] = String(lines).match(/http:\S+/g);
+  const control = async (name, form = {}) => {
+    const response = await fetch(`${simulator}/control/${name}`, {
+      method: 'POST',
+      body: new URLSearchParams(form),
+    });
+    expect(response.status).toBe(200);
+  };
+  return {app, simulator, host: new URL(simulator).host, control, stop: () => child.kill()};
+}
 
 export const test = base.extend({
-  page: async ({page}, run) => {
-    const server = spawn(process.execPath, ['dist/serve.mjs'], {env: {...process.env, PORT: '0'}});
-    const [line] = await once(server.stdout, 'data');
-    await page.goto(/http:\S+/.exec(String(line))[0]);
+  // eslint-disable-next-line no-empty-pattern
+  served: async ({}, run) => {
+    const served = await serve();
+    await run(served);
+    served.stop();
+  },
+  page: async ({page, served}, run) => {
+    const errors = [];
+    page.on('pageerror', error => errors.push(error));
+    await page.goto(served.app);
     await run(page);
-    server.kill();
+    expect(errors).toEqual([]);
   },
 });
 
 export const button = (page, name) => page.getByRole('button', {name, exact: true});
+export const row = (page, name) => page.getByRole('button', {name: new RegExp(`^${name}`)});
 export const field = (page, name) => page.getByRole('textbox', {name: new RegExp(`^${name}`)});
-export const status = page => page.getByTestId('status').filter({visible: true});
+export const seen = (page, id) => page.getByTestId(id).filter({visible: true});
+export const status = page => seen(page, 'status');
+export const tab = (page, name) => page.getByRole('tab', {name}).click();
+export const radio = (page, name) => page.getByRole('radio', {name}).click();
+export const pick = (page, name, label) =>
+  page.getByRole('combobox', {name, exact: true}).selectOption({label});
+export const shows = (page, text, options?) =>
+  expect(page.getByText(text).filter({visible: true}).first()).toBeVisible(options);
+
+export async function fill(page, values) {
+  for (const [name, text] of Object.entries(values)) await field(page, name).fill(text);
+}
+
 export async function enter(page, values) {
   await button(page, 'New calculation').click();
-  for (const [name, text] of Object.entries(values)) await field(page, name).fill(text);
+  await fill(page, values);
+}
+
+export async function add(page, label, values) {
+  await button(page, label).click();
+  await fill(page, values);
+  await button(page, 'Save').click();
+}
+
+export const DUCT = {Diameter: '800', Upstream: '8000', Downstream: '8000'};
+
+/** Fills the editor with the worked example: 13.0 m/s, and an ideal nozzle of 5.7 mm at duct conditions. */
+export async function enterTraverse(page, basis?) {
+  await enter(page, {
+    ...DUCT,
+    'Gas temp': '150',
+    Static: '0',
+    Barometric: '1013',
+    Moisture: '0',
+    Target: '20',
+  });
+  await row(page, 'Flow readings').click();
+  for (const point of [1, 2, 3, 4]) await field(page, `Δp ${point}`).fill('100');
+  await add(page, 'Add a pitot', {Name: 'S1', Coefficient: '0,84'});
+  await pick(page, 'Pitot', 'S1');
+  if (basis) await radio(page, basis);
+}
+
+export async function traverse(page, basis?) {
+  await enterTraverse(page, basis);
+  await button(page, 'Save').click();
+  await expect(button(page, 'Share')).toBeVisible();
+}
+
+export async function addNozzles(page, ...diameters) {
+  await tab(page, 'Libraries');
+  await radio(page, 'Nozzles');
+  for (const Diameter of diameters) await add(page, 'Add nozzle', {Diameter});
+  await tab(page, 'Calculate');
+}
+
+export async function addInstrument(page, host) {
+  await tab(page, 'Instruments');
+  await button(page, 'Add instrument').click();
+  await field(page, 'Address').fill(host);
+  await button(page, 'Connect and add').click();
+  await expect(seen(page, 'connection')).toHaveText('Connected');
+}
+
+/** Shares in one form, and gives the file that the browser is handed. */
+export async function shared(page, form) {
+  await button(page, 'Share').click();
+  const [file] = await Promise.all([page.waitForEvent('download'), button(page, form).click()]);
+  return {name: file.suggestedFilename(), text: readFileSync(await file.path(), 'utf8')};
 }

@@ -1,35 +1,17 @@
-import {readFileSync} from 'node:fs';
 import {expect} from '@playwright/test';
-import {button, enter, field, test} from './app';
-
-const tab = (page, name) => page.getByRole('tab', {name}).click();
-const radio = (page, name) => page.getByRole('radio', {name}).click();
-const shows = (page, text) =>
-  expect(page.getByText(text).filter({visible: true}).first()).toBeVisible();
-async function add(page, label, values) {
-  await button(page, label).click();
-  for (const [name, text] of Object.entries(values)) await field(page, name).fill(text);
-  await button(page, 'Save').click();
-}
-async function traverse(page, basis?) {
-  await enter(page, {
-    Diameter: '800',
-    Upstream: '8000',
-    Downstream: '8000',
-    'Gas temp': '150',
-    Static: '0',
-    Barometric: '1013',
-    Moisture: '0',
-    Target: '20',
-  });
-  await page.getByRole('button', {name: /^Flow readings/}).click();
-  for (const point of [1, 2, 3, 4]) await field(page, `Δp ${point}`).fill('100');
-  await add(page, 'Add a pitot', {Name: 'S1', Coefficient: '0,84'});
-  await page.getByRole('combobox', {name: 'Pitot'}).selectOption({label: 'S1'});
-  if (basis) await radio(page, basis);
-  await button(page, 'Save').click();
-  await expect(button(page, 'Share')).toBeVisible();
-}
+import {
+  add,
+  addNozzles,
+  button,
+  enter,
+  field,
+  radio,
+  shared,
+  shows,
+  tab,
+  test,
+  traverse,
+} from './app';
 
 test('acceptance 1: every tab starts empty', async ({page}) => {
   await shows(page, 'No calculations yet');
@@ -65,21 +47,16 @@ test('acceptance 2: search finds a duct, which can be picked and swiped away', a
 test('acceptance 3: density and velocity, shown and shared', async ({page}) => {
   await traverse(page);
   for (const text of ['0.834 kg/m³', '13.01 m/s', '5.71 mm', '7.11 mm']) await shows(page, text);
-  await button(page, 'Share').click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, 'CSV, decimal comma').click(),
-  ]);
-  expect(readFileSync(await download.path(), 'utf8')).toContain(
+  expect((await shared(page, 'CSV, decimal comma')).text).toContain(
     'Mean velocity in the duct;13,01;m/s',
+  );
+  expect((await shared(page, 'Plain text')).text).toContain(
+    'Mean velocity in the duct | 13.01 | m/s',
   );
 });
 
 test('acceptance 4: the ideal and the nearest nozzle', async ({page}, info) => {
-  await tab(page, 'Libraries');
-  await radio(page, 'Nozzles');
-  for (const Diameter of ['5', '6']) await add(page, 'Add nozzle', {Diameter});
-  await tab(page, 'Calculate');
+  await addNozzles(page, '5', '6');
   await traverse(page, 'At duct conditions');
   for (const text of ['5.71 mm', '22.07 L/min', 'more than 5 %']) await shows(page, text);
   await page.screenshot({path: info.outputPath('result.png')});

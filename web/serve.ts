@@ -1,28 +1,33 @@
+#!/usr/bin/env node
 import {createServer} from 'node:http';
-import type {AddressInfo} from 'node:net';
 import {fileURLToPath} from 'node:url';
 import sirv from 'sirv';
+import {fail, portFrom, startSimulator} from '../simulator/command';
+import {listen} from '../simulator/listen';
+import {messageOf} from '../src/services/text/words';
 
 // The browser keeps saved data per port, so a taken port is an error and never a reason to move.
 const DEFAULT_PORT = 15259;
-const HOST = '127.0.0.1';
 
-function fail(message: string): never {
-  console.error(message);
-  process.exit(1);
-}
+const USAGE = `Usage: isokinetic
 
-const port = Number(process.env.PORT || DEFAULT_PORT);
-if (!Number.isInteger(port) || port < 0 || port > 65535) {
-  fail(`PORT must be a whole number up to 65535, not "${process.env.PORT}".`);
-}
+Serves the app and an instrument simulator on this machine, until it is stopped.
 
-const server = createServer(sirv(fileURLToPath(new URL('./app', import.meta.url)), {dev: true}));
-server.on('error', error => {
-  fail(
-    `Cannot serve on port ${port} (${error.message}). Free it, or set PORT; saved data stays with its port.`,
+  PORT            the app's port (${DEFAULT_PORT}); the browser keeps saved data per port
+  SIMULATOR_PORT  the simulator's port`;
+
+async function serve(): Promise<void> {
+  const port = portFrom('PORT') ?? DEFAULT_PORT;
+  const files = sirv(fileURLToPath(new URL('./app', import.meta.url)), {dev: true});
+  const host = await listen(createServer(files), port).catch(error =>
+    fail(
+      `Cannot serve on port ${port} (${messageOf(error)}). Free it, or set PORT; saved data stays with its port.`,
+    ),
   );
-});
-server.listen(port, HOST, () => {
-  console.log(`App: http://${HOST}:${(server.address() as AddressInfo).port}`);
-});
+  console.log(`App: http://${host}\n${await startSimulator()}`);
+}
+
+const [argument] = process.argv.slice(2);
+if (argument === undefined) serve().catch(fail);
+else if (argument === '--help' || argument === '-h') console.log(USAGE);
+else fail(USAGE);

@@ -12,11 +12,17 @@ import {EditorScreen} from '../screens/calculate/EditorScreen';
 import {HomeScreen} from '../screens/calculate/HomeScreen';
 import {PositionsScreen} from '../screens/calculate/PositionsScreen';
 import {ResultScreen} from '../screens/calculate/ResultScreen';
-import {InstrumentsScreen, ReportsScreen} from '../screens/EmptyTabs';
-import {useServices} from '../screens/shared/services';
-import type {Routes} from './routes';
+import {AddInstrumentScreen} from '../screens/instruments/AddInstrumentScreen';
+import {DashboardScreen} from '../screens/instruments/DashboardScreen';
+import {InstrumentReportsScreen} from '../screens/instruments/InstrumentReportsScreen';
+import {InstrumentsScreen} from '../screens/instruments/InstrumentsScreen';
+import {SendPlanScreen} from '../screens/instruments/SendPlanScreen';
 import {DuctScreen, NozzleScreen, PitotScreen} from '../screens/libraries/FormScreens';
 import {LibrariesScreen} from '../screens/libraries/LibrariesScreen';
+import {ReportScreen} from '../screens/reports/ReportScreen';
+import {ReportsScreen} from '../screens/reports/ReportsScreen';
+import {useServices} from '../screens/shared/services';
+import type {Routes} from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator();
@@ -95,6 +101,23 @@ export function AppNavigator(): ReactElement {
         <Stack.Screen name="Duct" component={DuctScreen} />
         <Stack.Screen name="Pitot" component={PitotScreen} />
         <Stack.Screen name="Nozzle" component={NozzleScreen} />
+        <Stack.Screen
+          name="AddInstrument"
+          component={AddInstrumentScreen}
+          options={{title: 'Add instrument'}}
+        />
+        <Stack.Screen
+          name="Dashboard"
+          component={DashboardScreen}
+          options={{title: 'Instrument'}}
+        />
+        <Stack.Screen name="SendPlan" component={SendPlanScreen} options={{title: 'Pick a plan'}} />
+        <Stack.Screen
+          name="InstrumentReports"
+          component={InstrumentReportsScreen}
+          options={{title: 'Stored reports'}}
+        />
+        <Stack.Screen name="Report" component={ReportScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

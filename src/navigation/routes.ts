@@ -12,6 +12,12 @@ export type Routes = {
   Nozzle: {id?: string};
   Result: {id: string};
   Positions: {id: string};
+  AddInstrument: undefined;
+  /** These three take the instrument's id. */
+  Dashboard: {id: string};
+  SendPlan: {id: string};
+  InstrumentReports: {id: string};
+  Report: {id: string};
 };
 
 export type StackProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

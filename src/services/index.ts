@@ -1,4 +1,9 @@
+import type {Dial} from './instruments/client';
+import {Fleet} from './instruments/fleet';
+import {httpDial} from './instruments/protocol/httpClient';
 import type {Device} from './platform/types';
+import {Archive} from './reports/archive';
+import {Downloads} from './reports/downloads';
 import {openDatabase, type Database} from './storage/database';
 import {EditorKeeper} from './storage/editorKeeper';
 
@@ -6,9 +11,27 @@ export type Services = {
   device: Device;
   database: Database;
   editorKeeper: EditorKeeper;
+  fleet: Fleet;
+  archive: Archive;
+  downloads: Downloads;
 };
 
-export async function startServices(device: Device): Promise<Services> {
+export async function startServices(
+  device: Device,
+  dial: Dial = httpDial(device.download),
+): Promise<Services> {
+  // If this fails, the next download tries again and shows why.
+  device.files.tidy().catch(() => undefined);
   const database = await openDatabase(device.store);
-  return {device, database, editorKeeper: new EditorKeeper(database.editor)};
+  const fleet = new Fleet(database.instruments, dial, device.wifi);
+  const archive = new Archive(database.reports, device.files);
+  device.onForeground(() => fleet.resume());
+  return {
+    device,
+    database,
+    editorKeeper: new EditorKeeper(database.editor),
+    fleet,
+    archive,
+    downloads: new Downloads(archive),
+  };
 }

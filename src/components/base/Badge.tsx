@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colours, RADIUS, space, tints, type Tone} from '../theme';
 import {Icon, type IconName} from './Icon';
@@ -21,7 +21,12 @@ export const Badge = memo(function Badge({label, tone, icon, testID}: BadgeProps
   );
 });
 
+export function BadgeRow({children}: {children: ReactNode}): ReactElement {
+  return <View style={styles.row}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
   badge: {
     alignSelf: 'flex-start',
     maxWidth: '100%',

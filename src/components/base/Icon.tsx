@@ -8,20 +8,26 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import Copy from 'lucide-react-native/icons/copy';
 import Crosshair from 'lucide-react-native/icons/crosshair';
+import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Info from 'lucide-react-native/icons/info';
 import LibraryBig from 'lucide-react-native/icons/library-big';
-import Pencil from 'lucide-react-native/icons/pencil';
+import Pause from 'lucide-react-native/icons/pause';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Search from 'lucide-react-native/icons/search';
 import Share2 from 'lucide-react-native/icons/share-2';
+import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import Wifi from 'lucide-react-native/icons/wifi';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import Wrench from 'lucide-react-native/icons/wrench';
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
@@ -32,11 +38,12 @@ const ICONS = {
   back: ArrowLeft,
   calculate: Crosshair,
   collapse: ChevronUp,
+  connected: Wifi,
   corrected: Wrench,
   delete: Trash,
+  disconnected: WifiOff,
+  download: Download,
   draft: PencilLine,
-  duplicate: Copy,
-  edit: Pencil,
   expand: ChevronDown,
   fail: CircleX,
   info: Info,
@@ -45,11 +52,16 @@ const ICONS = {
   next: ChevronRight,
   notChecked: CircleMinus,
   pass: CircleCheck,
+  pause: Pause,
   previous: ChevronLeft,
   question: CircleQuestionMark,
   reports: FileText,
+  retry: RotateCw,
   search: Search,
   share: Share2,
+  simulated: FlaskConical,
+  start: Play,
+  stop: Square,
   undo: Undo2,
   warning: TriangleAlert,
 };

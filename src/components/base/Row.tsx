@@ -9,11 +9,13 @@ type Props = {
   onPress?: () => void;
   /** A button of its own at the row's end. */
   trailing?: ReactNode;
+  /** Controls of its own under the row. */
+  below?: ReactNode;
   children?: ReactNode;
 };
 
 /** One entry of a list. */
-export function Row({title, detail, onPress, trailing, children}: Props): ReactElement {
+export function Row({title, detail, onPress, trailing, below, children}: Props): ReactElement {
   const content = (
     <>
       <Text face="strong">{title}</Text>
@@ -26,26 +28,30 @@ export function Row({title, detail, onPress, trailing, children}: Props): ReactE
     </>
   );
   return (
-    <View style={styles.row}>
-      {onPress ? (
-        <Pressable
-          role="button"
-          onPress={onPress}
-          style={({pressed}) => [styles.main, pressed && styles.pressed]}
-        >
-          {content}
-        </Pressable>
-      ) : (
-        <View style={styles.main}>{content}</View>
-      )}
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    <View style={styles.entry}>
+      <View style={styles.row}>
+        {onPress ? (
+          <Pressable
+            role="button"
+            onPress={onPress}
+            style={({pressed}) => [styles.main, pressed && styles.pressed]}
+          >
+            {content}
+          </Pressable>
+        ) : (
+          <View style={styles.main}>{content}</View>
+        )}
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </View>
+      {below ? <View style={styles.below}>{below}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
+  row: {flexDirection: 'row'},
+  below: {paddingHorizontal: space.l, paddingBottom: space.m, gap: space.s},
+  entry: {
     backgroundColor: colours.surface,
     borderBottomWidth: 1,
     borderColor: colours.rule,

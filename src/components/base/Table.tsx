@@ -1,9 +1,14 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colours, hasLargeText, space} from '../theme';
+import {Icon} from './Icon';
 import {Text} from './Text';
 
 type RowProps = {columns: readonly string[]; cells: readonly string[]; failing?: boolean};
+
+export function headingOf({name, unit}: {name: string; unit?: string}): string {
+  return unit ? `${name}\n${unit}` : name;
+}
 
 export function TableHeader({columns}: {columns: readonly string[]}): ReactElement | null {
   if (hasLargeText) return null;
@@ -26,9 +31,14 @@ export const TableRow = memo(function TableRow({columns, cells, failing}: RowPro
       testID="table-row"
       accessible
       role="group"
-      aria-label={named.join(', ')}
+      aria-label={[...named, ...(failing ? ['fails'] : [])].join(', ')}
       style={[styles.row, hasLargeText && styles.stacked, failing && styles.failing]}
     >
+      {failing && (
+        <View style={styles.mark}>
+          <Icon name="fail" colour={colours.fail} size={18} />
+        </View>
+      )}
       {(hasLargeText ? named : cells).map((cell, column) => (
         <Text
           key={column}
@@ -75,5 +85,6 @@ const styles = StyleSheet.create({
   header: {borderColor: colours.outline},
   stacked: {flexDirection: 'column', paddingLeft: space.s},
   failing: {backgroundColor: colours.failTint},
+  mark: hasLargeText ? {} : {position: 'absolute', left: space.s, top: space.s},
   cell: {flex: 1, textAlign: 'right'},
 });

@@ -22,7 +22,8 @@ export type FieldProps<Id extends string> = {
   hint?: string;
   /** The field that the Next key moves to. */
   next?: string;
-  onNext?: (next: string) => void;
+  /** What the Done key does in a field without a next one. */
+  onDone?: () => void;
   onBlur?: () => void;
   /** Makes it a short figure beside its label, even when empty. Without it, a full line of text. */
   unit?: string;
@@ -32,7 +33,7 @@ export type FieldProps<Id extends string> = {
 >;
 
 function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
-  const {field, label, value, onChange, problem, hint, next, onNext, onBlur, unit, ...input} =
+  const {field, label, value, onChange, problem, hint, next, onDone, onBlur, unit, ...input} =
     props;
   const page = useContext(PageContext);
   const whole = useRef<ViewInstance>(null);
@@ -83,7 +84,7 @@ function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
               setTouched(true);
               onChange(field, text);
             }}
-            onSubmitEditing={() => next && (onNext ? onNext(next) : page?.focus(next))}
+            onSubmitEditing={() => (next ? page?.focus(next) : onDone?.())}
             onFocus={() => {
               setFocused(true);
               page?.keepInView(whole.current);

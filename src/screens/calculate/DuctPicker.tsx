@@ -1,10 +1,10 @@
 import {useState, type ReactElement} from 'react';
-import {useStore} from 'zustand';
 import {Dialog} from '../../components/base/Dialog';
 import {Select} from '../../components/form/Select';
 import {hasMeasurements, withLibraryDuct, withoutMeasurements} from '../../services/records/edits';
 import type {Duct} from '../../services/records/library';
 import {useServices} from '../shared/services';
+import {useRecords} from '../shared/useRecord';
 import {NONE, useLibraryOptions} from './useLibraryOptions';
 import type {DraftProps} from './useDraft';
 
@@ -12,7 +12,7 @@ const nameOf = (duct: Duct): string => duct.name;
 
 export function DuctPicker({draft, edit}: Omit<DraftProps, 'state'>): ReactElement | null {
   const {ducts} = useServices().database;
-  const items = useStore(ducts.state, state => state.items);
+  const items = useRecords(ducts);
   const {options, value} = useLibraryOptions(items, nameOf, 'Entered here', draft.duct);
   const [asked, setAsked] = useState<Duct>();
   if (options.length === 1) return null;

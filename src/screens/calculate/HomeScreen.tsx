@@ -1,40 +1,24 @@
-import type {ReactElement} from 'react';
-import {useStore} from 'zustand';
+import {useCallback, type ReactElement} from 'react';
 import {Button} from '../../components/base/Button';
 import {EmptyState} from '../../components/base/EmptyState';
 import {List} from '../../components/base/List';
 import {Frame} from '../../components/base/Page';
-import {Row} from '../../components/base/Row';
-import {Text} from '../../components/base/Text';
-import {StatusBadge} from '../../components/check/StatusBadge';
 import type {TabProps} from '../../navigation/routes';
-import {assess} from '../../services/records/assessment';
 import type {Calculation} from '../../services/records/calculation';
 import {newDraft} from '../../services/records/draft';
-import {describeDuct} from '../../services/records/duct';
 import {stamp} from '../../services/records/stamps';
-import {dateTime} from '../../services/text/dates';
+import {CalculationRow} from '../shared/CalculationRow';
 import {useServices} from '../shared/services';
 import {StorageNotice} from '../shared/StorageNotice';
+import {useRecords} from '../shared/useRecord';
 
 export function HomeScreen({navigation}: TabProps): ReactElement {
   const {calculations, editor, preferences} = useServices().database;
-  const items = useStore(calculations.state, state => state.items);
-  const row = ({item}: {item: Calculation}): ReactElement => {
-    const {verdict} = assess(item);
-    return (
-      <Row
-        title={item.name}
-        detail={`${describeDuct(item.section, item.duct)} · ${dateTime(item.createdAt)}`}
-        onPress={() => navigation.navigate('Result', {id: item.id})}
-      >
-        <StatusBadge status={verdict.status} />
-        <Text face="small" tone="muted">
-          {verdict.summary}
-        </Text>
-      </Row>
-    );
-  };
+  const items = useRecords(calculations);
+  const open = useCallback(
+    ({id}: Calculation) => navigation.navigate('Result', {id}),
+    [navigation],
+  );
   return (
     <Frame
       inTab
@@ -51,7 +35,7 @@ export function HomeScreen({navigation}: TabProps): ReactElement {
     >
       <List
         data={items}
-        renderItem={row}
+        renderItem={({item}) => <CalculationRow calculation={item} onPress={open} />}
         ListHeaderComponent={
           <>
             <StorageNotice of={calculations} />

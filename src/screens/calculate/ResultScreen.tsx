@@ -1,11 +1,9 @@
 import {useState, type ReactElement} from 'react';
-import {useStore} from 'zustand';
 import {Button, ButtonRow} from '../../components/base/Button';
-import {Dialog} from '../../components/base/Dialog';
 import {Failure, Notice} from '../../components/base/Notice';
 import {Page} from '../../components/base/Page';
 import {Panel} from '../../components/base/Panel';
-import {Table} from '../../components/base/Table';
+import {headingOf, Table} from '../../components/base/Table';
 import {Text} from '../../components/base/Text';
 import {ChangeList} from '../../components/check/ChangeList';
 import {CompliancePanel} from '../../components/check/CompliancePanel';
@@ -19,7 +17,8 @@ import {positionsKey, positionsOf} from '../../services/records/positions';
 import {stamp} from '../../services/records/stamps';
 import {describeGrid} from '../../services/sampling';
 import {useServices} from '../shared/services';
-import {useAction} from '../shared/useAction';
+import {ConfirmDialog} from '../shared/ConfirmDialog';
+import {useRecord} from '../shared/useRecord';
 import {SuggestedMoves} from './PointsPanel';
 import {useShareStatement} from './useShareStatement';
 import {ResultFigures} from '../../components/check/ResultFigures';
@@ -31,11 +30,8 @@ import {ShareDialog} from '../shared/ShareDialog';
 export function ResultScreen({navigation, route}: StackProps<'Result'>): ReactElement | null {
   const {calculations, pitots} = useServices().database;
   const {id} = route.params;
-  const calculation = useStore(calculations.state, state =>
-    state.items.find(item => item.id === id),
-  );
+  const calculation = useRecord(calculations, id);
   const statement = useShareStatement(calculation?.name ?? '');
-  const removal = useAction();
   const [deleting, setDeleting] = useState(false);
   const [sharing, setSharing] = useState(false);
   if (!calculation) return null;
@@ -43,8 +39,6 @@ export function ResultScreen({navigation, route}: StackProps<'Result'>): ReactEl
   const assessment = assess(calculation);
   const {section, plan, before, corrections, earlier, verdict} = assessment;
   const {columns, rows} = positionsOf(section, plan);
-  const remove = (): void =>
-    removal.run('Not deleted.', () => calculations.remove(id).then(() => navigation.goBack()));
   return (
     <Page
       footer={
@@ -118,7 +112,7 @@ export function ResultScreen({navigation, route}: StackProps<'Result'>): ReactEl
       <Panel title="Probe positions">
         <Table
           testID="positions"
-          columns={columns.map(({name, unit}) => (unit ? `${name}\n${unit}` : name))}
+          columns={columns.map(headingOf)}
           rows={rows.map(row => row.map(String))}
         />
         <Text face="small" tone="muted">
@@ -135,12 +129,13 @@ export function ResultScreen({navigation, route}: StackProps<'Result'>): ReactEl
         />
       )}
       {deleting && (
-        <Dialog
+        <ConfirmDialog
           title="Delete this calculation?"
           text={`“${calculation.name}” and its readings cannot be restored.`}
-          failure={removal.failure}
+          label="Delete"
+          lead="Not deleted."
           onClose={() => setDeleting(false)}
-          actions={[{kind: 'danger', label: 'Delete', disabled: removal.busy, onPress: remove}]}
+          onConfirm={() => calculations.remove(id).then(() => navigation.goBack())}
         />
       )}
     </Page>

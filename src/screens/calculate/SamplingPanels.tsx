@@ -1,5 +1,4 @@
 import {useCallback, type ReactElement} from 'react';
-import {useStore} from 'zustand';
 import {Button} from '../../components/base/Button';
 import {Failure} from '../../components/base/Notice';
 import {Panel} from '../../components/base/Panel';
@@ -23,6 +22,7 @@ import {readNumber} from '../../services/records/typedNumber';
 import {figure} from '../../services/text/numbers';
 import {capitalised} from '../../services/text/words';
 import {useServices} from '../shared/services';
+import {useRecords} from '../shared/useRecord';
 import {useAction} from '../shared/useAction';
 import type {DraftProps} from './useDraft';
 import {NONE, useLibraryOptions} from './useLibraryOptions';
@@ -39,14 +39,9 @@ export function SamplingPanels({
 }: DraftProps & {onAddPitot: () => void}): ReactElement {
   const {pitots, nozzles, preferences} = useServices().database;
   const picked = pickedNozzle(draft);
-  const pitotChoice = useLibraryOptions(
-    useStore(pitots.state, state => state.items),
-    nameOf,
-    'Not chosen',
-    draft.pitot,
-  );
+  const pitotChoice = useLibraryOptions(useRecords(pitots), nameOf, 'Not chosen', draft.pitot);
   const nozzleChoice = useLibraryOptions(
-    useStore(nozzles.state, state => state.items),
+    useRecords(nozzles),
     describeNozzle,
     'Nearest to the ideal',
     picked && {...picked, name: describeNozzle(picked)},

@@ -2,7 +2,7 @@ import {useEffect, useMemo, useState} from 'react';
 import {hasChanges, type Draft} from '../../services/records/draft';
 import {readDraft, type DraftState} from '../../services/records/readDraft';
 import {useServices} from '../shared/services';
-import {useStore} from 'zustand';
+import {useRecords} from '../shared/useRecord';
 
 export type Edit = (edit: (draft: Draft) => Draft) => void;
 export type DraftProps = {draft: Draft; state: DraftState; edit: Edit};
@@ -13,7 +13,7 @@ export function useDraft(
   resumed = opened,
 ): DraftProps & {changed: boolean; unkept: boolean} {
   const {editorKeeper, database} = useServices();
-  const nozzles = useStore(database.nozzles.state, library => library.items);
+  const nozzles = useRecords(database.nozzles);
   const [draft, edit] = useState(resumed);
   const [unkept, setUnkept] = useState(false);
   const state = useMemo(() => readDraft(draft, nozzles), [draft, nozzles]);

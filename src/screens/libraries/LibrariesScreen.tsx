@@ -1,5 +1,4 @@
 import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
-import {useStore} from 'zustand';
 import {Button} from '../../components/base/Button';
 import {EmptyState} from '../../components/base/EmptyState';
 import {List} from '../../components/base/List';
@@ -14,6 +13,7 @@ import {describeNozzle, describePitot, indexByName} from '../../services/records
 import {describeSize} from '../../services/sampling';
 import type {Collection} from '../../services/storage/collection';
 import {useServices} from '../shared/services';
+import {useRecords} from '../shared/useRecord';
 import {StorageNotice} from '../shared/StorageNotice';
 import {DeleteDialog} from './DeleteDialog';
 
@@ -42,7 +42,7 @@ function Library<T extends {id: string}>({
   onOpen,
   segments,
 }: Props<T>): ReactElement {
-  const items = useStore(collection.state, state => state.items);
+  const items = useRecords(collection);
   const search = useMemo(() => indexByName(items, nameOf), [items, nameOf]);
   const [query, setQuery] = useState('');
   const [doomed, setDoomed] = useState<T>();

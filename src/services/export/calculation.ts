@@ -15,7 +15,7 @@ import {QUANTITIES, type QuantityId} from '../records/quantities';
 import {resultsOf} from '../records/results';
 import {describeGrid} from '../sampling';
 import {dateTime} from '../text/dates';
-import type {Cell, Part} from './document';
+import {columnTitle, type Cell, type Part} from './document';
 
 function inputRows({section, swirlDeg, pitot, conditions, basis}: Calculation): Cell[][] {
   const values: Partial<Record<QuantityId, number>> = {
@@ -87,7 +87,7 @@ export function calculationParts(calculation: Calculation): Part[] {
     {
       title: 'Positions',
       rows: [
-        [...columns.map(({name, unit}) => (unit ? `${name} (${unit})` : name)), 'Δp (Pa)'],
+        [...columns.map(columnTitle), 'Δp (Pa)'],
         ...rows.map((row, position) => [...row, readings[position] ?? '']),
         [positionsKey(section)],
       ],

@@ -34,3 +34,7 @@ export function toText(parts: Part[]): string {
     .map(part => [part.title.toUpperCase(), ...part.rows.map(line)].join('\n'))
     .join('\n\n');
 }
+
+export function columnTitle({name, unit}: {name: string; unit?: string}): string {
+  return unit ? `${name} (${unit})` : name;
+}

@@ -1,5 +1,18 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {AppState} from 'react-native';
+import {download} from './download';
+import {files} from './files';
 import {sharing} from './sharing';
 import type {Device} from './types';
+import {wifi} from './wifi';
 
-export const device: Device = {store: createAsyncStorage('isokinetic'), sharing};
+export const device: Device = {
+  store: createAsyncStorage('isokinetic'),
+  sharing,
+  files,
+  download,
+  wifi,
+  onForeground(then) {
+    AppState.addEventListener('change', state => state === 'active' && then());
+  },
+};

@@ -12,8 +12,48 @@ export type Sharing = {
   shareFile(file: SharedFile): Promise<void>;
 };
 
+/** Text files that the app keeps, under names that it makes. */
+export type Files = {
+  read(name: string): Promise<string>;
+  /** The file appears whole or not at all. The name must be new: iOS does not replace. */
+  write(name: string, text: string): Promise<void>;
+  remove(name: string): Promise<void>;
+  /** Removes what a run that was cut off left behind. */
+  tidy(): Promise<void>;
+};
+
+/** `text` is absent when the body is not UTF-8, or the status is not a success. */
+export type Downloaded = {status: number; bytes: number; text?: string};
+
+/** Rejects when the transfer breaks off or is aborted, and leaves nothing behind either way. */
+export type Download = (
+  url: string,
+  signal: AbortSignal,
+  onProgress: (bytesDone: number) => void,
+) => Promise<Downloaded>;
+
+export type Network = {name: string; secured: boolean};
+
+/** Its errors are in words for the user. */
+export type Wifi = {
+  /** The most that the platform lets an app do: list networks, join one by name, or neither. */
+  ability: 'scan' | 'join' | 'none';
+  /** As much as can be told without asking for a permission. */
+  current(): Promise<{name?: string; gateway?: string}>;
+  /** The strongest first. */
+  scan(): Promise<Network[]>;
+  join(name: string, password: string): Promise<void>;
+  /** Keeps requests on Wi-Fi, even without internet, until `signal` is aborted. */
+  holdRoute(signal: AbortSignal): Promise<void>;
+};
+
 /** Everything that the app needs from the device. */
 export type Device = {
   store: KeyValueStore;
   sharing: Sharing;
+  files: Files;
+  download: Download;
+  wifi: Wifi;
+  /** Calls back whenever the app returns to the foreground. */
+  onForeground(then: () => void): void;
 };

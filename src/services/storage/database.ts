@@ -1,3 +1,5 @@
+import type {z} from 'zod';
+import {instrumentSchema, type Instrument} from '../instruments/instrument';
 import type {KeyValueStore} from '../platform/types';
 import {
   calculationSchema,
@@ -14,7 +16,7 @@ import {
   type Nozzle,
   type Pitot,
 } from '../records/library';
-import type {z} from 'zod';
+import {reportSchema, type Report} from '../reports/report';
 import {Collection} from './collection';
 import {createQueue} from './queue';
 
@@ -25,6 +27,8 @@ export type Database = {
   pitots: Collection<Pitot>;
   nozzles: Collection<Nozzle>;
   preferences: Collection<Preferences>;
+  instruments: Collection<Instrument>;
+  reports: Collection<Report>;
 };
 
 /** Reads every collection. Never rejects: each one shows its own trouble. */
@@ -42,6 +46,8 @@ export async function openDatabase(store: KeyValueStore): Promise<Database> {
     pitots: collection('pitots', pitotSchema),
     nozzles: collection('nozzles', nozzleSchema),
     preferences: collection('preferences', preferencesSchema),
+    instruments: collection('instruments', instrumentSchema),
+    reports: collection('reports', reportSchema),
   };
   await Promise.all(Object.values(database).map(each => each.load()));
   return database;

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {parseJson} from '../text/json';
 
 export const FORMAT_VERSION = 1;
 
@@ -23,14 +24,6 @@ const envelopeSchema = z.object({
   items: z.array(z.unknown()),
   setAside: z.array(z.string()).catch([]),
 });
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
 
 export function decode<T extends {id: string}>(
   text: string | null,

@@ -8,3 +8,14 @@ export function dateTime(when: string | Date): string {
   const day = `${date.getDate()} ${MONTHS[date.getMonth()]} ${date.getFullYear()}`;
   return `${day}, ${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
 }
+
+/** "6 Jan 2027, 14:05:09". */
+export function dateTimeSeconds(when: number | string): string {
+  const date = new Date(when);
+  return `${dateTime(date)}:${twoDigits(date.getSeconds())}`;
+}
+
+/** "1:02:03" for 3,723 s. */
+export function duration(seconds: number): string {
+  return `${Math.floor(seconds / 3600)}:${twoDigits(Math.floor(seconds / 60) % 60)}:${twoDigits(seconds % 60)}`;
+}

@@ -45,3 +45,10 @@ export function figureApart(value: number, limits: number[], decimals: number): 
 export function mm(value: number): string {
   return `${figure(value)} mm`;
 }
+
+/** "812 B", "4.1 kB", "20 MB", in powers of 1,000. */
+export function byteSize(bytes: number): string {
+  if (bytes < 1000) return `${bytes} B`;
+  const [size, unit] = bytes < 999_950 ? [bytes / 1e3, 'kB'] : [bytes / 1e6, 'MB'];
+  return `${figure(Number(size.toFixed(1)))} ${unit}`;
+}

@@ -1,0 +1,149 @@
+import {expect} from '@playwright/test';
+import {
+  addInstrument,
+  addNozzles,
+  button,
+  field,
+  row,
+  seen,
+  shows,
+  status,
+  tab,
+  test,
+  traverse,
+} from './app';
+
+const AFTER_RETRIES = {timeout: 15_000};
+const state = page => seen(page, 'state');
+
+async function minutesBehind(page) {
+  await expect(page.getByTestId('instrument-time')).not.toHaveText('–');
+  const [phone, instrument] = await page.getByTestId(/-time$/).allTextContents();
+  return Math.round((Date.parse(phone) - Date.parse(instrument)) / 60_000) + 0;
+}
+
+test('acceptance 8: Start shows sampling within 2 s, and the time runs', async ({page, served}) => {
+  await addInstrument(page, served.host);
+  await shows(page, 'Simulated');
+  await expect(state(page)).toHaveText('Idle');
+  await button(page, 'Start').click();
+  await expect(state(page)).toHaveText('Sampling', {timeout: 2000});
+  await expect(seen(page, 'elapsed')).toHaveText(/0:00:0[2-9]/);
+
+  await button(page, 'Pause').click();
+  await button(page, 'Resume').click();
+  await button(page, 'Stop').click();
+  await expect(page.getByTestId('state')).toHaveText('Sampling');
+  await button(page, 'Stop sampling').click();
+  await expect(state(page)).toHaveText('Idle');
+  await button(page, 'Reports').click();
+  await expect(row(page, 'Run 1')).toBeVisible();
+});
+
+test('acceptance 9: the clock is refused while sampling, and stays as it was', async ({
+  page,
+  served,
+}) => {
+  await addInstrument(page, served.host);
+  await button(page, 'Start').click();
+  await expect(state(page)).toHaveText('Sampling');
+  await button(page, 'Set clock').click();
+  await shows(page, 'Stop sampling before setting the clock.');
+  await button(page, 'Close').click();
+  await button(page, 'Stop').click();
+  await button(page, 'Stop sampling').click();
+  await expect(state(page)).toHaveText('Idle');
+
+  await button(page, 'Set clock').click();
+  expect(await minutesBehind(page)).toBe(7);
+  await button(page, 'Set to the phone’s time').click();
+  await shows(page, 'The clock is set.');
+  await expect.poll(() => minutesBehind(page)).toBe(0);
+});
+
+test('a lost link is retried visibly, marks its values stale, and comes back', async ({
+  page,
+  served,
+}) => {
+  await addInstrument(page, served.host);
+  await button(page, 'Start').click();
+  await expect(state(page)).toHaveText('Sampling');
+  await served.control('fault', {fault: 'down'});
+  for (const retry of [1, 2, 3]) await shows(page, `Retry ${retry} of 3`);
+  await shows(page, 'It may still be sampling.', AFTER_RETRIES);
+  await expect(state(page)).toHaveText('Sampling (stale)');
+  for (const name of ['Start', 'Pause', 'Stop', 'Set clock', 'Send nozzle/plan'])
+    await expect(button(page, name)).toBeDisabled();
+
+  await served.control('fault', {fault: 'none'});
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(state(page)).toHaveText('Sampling');
+});
+
+test('a refusal is shown in the instrument’s words, and another serial is turned away', async ({
+  page,
+  served,
+}) => {
+  await addInstrument(page, served.host);
+  await served.control('fault', {fault: 'refuse'});
+  await button(page, 'Start').click();
+  await shows(page, 'The instrument is locked at its keypad.');
+
+  await served.control('build', {model: 'isoEvo', firmware: '2024.2.0'});
+  await shows(page, /Another instrument answers.*SIM-1002/);
+  await served.control('build', {model: 'isoStd', firmware: '2025.1.0'});
+  await button(page, 'Reconnect').click();
+  await shows(page, 'firmware 2025.1.0');
+});
+
+test('a plan goes to a unit on old firmware, with its nozzle', async ({page, served}) => {
+  await served.control('build', {model: 'velocityProfile', firmware: '2020.04.1'});
+  await addNozzles(page, '5,5');
+  await traverse(page, 'At duct conditions');
+  await button(page, 'Back').click();
+  await addInstrument(page, served.host);
+  await shows(page, '150.2 °C');
+  await button(page, 'Send nozzle/plan').click();
+  await expect(status(page)).toHaveText('Compliant');
+  await row(page, 'Calculation').click();
+  await button(page, 'Send').click();
+  await shows(page, '5.5 mm, 4 points');
+});
+
+test('a preliminary model offers only status, clock and reports', async ({page, served}) => {
+  await served.control('build', {model: 'ambPm', firmware: '2024.2.0'});
+  await addInstrument(page, served.host);
+  await shows(page, /^Preliminary$/);
+  for (const name of ['Start', 'Pause', 'Stop', 'Send nozzle/plan'])
+    await expect(button(page, name)).toHaveCount(0);
+  await expect(button(page, 'Set clock')).toBeEnabled();
+  await button(page, 'Reports').click();
+  await expect(page.getByRole('radio')).toHaveCount(0);
+  await row(page, 'Midday run').click();
+  await shows(page, 'Downloaded');
+  await row(page, 'Midday run').click();
+  await expect(seen(page, 'table-row')).toHaveCount(8);
+  await expect(page.getByTestId('verdict')).toHaveCount(0);
+});
+
+test('adding explains a bad address and an unreadable firmware version', async ({page, served}) => {
+  await served.control('build', {model: 'velocityProfile', firmware: 'rev B'});
+  await tab(page, 'Instruments');
+  await button(page, 'Add instrument').click();
+  await shows(page, 'Real instruments will not connect');
+  await field(page, 'Address').fill('127.0.0.300');
+  await shows(page, '0 to 255');
+  await expect(button(page, 'Connect and add')).toBeDisabled();
+  await field(page, 'Address').fill(` http://${served.host}/ `);
+  await field(page, 'Address').press('Enter');
+  await shows(page, 'The firmware version “rev B” cannot be read');
+});
+
+test('the control page sets a fault and replaces the instrument', async ({page, served}) => {
+  await page.goto(served.simulator);
+  await button(page, 'Stall').click();
+  await expect(button(page, 'Stall')).toHaveAttribute('aria-pressed', 'true');
+  await page.getByLabel('Model').selectOption('flow2');
+  await button(page, 'Replace the instrument').click();
+  await shows(page, 'Serial SIM-1007');
+});

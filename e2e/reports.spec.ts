@@ -1,0 +1,87 @@
+import {expect} from '@playwright/test';
+import {addInstrument, button, radio, row, seen, shared, shows, tab, test} from './app';
+
+async function openStored(page, served) {
+  await addInstrument(page, served.host);
+  await button(page, 'Reports').click();
+  await expect(row(page, 'Midday run')).toBeVisible();
+}
+
+test('acceptance 10: a dropped download is retried 3 times, fails, and Retry restarts it', async ({
+  page,
+  served,
+}) => {
+  await openStored(page, served);
+  await served.control('fault', {fault: 'slow'});
+  await row(page, 'Morning run').click();
+  await expect(seen(page, 'transfer')).toHaveText(/^[1-9]\d* B of \d+ B · [1-9]\d? %/);
+  await served.control('fault', {fault: 'down'});
+  for (const retry of [1, 2, 3])
+    await expect(seen(page, 'transfer')).toHaveText(`Retry ${retry} of 3`);
+  await shows(page, 'Download failed');
+  await shows(page, 'Gave up after 3 retries.');
+
+  await served.control('fault', {fault: 'none'});
+  await button(page, 'Retry').click();
+  await expect(seen(page, 'verdict')).toHaveText('Isokinetic: pass');
+});
+
+test('acceptance 11: a report opens offline, without its instrument, and shares as CSV', async ({
+  page,
+  served,
+  context,
+}) => {
+  await openStored(page, served);
+  await row(page, 'Midday run').click();
+  await shows(page, 'Downloaded');
+  await button(page, 'Back').click();
+  await button(page, 'Remove instrument').click();
+  await button(page, 'Remove').click();
+  await shows(page, 'No instruments yet');
+  await page.reload();
+  await tab(page, 'Reports');
+  await context.setOffline(true);
+
+  await row(page, 'Midday run').click();
+  await expect(seen(page, 'table-row')).toHaveCount(8);
+  await expect(seen(page, 'verdict')).toHaveText('Isokinetic: fail');
+  await shows(page, 'Outside 95 to 115 %: points 3 and 6.');
+  await expect(page.getByRole('group', {name: /fails$/})).toHaveText([/^3.*90\.0$/, /^6.*120\.0$/]);
+  const csv = await shared(page, 'CSV, decimal point');
+  expect(csv.name).toBe('simulated-report-Midday-run.csv');
+  // 11.83 / 13.14 = 90.03 %
+  expect(csv.text).toMatch(/^3,300,13\.14,11\.83,90,[\d.]+,Fail/m);
+  expect((await shared(page, 'Plain text')).text).toMatch(/^SIMULATED REPORT\nSimulated: /);
+
+  await button(page, 'Delete').click();
+  await page.getByRole('dialog').getByRole('button', {name: 'Delete'}).click();
+  await shows(page, 'No reports yet');
+});
+
+test('high speed falls back once, and Cancel leaves nothing', async ({page, served}) => {
+  await openStored(page, served);
+  await radio(page, 'High speed');
+  await served.control('fault', {fault: 'loseReply'});
+  await row(page, 'Morning run').click();
+  await expect(seen(page, 'transfer')).toHaveText(/Retry 1 of 3 · High speed failed/);
+  await shows(page, 'Downloaded');
+
+  await served.control('fault', {fault: 'slow'});
+  await row(page, 'Midday run').click();
+  await expect(seen(page, 'transfer')).toHaveText(/ of .* %/);
+  await button(page, 'Cancel').click();
+  await expect(row(page, 'Midday run')).toContainText('Tap to download');
+});
+
+test('a download that a restart cuts off is found failed', async ({page, served}) => {
+  await openStored(page, served);
+  await served.control('fault', {fault: 'slow'});
+  await row(page, 'Morning run').click();
+  await expect(seen(page, 'transfer')).toHaveText(/ of .* %/);
+  await page.reload();
+  await served.control('fault', {fault: 'none'});
+  await tab(page, 'Reports');
+  await shows(page, 'The app was closed during the download.');
+  await button(page, 'Retry').click();
+  await expect(seen(page, 'verdict')).toHaveText('Isokinetic: pass');
+});

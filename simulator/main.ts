@@ -1,0 +1,3 @@
+import {fail, startSimulator} from './command';
+
+startSimulator().then(console.log, fail);

@@ -1,0 +1,30 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {space, textScale, type Tone} from '../theme';
+import {Text} from './Text';
+
+type Props = {label: string; value: string; tone?: Tone; testID?: string};
+
+/** A value under its label. */
+export function Figure({label, value, tone, testID}: Props): ReactElement {
+  return (
+    <View accessible style={styles.figure}>
+      <Text face="small" tone="muted">
+        {label}
+      </Text>
+      <Text face="figure" tone={tone} testID={testID}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+/** Figures side by side, as many as fit. */
+export function FigureGrid({children}: {children: ReactNode}): ReactElement {
+  return <View style={styles.grid}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: space.m},
+  figure: {minWidth: 140 * textScale, maxWidth: '100%'},
+});

@@ -1,0 +1,99 @@
+import {useCallback, useMemo, useState, type ReactElement} from 'react';
+import {useStore} from 'zustand';
+import {Button} from '../../components/base/Button';
+import {EmptyState} from '../../components/base/EmptyState';
+import {List} from '../../components/base/List';
+import {Failure} from '../../components/base/Notice';
+import {Frame} from '../../components/base/Page';
+import {Panel} from '../../components/base/Panel';
+import {Text} from '../../components/base/Text';
+import {Segments} from '../../components/form/Segments';
+import type {StackProps} from '../../navigation/routes';
+import {describeInstrument} from '../../services/instruments/instrument';
+import {entriesOf} from '../../services/reports/report';
+import {ReportRow} from '../reports/ReportRow';
+import {useServices} from '../shared/services';
+import {useAnswer} from '../shared/useAnswer';
+import {useRecord, useRecords} from '../shared/useRecord';
+import {LinkNotice} from './LinkNotice';
+
+const SPEEDS = [
+  {value: 'normal', label: 'Normal speed'},
+  {value: 'high', label: 'High speed'},
+] as const;
+
+export function InstrumentReportsScreen({
+  navigation,
+  route,
+}: StackProps<'InstrumentReports'>): ReactElement | null {
+  const {fleet, database} = useServices();
+  const instrument = useRecord(database.instruments, route.params.id);
+  const reports = useRecords(database.reports);
+  const connection = fleet.connection(route.params.id);
+  const connected = useStore(connection.state, ({phase}) => phase === 'connected');
+  // A run that ends adds a report, so the list is asked for again when this changes.
+  const finishedRuns = useStore(
+    connection.state,
+    ({status}) => status && status.run - Number(status.state !== 'idle'),
+  );
+  const list = useCallback(
+    (signal: AbortSignal) => connection.ask(client => client.listReports(), signal),
+    [connection],
+  );
+  const listing = useAnswer(connected ? list : undefined, finishedRuns);
+  const [speed, setSpeed] = useState<(typeof SPEEDS)[number]['value']>('normal');
+  const entries = useMemo(
+    () => instrument && entriesOf(instrument, listing.value ?? [], reports),
+    [instrument, listing.value, reports],
+  );
+  if (!instrument) return null;
+
+  const header = (
+    <Panel>
+      <Text face="small" tone="muted">
+        {describeInstrument(instrument)}
+      </Text>
+      {instrument.highSpeed && (
+        <Segments label="Transfer" hideLabel value={speed} options={SPEEDS} onChange={setSpeed} />
+      )}
+      <LinkNotice of={connection} />
+      {connected && listing.failure !== undefined && (
+        <>
+          <Failure text={`The list could not be fetched. ${listing.failure}`} />
+          <Button icon="retry" label="Fetch the list again" onPress={listing.askAgain} />
+        </>
+      )}
+      {!listing.value && !listing.failure && (
+        <Text tone="muted">
+          {connected ? 'Fetching the list…' : 'The list needs a connection.'}
+        </Text>
+      )}
+    </Panel>
+  );
+  return (
+    <Frame>
+      <List
+        data={entries}
+        keyExtractor={({key}) => key}
+        renderItem={({item}) => (
+          <ReportRow
+            remote={item.remote}
+            report={item.report}
+            highSpeed={speed === 'high'}
+            onOpen={id => navigation.navigate('Report', {id})}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          listing.value && (
+            <EmptyState
+              icon="reports"
+              title="No reports on this instrument"
+              text="A finished run adds one."
+            />
+          )
+        }
+      />
+    </Frame>
+  );
+}

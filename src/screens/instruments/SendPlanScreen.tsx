@@ -1,0 +1,95 @@
+import {useState, type ReactElement} from 'react';
+import {Dialog} from '../../components/base/Dialog';
+import {EmptyState} from '../../components/base/EmptyState';
+import {Figure} from '../../components/base/Figure';
+import {List} from '../../components/base/List';
+import {Notice} from '../../components/base/Notice';
+import {Frame} from '../../components/base/Page';
+import {Text} from '../../components/base/Text';
+import {StatusBadge} from '../../components/check/StatusBadge';
+import type {StackProps} from '../../navigation/routes';
+import {planCommand} from '../../services/instruments/commands';
+import type {Connection} from '../../services/instruments/connection';
+import {assess} from '../../services/records/assessment';
+import type {Calculation} from '../../services/records/calculation';
+import {cautionsOf} from '../../services/records/figures';
+import {describeNozzle} from '../../services/records/library';
+import {chosenNozzle, resultsOf} from '../../services/records/results';
+import {describeGrid} from '../../services/sampling';
+import {CalculationRow} from '../shared/CalculationRow';
+import {useServices} from '../shared/services';
+import {useAction} from '../shared/useAction';
+import {useRecords} from '../shared/useRecord';
+import {LinkNotice} from './LinkNotice';
+
+type DialogProps = {
+  calculation: Calculation;
+  connection: Connection;
+  onSent: () => void;
+  onClose: () => void;
+};
+
+function SendDialog({calculation, connection, onSent, onClose}: DialogProps): ReactElement {
+  const {busy, failure, run} = useAction();
+  const assessment = assess(calculation);
+  const {section, plan, verdict} = assessment;
+  const results = resultsOf(calculation, assessment);
+  const nozzle = chosenNozzle(results);
+  const send = (): void =>
+    run(
+      'The plan was not confirmed.',
+      async () =>
+        nozzle && connection.send(planCommand(nozzle.diameterMm, plan.points)).then(onSent),
+    );
+  return (
+    <Dialog
+      title={`Send “${calculation.name}”?`}
+      failure={failure}
+      closeLabel={busy ? 'Close' : 'Cancel'}
+      onClose={onClose}
+      actions={[{kind: 'primary', label: 'Send', disabled: busy || !nozzle, onPress: send}]}
+    >
+      <StatusBadge status={verdict.status} />
+      <Text face="small" tone="muted">
+        {verdict.summary}
+      </Text>
+      <Figure label="Plan" value={describeGrid(section.shape, plan)} />
+      <Figure
+        label="Nozzle"
+        value={nozzle ? describeNozzle(nozzle) : 'None, so it cannot be sent yet'}
+      />
+      {cautionsOf(results).map(caution => (
+        <Notice key={caution} tone="caution" text={caution} />
+      ))}
+      <LinkNotice of={connection} />
+    </Dialog>
+  );
+}
+
+export function SendPlanScreen({navigation, route}: StackProps<'SendPlan'>): ReactElement {
+  const {fleet, database} = useServices();
+  const [picked, pick] = useState<Calculation>();
+  return (
+    <Frame>
+      <List
+        data={useRecords(database.calculations)}
+        renderItem={({item}) => <CalculationRow calculation={item} onPress={pick} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="calculate"
+            title="No calculations yet"
+            text="Save one under Calculate, then send it from here."
+          />
+        }
+      />
+      {picked && (
+        <SendDialog
+          calculation={picked}
+          connection={fleet.connection(route.params.id)}
+          onSent={() => navigation.isFocused() && navigation.goBack()}
+          onClose={() => pick(undefined)}
+        />
+      )}
+    </Frame>
+  );
+}

@@ -1,0 +1,112 @@
+import {useMemo, useState, type ReactElement} from 'react';
+import {Button, ButtonRow} from '../../components/base/Button';
+import {List} from '../../components/base/List';
+import {Notice} from '../../components/base/Notice';
+import {Frame} from '../../components/base/Page';
+import {Panel} from '../../components/base/Panel';
+import {headingOf, TableHeader, TableRow} from '../../components/base/Table';
+import {Text} from '../../components/base/Text';
+import type {StackProps} from '../../navigation/routes';
+import {reportParts} from '../../services/export/report';
+import type {Identity, ReportContent, ReportPoint} from '../../services/instruments/values';
+import {titleOf} from '../../services/reports/report';
+import {columnsOf, fails} from '../../services/reports/sheet';
+import {figure} from '../../services/text/numbers';
+import {ConfirmDialog} from '../shared/ConfirmDialog';
+import {useServices} from '../shared/services';
+import {ShareDialog} from '../shared/ShareDialog';
+import {useAnswer} from '../shared/useAnswer';
+import {useRecord} from '../shared/useRecord';
+import {ReportHeader} from './ReportHeader';
+
+function Sheet(props: {instrument: Identity; content: ReportContent}): ReactElement {
+  const {instrument, content} = props;
+  const columns = columnsOf(instrument);
+  const headings = columns.map(headingOf);
+  const row = ({item}: {item: ReportPoint}): ReactElement => {
+    const cells = columns.map(({of, decimals}) => {
+      const value = of(item);
+      return value === undefined ? '–' : figure(value, decimals?.(value));
+    });
+    return <TableRow columns={headings} cells={cells} failing={fails(instrument, item)} />;
+  };
+  return (
+    <List
+      data={content.points}
+      renderItem={row}
+      initialNumToRender={12}
+      ListHeaderComponent={
+        <>
+          <ReportHeader {...props} />
+          <TableHeader columns={headings} />
+        </>
+      }
+    />
+  );
+}
+
+export function ReportScreen({navigation, route}: StackProps<'Report'>): ReactElement | null {
+  const {archive, database} = useServices();
+  const report = useRecord(database.reports, route.params.id);
+  const file = report?.copy?.file;
+  const opened = useAnswer(
+    useMemo(() => (file ? () => archive.open(file) : undefined), [archive, file]),
+  );
+  const [dialog, setDialog] = useState<'share' | 'delete'>();
+  if (!report) return null;
+
+  const {instrument} = report;
+  const content = opened.value;
+  const close = (): void => setDialog(undefined);
+  const footer = (
+    <ButtonRow>
+      <Button
+        grow
+        kind="primary"
+        icon="share"
+        label="Share"
+        disabled={!content}
+        onPress={() => setDialog('share')}
+      />
+      <Button kind="danger" label="Delete" onPress={() => setDialog('delete')} />
+    </ButtonRow>
+  );
+  return (
+    <Frame footer={footer}>
+      {content ? (
+        <Sheet instrument={instrument} content={content} />
+      ) : (
+        <Panel title={titleOf(report)}>
+          {opened.failure ? (
+            <Notice
+              tone="fail"
+              text={`The report could not be opened. ${opened.failure} Try again, or download it again from its instrument.`}
+            >
+              <Button label="Try again" onPress={opened.askAgain} />
+            </Notice>
+          ) : (
+            <Text tone="muted">Opening…</Text>
+          )}
+        </Panel>
+      )}
+      {dialog === 'share' && content && (
+        <ShareDialog
+          kind={instrument.simulated ? 'simulated-report' : 'report'}
+          name={titleOf(content)}
+          parts={reportParts(instrument, content)}
+          onClose={close}
+        />
+      )}
+      {dialog === 'delete' && (
+        <ConfirmDialog
+          title="Delete this report?"
+          text="It is deleted from this phone only. It can be downloaded again while the instrument holds it."
+          label="Delete"
+          lead="Not deleted."
+          onConfirm={() => archive.remove(report).then(() => navigation.goBack())}
+          onClose={close}
+        />
+      )}
+    </Frame>
+  );
+}

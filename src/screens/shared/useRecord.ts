@@ -1,0 +1,13 @@
+import {useStore} from 'zustand';
+import type {Collection} from '../../services/storage/collection';
+
+export function useRecord<T extends {id: string}>(
+  collection: Collection<T>,
+  id: string,
+): T | undefined {
+  return useStore(collection.state, state => state.items.find(item => item.id === id));
+}
+
+export function useRecords<T extends {id: string}>(collection: Collection<T>): readonly T[] {
+  return useStore(collection.state, state => state.items);
+}

@@ -1,0 +1,96 @@
+import type {Wifi} from '../platform/types';
+import {stamp} from '../records/stamps';
+import type {Collection} from '../storage/collection';
+import {scoped} from '../timing/deadline';
+import type {Dial, InstrumentClient} from './client';
+import {Connection} from './connection';
+import {WrongInstrument} from './errors';
+import {describeInstrument, type Instrument} from './instrument';
+import {retrying, type RetryOptions} from './retry';
+import {isSameInstrument, type Identity} from './values';
+
+/** The paired instruments and their connections. */
+export class Fleet {
+  private readonly connections = new Map<string, Connection>();
+
+  constructor(
+    private readonly instruments: Collection<Instrument>,
+    private readonly dial: Dial,
+    private readonly wifi: Pick<Wifi, 'holdRoute'>,
+  ) {}
+
+  /** Pairs whichever instrument answers. One that is already paired gets the new address. */
+  async add(host: string, options: RetryOptions): Promise<Instrument> {
+    const identity = await retrying(
+      () => this.at(host, async client => client.identity, options.signal),
+      options,
+    );
+    const stamps = stamp(this.matching(identity));
+    const instrument = {...identity, ...stamps, host, lastSeen: stamps.updatedAt};
+    await this.instruments.save(instrument);
+    this.connection(instrument.id).reconnect();
+    return instrument;
+  }
+
+  async remove(id: string): Promise<void> {
+    await this.instruments.remove(id);
+    this.connections.get(id)?.disconnect();
+  }
+
+  matching(identity: Identity): Instrument | undefined {
+    return this.instruments.items.find(instrument => isSameInstrument(instrument, identity));
+  }
+
+  connection(id: string): Connection {
+    const connection =
+      this.connections.get(id) ??
+      new Connection(
+        (job, signal) => this.reach(id, job, signal),
+        identity => this.noteSeen(id, identity),
+      );
+    this.connections.set(id, connection);
+    return connection;
+  }
+
+  resume(): void {
+    this.connections.forEach(connection => connection.resume());
+  }
+
+  /** Instruments often share an address, so the serial is checked before anything else is done. */
+  private async reach<T>(
+    id: string,
+    job: (client: InstrumentClient) => Promise<T>,
+    signal?: AbortSignal,
+  ): Promise<T> {
+    const paired = this.instruments.find(id);
+    if (!paired) throw new Error('The instrument has been removed.');
+    const checked = async (client: InstrumentClient): Promise<T> => {
+      if (isSameInstrument(paired, client.identity)) return job(client);
+      throw new WrongInstrument(
+        `Another instrument answers at ${paired.host}: ${describeInstrument(client.identity)}. Join the Wi-Fi of serial ${paired.serial}.`,
+      );
+    };
+    return this.at(paired.host, checked, signal);
+  }
+
+  private at<T>(
+    host: string,
+    job: (client: InstrumentClient) => Promise<T>,
+    outer?: AbortSignal,
+  ): Promise<T> {
+    return scoped(outer, async ({signal}) => {
+      await this.wifi.holdRoute(signal);
+      return job(await this.dial(host, signal));
+    });
+  }
+
+  /** A failed write only leaves the list's firmware and date behind, so it does not stop the link. */
+  private noteSeen(id: string, identity: Identity): void {
+    const lastSeen = new Date().toISOString();
+    this.instruments
+      .update(items =>
+        items.map(item => (item.id === id ? {...item, ...identity, lastSeen} : item)),
+      )
+      .catch(() => undefined);
+  }
+}

@@ -1,0 +1,156 @@
+import {z} from 'zod';
+import {settle} from '../../text/numbers';
+import {
+  listingSchema,
+  listOf,
+  MOST_LISTED_REPORTS,
+  MOST_REPORT_POINTS,
+  planSchema,
+  reportContentSchema,
+  stateSchema,
+  statusSchema,
+  type ListedReport,
+  type State,
+} from '../values';
+import {clockSchema, type Dialect} from './dialect';
+
+const MINUTES_AN_HOUR = 60;
+const LAST_SECOND = Date.UTC(9999, 0) / 1000;
+
+const number = z.number();
+const seconds = z.int().min(0).max(LAST_SECOND);
+const toTime = (unix: number): string => new Date(unix * 1000).toISOString();
+const toSeconds = (time: string): number => Math.round(Date.parse(time) / 1000);
+const toLmin = (lh: number): number => settle(lh / MINUTES_AN_HOUR);
+const toLh = (lmin: number): number => settle(lmin * MINUTES_AN_HOUR);
+
+const head = z.object({id: z.string(), name: z.string(), from: seconds});
+type Head = z.infer<typeof head>;
+const readHead = ({id, name, from}: Head): ListedReport => ({
+  remoteId: id,
+  title: name,
+  startedAt: toTime(from),
+});
+const writeHead = ({remoteId, title, startedAt}: ListedReport): Head => ({
+  id: remoteId,
+  name: title,
+  from: toSeconds(startedAt),
+});
+
+const status = z.codec(
+  z.object({
+    st: z
+      .int()
+      .min(0)
+      .max(stateSchema.options.length - 1),
+    run: number,
+    t: number,
+    q: number,
+    iso: number.optional(),
+    temp: statusSchema.shape.tempsC,
+    bat: number,
+    plan: z.tuple([z.string(), number, number]).optional(),
+  }),
+  statusSchema,
+  {
+    decode: ({st, run, t, q, iso, temp, bat, plan}) => ({
+      state: stateSchema.options[st] as State,
+      run,
+      elapsedS: t,
+      flowLmin: toLmin(q),
+      isoRatioPct: iso,
+      tempsC: temp.map(tenths => settle(tenths / 10)),
+      batteryPct: bat,
+      plan: plan && {id: plan[0], nozzleMm: plan[1], pointCount: plan[2]},
+    }),
+    encode: ({state, run, elapsedS, flowLmin, isoRatioPct, tempsC, batteryPct, plan}) => ({
+      st: stateSchema.options.indexOf(state),
+      run,
+      t: elapsedS,
+      q: toLh(flowLmin),
+      iso: isoRatioPct,
+      temp: tempsC.map(celsius => settle(celsius * 10)),
+      bat: batteryPct,
+      plan: plan && ([plan.id, plan.nozzleMm, plan.pointCount] as [string, number, number]),
+    }),
+  },
+);
+
+const planRow = z.tuple([number, number, number, number.nullable()]);
+const plan = z.codec(z.object({id: z.string(), noz: number, pts: z.array(planRow)}), planSchema, {
+  decode: ({id, noz, pts}) => ({
+    id,
+    nozzleMm: noz,
+    points: pts.map(([line, index, depthMm, offset]) => ({
+      line,
+      index,
+      depthMm,
+      offsetMm: offset ?? undefined,
+    })),
+  }),
+  encode: ({id, nozzleMm, points}) => ({
+    id,
+    noz: nozzleMm,
+    pts: points.map((point): z.infer<typeof planRow> => [
+      point.line,
+      point.index,
+      point.depthMm,
+      point.offsetMm ?? null,
+    ]),
+  }),
+});
+
+const reportRow = z.tuple([number, number, number, number.nullable(), number.nullable()]);
+const report = z.codec(
+  head.extend({
+    to: seconds,
+    noz: number.optional(),
+    planned: number.optional(),
+    pts: listOf(reportRow, MOST_REPORT_POINTS, 'points'),
+  }),
+  reportContentSchema,
+  {
+    decode: wire => ({
+      ...readHead(wire),
+      endedAt: toTime(wire.to),
+      nozzleMm: wire.noz,
+      plannedPoints: wire.planned,
+      points: wire.pts.map(([index, durationS, q, duct, nozzle]) => ({
+        index,
+        durationS,
+        flowLmin: toLmin(q),
+        ductVelMs: duct ?? undefined,
+        nozzleVelMs: nozzle ?? undefined,
+      })),
+    }),
+    encode: content => ({
+      ...writeHead(content),
+      to: toSeconds(content.endedAt),
+      noz: content.nozzleMm,
+      planned: content.plannedPoints,
+      pts: content.points.map((point): z.infer<typeof reportRow> => [
+        point.index,
+        point.durationS,
+        toLh(point.flowLmin),
+        point.ductVelMs ?? null,
+        point.nozzleVelMs ?? null,
+      ]),
+    }),
+  },
+);
+
+/** Short keys, rows for points, Unix seconds, L/h and tenths of a degree. */
+export const LEGACY: Dialect = {
+  prefix: '/v1/',
+  status,
+  plan,
+  report,
+  clock: z.codec(z.object({t: seconds}), clockSchema, {
+    decode: ({t}) => ({time: toTime(t)}),
+    encode: ({time}) => ({t: toSeconds(time)}),
+  }),
+  listing: z.codec(listOf(head, MOST_LISTED_REPORTS, 'reports'), listingSchema, {
+    decode: heads => heads.map(readHead),
+    encode: listing => listing.map(writeHead),
+  }),
+};

@@ -1,0 +1,16 @@
+import {createStore, del, get, set} from 'idb-keyval';
+import type {Files} from './types';
+
+const store = createStore('isokinetic-reports', 'files');
+
+export const files: Files = {
+  // A download stays in memory, and a write is one transaction, so nothing partial is ever stored.
+  tidy: async () => undefined,
+  async read(name) {
+    const text = await get<string>(name, store);
+    if (text === undefined) throw new Error('Its file is missing.');
+    return text;
+  },
+  write: (name, text) => set(name, text, store),
+  remove: name => del(name, store),
+};

@@ -1,0 +1,44 @@
+/** react-native-fs as its native sources behave. A test drives each download through `jobs`. */
+export function fakeFs() {
+  const disk = new Map();
+  const jobs = [];
+  const existing = path => {
+    if (!disk.has(path)) throw new Error(`ENOENT: ${path}`);
+    return disk.get(path);
+  };
+  return {
+    disk,
+    jobs,
+    DocumentDirectoryPath: '/documents',
+    CachesDirectoryPath: '/cache',
+    mkdir: jest.fn(async () => undefined),
+    readDir: async folder =>
+      [...disk.keys()]
+        .filter(path => path.startsWith(folder))
+        .map(path => ({path, name: path.split('/').at(-1)})),
+    readFile: async path => existing(path),
+    writeFile: jest.fn(async (path, text) => void disk.set(path, text)),
+    unlink: async path => void (existing(path), disk.delete(path)),
+    moveFile: async (from, to) => {
+      if (disk.has(to)) throw new Error('iOS does not replace.');
+      disk.set(to, existing(from));
+      disk.delete(from);
+    },
+    // On iOS the download's promise may never settle after this.
+    stopDownload: jest.fn(),
+    downloadFile: options => {
+      const job = {options};
+      const promise = new Promise((resolve, reject) => {
+        job.receive = text => {
+          disk.set(options.toFile, text);
+          if (options.begin) options.progress({bytesWritten: text.length});
+        };
+        // It resolves on any status, and whatever the length.
+        job.end = statusCode =>
+          resolve({statusCode, bytesWritten: disk.get(options.toFile)?.length ?? 0});
+        job.fail = () => reject(new Error('unexpected end of stream'));
+      });
+      return {jobId: jobs.push(job), promise};
+    },
+  };
+}

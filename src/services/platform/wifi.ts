@@ -1,0 +1,78 @@
+import {Platform} from 'react-native';
+import {NetworkInfo} from 'react-native-network-info';
+import WifiManager, {type WifiEntry} from 'react-native-wifi-reborn';
+import {messageOf} from '../text/words';
+import {TimedOut, withDeadline} from '../timing/deadline';
+import {LOCATION_DENIED, requireLocation} from './permissions';
+import {holdRoute} from './route';
+import type {Network, Wifi} from './types';
+
+const INFO_MS = 2000;
+const SCAN_MS = 15_000;
+/** The user has to answer the system's own question within this. */
+const JOIN_S = 60;
+
+/** What the platforms give in place of a name or an address that they do not know. */
+const UNKNOWN = ['', '<unknown ssid>', 'error', '0.0.0.0'];
+
+const WRONG_PASSWORD = 'The password was not accepted.';
+const NOT_FOUND = 'The network was not found, or its password is wrong.';
+const CAUSES: Partial<Record<string, string>> = {
+  locationPermissionMissing: LOCATION_DENIED,
+  locationPermissionDenied: LOCATION_DENIED,
+  locationPermissionRestricted: LOCATION_DENIED,
+  locationServicesOff:
+    'Turn on Location in Settings: the phone needs it to look for Wi-Fi networks.',
+  couldNotEnableWifi: 'Turn on Wi-Fi in Settings.',
+  authenticationErrorOccurred: WRONG_PASSWORD,
+  invalidPassphrase: WRONG_PASSWORD,
+  didNotFindNetwork: NOT_FOUND,
+  unableToConnect: NOT_FOUND,
+  userDenied: 'Joining was cancelled.',
+};
+
+function explain(error: unknown): never {
+  if (error instanceof TimedOut) throw new Error('The phone’s Wi-Fi did not answer in time.');
+  throw new Error(
+    CAUSES[String((error as {code?: unknown} | undefined)?.code)] ?? messageOf(error),
+  );
+}
+
+async function known(ask: () => Promise<string | null>): Promise<string | undefined> {
+  const answer = await withDeadline(INFO_MS, ask).catch(() => null);
+  return answer === null || UNKNOWN.includes(answer) ? undefined : answer;
+}
+
+async function listNetworks(): Promise<Network[]> {
+  if (!(await WifiManager.isEnabled())) throw new Error(CAUSES.couldNotEnableWifi);
+  // A scan that Android throttles resolves with a sentence. The last results are then the best there are.
+  const fresh: WifiEntry[] | string = await WifiManager.reScanAndLoadWifiList();
+  const entries = Array.isArray(fresh) ? fresh : await WifiManager.loadWifiList();
+  const networks = entries
+    .filter(({SSID}) => SSID && SSID !== '(hidden SSID)')
+    .sort((a, b) => b.level - a.level)
+    .map(({SSID, capabilities}) => ({name: SSID, secured: /WPA|WEP|RSN/.test(capabilities)}));
+  return [...new Map(networks.map(network => [network.name, network])).values()];
+}
+
+export const wifi: Wifi = {
+  ability: Platform.OS === 'ios' ? 'join' : 'scan',
+  holdRoute,
+  async current() {
+    const [name, gateway] = await Promise.all([
+      known(NetworkInfo.getSSID),
+      known(NetworkInfo.getGatewayIPAddress),
+    ]);
+    return {name, gateway};
+  },
+  async scan() {
+    await requireLocation();
+    return withDeadline(SCAN_MS, listNetworks).catch(explain);
+  },
+  async join(ssid, password) {
+    await requireLocation();
+    const join = (): Promise<void> =>
+      WifiManager.connectToProtectedWifiSSID({ssid, password: password || null, timeout: JOIN_S});
+    await withDeadline(JOIN_S * 1000, join).catch(explain);
+  },
+};

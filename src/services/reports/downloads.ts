@@ -1,0 +1,113 @@
+import {createStore, type StoreApi} from 'zustand/vanilla';
+import type {Progress} from '../instruments/client';
+import type {Connection} from '../instruments/connection';
+import {BadReply, LinkError} from '../instruments/errors';
+import {RETRIES, retrying} from '../instruments/retry';
+import type {ReportContent} from '../instruments/values';
+import {createQueue} from '../storage/queue';
+import {messageOf} from '../text/words';
+import {scoped} from '../timing/deadline';
+import type {Archive} from './archive';
+import {listingKey, type RemoteReport} from './report';
+
+const INTERRUPTED = 'The app was closed during the download.';
+
+export type Transfer = {
+  state: 'pending' | 'downloading';
+  highSpeed: boolean;
+  /** High speed failed, and the retries are at normal speed. */
+  fellBack?: boolean;
+  retry?: number;
+  progress?: Progress;
+};
+
+export function transferKey(remote: RemoteReport): string {
+  return JSON.stringify([remote.instrument.model, remote.instrument.serial, listingKey(remote)]);
+}
+
+/** Fetches reports into the archive, one at a time, since they share the Wi-Fi. */
+export class Downloads {
+  /** The transfers under way, by `transferKey`. */
+  readonly state: StoreApi<Partial<Record<string, Transfer>>> = createStore(() => ({}));
+  private readonly controllers = new Map<string, AbortController>();
+  private readonly queue = createQueue();
+
+  constructor(private readonly archive: Archive) {}
+
+  /** A failed download is noted on the report's record. This rejects only if that cannot be written. */
+  async start(connection: Connection, remote: RemoteReport, highSpeed: boolean): Promise<void> {
+    const key = transferKey(remote);
+    if (this.controllers.has(key)) return;
+    const controller = new AbortController();
+    const {signal} = controller;
+    this.controllers.set(key, controller);
+    this.show(key, {state: 'pending', highSpeed});
+    connection.connect();
+    try {
+      // Written first, so that a restart finds the download failed.
+      await this.archive.noteFailure(remote, INTERRUPTED);
+      const fetched = await scoped(signal, () =>
+        this.queue(() => this.fetch(connection, remote, highSpeed, signal)),
+      );
+      await this.archive.store(fetched.remote, fetched.content);
+    } catch (error) {
+      connection.noteFailure(error);
+      const tried = error instanceof LinkError ? ` Gave up after ${RETRIES} retries.` : '';
+      if (signal.aborted) await this.archive.forgetFailure(remote);
+      else await this.archive.noteFailure(remote, messageOf(error) + tried);
+    } finally {
+      this.controllers.delete(key);
+      this.state.setState(({[key]: _ended, ...others}) => others, true);
+    }
+  }
+
+  cancel(remote: RemoteReport): void {
+    this.controllers.get(transferKey(remote))?.abort();
+  }
+
+  private show(key: string, change: Partial<Transfer>): void {
+    this.state.setState(all => ({
+      [key]: {state: 'downloading', highSpeed: false, ...all[key], ...change},
+    }));
+  }
+
+  private fetch(
+    connection: Connection,
+    remote: RemoteReport,
+    wantsHighSpeed: boolean,
+    signal: AbortSignal,
+  ): Promise<{remote: RemoteReport; content: ReportContent}> {
+    const key = transferKey(remote);
+    let fast = wantsHighSpeed;
+    return retrying(
+      () =>
+        connection.reach(async client => {
+          fast &&= client.identity.highSpeed;
+          this.show(key, {state: 'downloading', highSpeed: fast});
+          const content = await client.downloadReport(
+            remote.remoteId,
+            {highSpeed: fast},
+            progress => this.show(key, {progress}),
+          );
+          if (listingKey(content) !== listingKey(remote))
+            throw new Error('The instrument now holds another report under this number.');
+          return {remote: {...remote, instrument: client.identity}, content};
+        }, signal),
+      {
+        signal,
+        // High speed may be what garbled it.
+        alsoRetry: error => fast && error instanceof BadReply,
+        onRetry: retry => {
+          this.show(key, {
+            state: 'downloading',
+            retry,
+            progress: undefined,
+            highSpeed: false,
+            ...(fast && {fellBack: true}),
+          });
+          fast = false;
+        },
+      },
+    );
+  }
+}

@@ -1,0 +1,20 @@
+import {decimalsApart, settle} from '../text/numbers';
+
+/** Both limits pass. */
+export const ISOKINETIC_PCT = {least: 95, most: 115} as const;
+
+/** v_nozzle / v_duct · 100. 13.65 m/s against 13.0 m/s is 105 %. Gas that does not flow has no ratio. */
+export function isokineticPct(nozzleVelMs: number, ductVelMs: number): number | undefined {
+  return settle(ductVelMs) > 0 ? settle((nozzleVelMs / ductVelMs) * 100) : undefined;
+}
+
+export function isIsokinetic(ratioPct: number | undefined): boolean {
+  return (
+    ratioPct !== undefined && ratioPct >= ISOKINETIC_PCT.least && ratioPct <= ISOKINETIC_PCT.most
+  );
+}
+
+/** One decimal, or as many as keep a ratio from looking like a limit that it misses. */
+export function ratioDecimals(ratioPct: number): number {
+  return decimalsApart(ratioPct, Object.values(ISOKINETIC_PCT), 1);
+}
