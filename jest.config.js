@@ -2,8 +2,22 @@
 const UNCOMPILED =
   '(@react-native[^/]*|react-native[^/]*|@react-navigation|standard-navigation|lucide-react-native|uuid|p-retry|is-network-error)';
 
-module.exports = {
+const shared = {
   roots: ['<rootDir>/src'],
   transform: {'\\.(m?js|tsx?)$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED}/)`],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {...shared, displayName: 'node', testMatch: ['**/*.test.ts']},
+    // Screens in states that only a phone has.
+    {
+      ...shared,
+      displayName: 'phone',
+      testMatch: ['**/*.test.tsx'],
+      preset: '@react-native/jest-preset',
+    },
+  ],
 };

@@ -9,7 +9,13 @@ export default defineConfig({
   expect: {timeout: 10_000},
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  projects: [
+    {name: 'app', testIgnore: 'package.spec.ts'},
+    // Packing rebuilds the app, so it waits until the other tests are done with the build.
+    {name: 'package', testMatch: 'package.spec.ts', dependencies: ['app']},
+  ],
   use: {
+    actionTimeout: 15_000,
     viewport: {width: 360, height: 740},
     launchOptions: {executablePath: findChromium()},
   },

@@ -2,11 +2,12 @@ import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {readFileSync} from 'node:fs';
 import {expect, test as base} from '@playwright/test';
+import {button, field, row} from './locators';
 
 /** Starts a command that serves the app and a simulator, on free ports. */
-export async function serve(command = process.execPath, args = ['dist/serve.mjs']) {
+export async function serve(command = 'dist/serve.mjs') {
   const env = {...process.env, PORT: '0', SIMULATOR_PORT: '0'};
-  const child = spawn(command, args, {env, stdio: ['ignore', 'pipe', 'inherit']});
+  const child = spawn(process.execPath, [command], {env, stdio: ['ignore', 'pipe', 'inherit']});
   const [lines] = await once(child.stdout, 'data');
   const [app, simulator] = String(lines).match(/http:\S+/g);
   const control = async (name, form = {}) => {
@@ -35,9 +36,7 @@ export const test = base.extend({
   },
 });
 
-export const button = (page, name) => page.getByRole('button', {name, exact: true});
-export const row = (page, name) => page.getByRole('button', {name: new RegExp(`^${name}`)});
-export const field = (page, name) => page.getByRole('textbox', {name: new RegExp(`^${name}`)});
+export {button, field, row};
 export const seen = (page, id) => page.getByTestId(id).filter({visible: true});
 export const status = page => seen(page, 'status');
 export const tab = (page, name) => page.getByRole('tab', {name}).click();
@@ -77,7 +76,6 @@ export async function enterTraverse(page, basis?) {
   await row(page, 'Flow readings').click();
   for (const point of [1, 2, 3, 4]) await field(page, `Δp ${point}`).fill('100');
   await add(page, 'Add a pitot', {Name: 'S1', Coefficient: '0,84'});
-  await pick(page, 'Pitot', 'S1');
   if (basis) await radio(page, basis);
 }
 

@@ -70,7 +70,7 @@ test('a lost link is retried visibly, marks its values stale, and comes back', a
   await expect(state(page)).toHaveText('Sampling');
   await served.control('fault', {fault: 'down'});
   for (const retry of [1, 2, 3]) await shows(page, `Retry ${retry} of 3`);
-  await shows(page, 'It may still be sampling.', AFTER_RETRIES);
+  await shows(page, 'The instrument may still be sampling.', AFTER_RETRIES);
   await expect(state(page)).toHaveText('Sampling (stale)');
   for (const name of ['Start', 'Pause', 'Stop', 'Set clock', 'Send nozzle/plan'])
     await expect(button(page, name)).toBeDisabled();

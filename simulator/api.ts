@@ -44,13 +44,14 @@ export class Api {
     this.dialect = dialectOrCurrent(instrument);
   }
 
-  /** Adds a report, padded with white space to at least `bytes`. */
-  addReport(points: number, bytes: number): void {
+  /** Adds a report, padded with white space to at least `bytes`, and gives its id. */
+  addReport(points: number, bytes: number): string {
     const report = this.instrument.addLongReport(points);
     this.files.set(
       report.remoteId,
       Buffer.from(encodeMessage(this.dialect.report, report).padEnd(bytes)),
     );
+    return report.remoteId;
   }
 
   async serve(request: IncomingMessage, response: ServerResponse, url: URL): Promise<void> {

@@ -26,3 +26,7 @@ body {
   margin: 0 auto;
   max-width: 600px;
 }
+
+input {
+  contain: strict;
+}

@@ -46,6 +46,9 @@ const THEME = {
 };
 
 const tab = (icon: IconName): BottomTabNavigationOptions => ({
+  // Four labels fit a small phone only at this size.
+  tabBarLabelStyle: {fontSize: 12, lineHeight: 14},
+  tabBarAllowFontScaling: false,
   tabBarInactiveTintColor: colours.muted,
   tabBarIcon: ({focused}) => <Icon name={icon} colour={focused ? colours.accent : colours.muted} />,
 });

@@ -6,7 +6,7 @@ export type Routes = {
   Tabs: undefined;
   /** `resumed` is the draft as it stood before a restart. */
   Editor: {opened: Draft; resumed?: Draft};
-  /** A new duct starts from `section` when it is given. */
+  /** An `id` that is not in the library is the one that a new item gets. A new duct starts from `section`. */
   Duct: {id?: string; section?: Section};
   Pitot: {id?: string};
   Nozzle: {id?: string};

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {Pressable, StyleSheet, View, type ViewProps} from 'react-native';
 import {colours, hasLargeText, RADIUS, space, TARGET} from '../theme';
 import {Icon, type IconName} from './Icon';
+import {steady} from './steady';
 import {Text} from './Text';
 
 const INKS = {primary: 'inverse', secondary: 'accent', quiet: 'accent', danger: 'fail'} as const;
@@ -18,7 +19,7 @@ export type ButtonProps = {
   grow?: boolean;
 };
 
-export function Button({
+export const Button = steady(function Button({
   label,
   onPress,
   kind = 'secondary',
@@ -53,7 +54,7 @@ export function Button({
       )}
     </Pressable>
   );
-}
+});
 
 /** Buttons side by side, wrapping when they do not fit. */
 export function ButtonRow({children}: Pick<ViewProps, 'children'>): ReactElement {
@@ -65,7 +66,7 @@ const styles = StyleSheet.create({
     minHeight: TARGET,
     minWidth: TARGET,
     maxWidth: '100%',
-    paddingHorizontal: space.l,
+    paddingHorizontal: hasLargeText ? space.s : space.l,
     paddingVertical: space.xs,
     borderRadius: RADIUS,
     borderWidth: 1.5,

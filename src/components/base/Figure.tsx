@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space, textScale, type Tone} from '../theme';
 import {Text} from './Text';
@@ -6,7 +6,7 @@ import {Text} from './Text';
 type Props = {label: string; value: string; tone?: Tone; testID?: string};
 
 /** A value under its label. */
-export function Figure({label, value, tone, testID}: Props): ReactElement {
+export const Figure = memo(function Figure({label, value, tone, testID}: Props): ReactElement {
   return (
     <View accessible style={styles.figure}>
       <Text face="small" tone="muted">
@@ -17,7 +17,7 @@ export function Figure({label, value, tone, testID}: Props): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 /** Figures side by side, as many as fit. */
 export function FigureGrid({children}: {children: ReactNode}): ReactElement {

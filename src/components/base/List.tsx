@@ -7,7 +7,7 @@ export function List<T>(props: FlatListProps<T>): ReactElement {
     <FlatList
       tabIndex={0}
       initialNumToRender={8}
-      windowSize={5}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...props}

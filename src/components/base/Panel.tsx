@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode, Ref} from 'react';
 import {Pressable, StyleSheet, View, type ViewInstance} from 'react-native';
 import {colours, space, TARGET} from '../theme';
 import {Icon} from './Icon';
+import {steady} from './steady';
 import {Heading, Text} from './Text';
 
 type Props = {title?: string; ref?: Ref<ViewInstance>; testID?: string; children?: ReactNode};
@@ -24,24 +25,35 @@ type FoldingProps = {
   children: ReactNode;
 };
 
-export function FoldingPanel({title, hint, open, onToggle, children}: FoldingProps): ReactElement {
+const Fold = steady(function Fold({
+  title,
+  hint,
+  open,
+  onToggle,
+}: Omit<FoldingProps, 'children'>): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-expanded={open}
+      onPress={onToggle}
+      style={({pressed}) => [styles.fold, pressed && styles.pressed]}
+    >
+      <View style={styles.words}>
+        <Text face="heading">{title}</Text>
+        <Text face="small" tone="muted">
+          {hint}
+        </Text>
+      </View>
+      <Icon name={open ? 'collapse' : 'expand'} colour={colours.accent} />
+    </Pressable>
+  );
+});
+
+export function FoldingPanel({children, ...fold}: FoldingProps): ReactElement {
   return (
     <Panel>
-      <Pressable
-        role="button"
-        aria-expanded={open}
-        onPress={onToggle}
-        style={({pressed}) => [styles.fold, pressed && styles.pressed]}
-      >
-        <View style={styles.words}>
-          <Text face="heading">{title}</Text>
-          <Text face="small" tone="muted">
-            {hint}
-          </Text>
-        </View>
-        <Icon name={open ? 'collapse' : 'expand'} colour={colours.accent} />
-      </Pressable>
-      {open && children}
+      <Fold {...fold} />
+      {fold.open && children}
     </Panel>
   );
 }

@@ -4,19 +4,17 @@ import {colours, hasLargeText, space} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
-type RowProps = {columns: readonly string[]; cells: readonly string[]; failing?: boolean};
+export type Column = {name: string; unit?: string};
 
-export function headingOf({name, unit}: {name: string; unit?: string}): string {
-  return unit ? `${name}\n${unit}` : name;
-}
+type RowProps = {columns: readonly Column[]; cells: readonly string[]; failing?: boolean};
 
-export function TableHeader({columns}: {columns: readonly string[]}): ReactElement | null {
+export function TableHeader({columns}: {columns: readonly Column[]}): ReactElement | null {
   if (hasLargeText) return null;
   return (
     <View aria-hidden style={[styles.row, styles.header]}>
-      {columns.map(column => (
-        <Text key={column} face="smallStrong" tone="muted" style={styles.cell}>
-          {column}
+      {columns.map(({name, unit}) => (
+        <Text key={name} face="smallStrong" tone="muted" style={styles.cell}>
+          {unit ? `${name}\n${unit}` : name}
         </Text>
       ))}
     </View>
@@ -25,7 +23,9 @@ export function TableHeader({columns}: {columns: readonly string[]}): ReactEleme
 
 /** Read out with its column names, and laid out that way too when text is large. */
 export const TableRow = memo(function TableRow({columns, cells, failing}: RowProps): ReactElement {
-  const named = cells.map((cell, column) => `${columns[column]?.replace('\n', ' ')}: ${cell}`);
+  const named = columns.map(({name, unit = ''}, column) =>
+    `${name}: ${cells[column]} ${unit}`.trim(),
+  );
   return (
     <View
       testID="table-row"
@@ -58,7 +58,7 @@ export function Table({
   rows,
   testID,
 }: {
-  columns: readonly string[];
+  columns: readonly Column[];
   rows: readonly string[][];
   testID?: string;
 }): ReactElement {
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     backgroundColor: colours.surface,
   },
   header: {borderColor: colours.outline},
-  stacked: {flexDirection: 'column', paddingLeft: space.s},
+  stacked: {flexDirection: 'column', paddingLeft: space.l},
   failing: {backgroundColor: colours.failTint},
   mark: hasLargeText ? {} : {position: 'absolute', left: space.s, top: space.s},
   cell: {flex: 1, textAlign: 'right'},

@@ -1,12 +1,17 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
 import {faces, inks, type Face, type Tone} from '../theme';
 
 type Props = TextProps & {face?: Face; tone?: Tone | 'inverse'};
 
-export function Text({face = 'body', tone = 'text', style, ...props}: Props): ReactElement {
+export const Text = memo(function Text({
+  face = 'body',
+  tone = 'text',
+  style,
+  ...props
+}: Props): ReactElement {
   return <NativeText {...props} style={[faceStyles[face], toneStyles[tone], style]} />;
-}
+});
 
 export function Heading({
   children,

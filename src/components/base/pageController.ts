@@ -9,6 +9,7 @@ export class PageController {
   private content: ViewInstance | null = null;
   private readonly inputs = new Map<string, TextInputInstance>();
   private awaited: string | undefined;
+  private reveal: ((field: string) => void) | undefined;
   private focused: ViewInstance | null = null;
   private top = 0;
   private height = 0;
@@ -45,7 +46,14 @@ export class PageController {
   focus(field: string): void {
     const input = this.inputs.get(field);
     this.awaited = input ? undefined : field;
-    input?.focus();
+    if (input) input.focus();
+    else this.reveal?.(field);
+  }
+
+  /** `reveal` is told of a field that is to be focused but is not on screen. Gives the way to stop. */
+  whenAbsent(reveal: (field: string) => void): () => void {
+    this.reveal = reveal;
+    return () => (this.reveal = undefined);
   }
 
   /** Tells which view holds the focused field, with its label and message. */

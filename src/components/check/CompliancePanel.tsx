@@ -1,20 +1,13 @@
-import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useDeferredValue, type ReactElement, type ReactNode} from 'react';
 import {SCOPE_NOTE, type Finding, type Verdict} from '../../services/en15259';
 import {describeGrid, type Section} from '../../services/sampling';
-import {Button} from '../base/Button';
-import {Heading, Text} from '../base/Text';
-import {SideView} from '../diagram/SideView';
-import {colours, RADIUS, space} from '../theme';
+import {Text} from '../base/Text';
 import {FindingRow} from './FindingRow';
-import {OutletQuestion} from './OutletQuestion';
+import {Remedies, type RemedyActions} from './Remedies';
 
-type Props = {
+type Props = RemedyActions & {
   section: Section;
   verdict: Verdict;
-  onShareStatement: (statement: string) => void;
-  /** Left out where the calculation cannot be changed. */
-  onAnswer?: (endsAtOutlet: boolean) => void;
   onTakeOffer?: () => void;
   /** Corrections, between the failures and the other rules. */
   children?: ReactNode;
@@ -29,47 +22,31 @@ export function CompliancePanel({
   onTakeOffer,
   children,
 }: Props): ReactElement {
-  const {findings, advice, statement} = verdict;
+  const {findings} = verdict;
+  // The drawing and the long texts follow just after the outcomes, so that they never hold those up.
+  const {advice, statement} = useDeferredValue(verdict);
+  const laterSection = useDeferredValue(section);
   const row = (finding: Finding): ReactElement => {
     const offer = finding.outcome === 'not-checked' ? undefined : finding.offer;
     return (
-      <FindingRow key={finding.rule} finding={finding}>
-        {offer && onTakeOffer && (
-          <Button label={`Use ${describeGrid(section.shape, offer)}`} onPress={onTakeOffer} />
-        )}
-      </FindingRow>
+      <FindingRow
+        key={finding.rule}
+        finding={finding}
+        offer={offer && describeGrid(section.shape, offer)}
+        onTakeOffer={onTakeOffer}
+      />
     );
   };
   return (
     <>
       {findings.filter(finding => finding.outcome === 'fail').map(row)}
-      {advice && (
-        <View testID="port-advice" style={styles.block}>
-          <Heading face="strong">Where the ports could go</Heading>
-          <Text>{advice.where}</Text>
-          <SideView section={section} place={advice.place} label={advice.where} />
-          {advice.assumption &&
-            (onAnswer ? (
-              <OutletQuestion reason={advice.assumption} onAnswer={onAnswer} />
-            ) : (
-              <Text face="smallStrong">{advice.assumption}</Text>
-            ))}
-          <Text face="small">{advice.flowEvidence}</Text>
-        </View>
-      )}
-      {statement && (
-        <View style={styles.block}>
-          <Heading face="strong">Deviation statement</Heading>
-          <Text face="small" selectable testID="statement">
-            {statement}
-          </Text>
-          <Button
-            icon="share"
-            label="Share deviation statement"
-            onPress={() => onShareStatement(statement)}
-          />
-        </View>
-      )}
+      <Remedies
+        section={laterSection}
+        advice={advice}
+        statement={statement}
+        onShareStatement={onShareStatement}
+        onAnswer={onAnswer}
+      />
       {children}
       {findings.filter(finding => finding.outcome !== 'fail').map(row)}
       <Text face="small" tone="muted">
@@ -78,13 +55,3 @@ export function CompliancePanel({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  block: {
-    padding: space.m,
-    gap: space.s,
-    borderRadius: RADIUS,
-    borderWidth: 1,
-    borderColor: colours.rule,
-  },
-});

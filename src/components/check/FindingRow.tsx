@@ -1,4 +1,4 @@
-import {memo, type ReactElement, type ReactNode} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   describeFinding,
@@ -6,7 +6,9 @@ import {
   OUTCOME_WORDS,
   type Finding,
 } from '../../services/en15259';
+import {Button} from '../base/Button';
 import {Icon} from '../base/Icon';
+import {steady} from '../base/steady';
 import {Text} from '../base/Text';
 import {colours, hasLargeText, space} from '../theme';
 
@@ -50,12 +52,15 @@ const Paragraph = memo(function Paragraph({
 });
 
 /** One rule's outcome, measured against required, and its explanation if it cannot be corrected. */
-export function FindingRow({
+export const FindingRow = steady(function FindingRow({
   finding,
-  children,
+  offer,
+  onTakeOffer,
 }: {
   finding: Finding;
-  children?: ReactNode;
+  /** A grid that would do better, in words. */
+  offer?: string;
+  onTakeOffer?: () => void;
 }): ReactElement {
   const explanation =
     finding.outcome === 'fail' && !finding.correctable ? finding.explanation : undefined;
@@ -82,11 +87,13 @@ export function FindingRow({
             ))}
           </>
         )}
-        {children}
+        {offer !== undefined && onTakeOffer && (
+          <Button label={`Use ${offer}`} onPress={onTakeOffer} />
+        )}
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   finding: {gap: 2},

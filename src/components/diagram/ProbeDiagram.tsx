@@ -14,7 +14,7 @@ export function ProbeDiagram({size, plan, selected, onSelect}: Props): ReactElem
   const frame = useRef<ViewInstance>(null);
   const view = useMemo(() => new CrossSection(size), [size]);
   const radius = view.markerRadius(plan, 4.5);
-  const labels = useMemo(() => placeLabels(view, plan, radius), [view, plan, radius]);
+  const labels = useMemo(() => placeLabels(view, plan, radius + 1.5), [view, plan, radius]);
   const pick = ({nativeEvent: {pageX, pageY}}: GestureResponderEvent): void => {
     frame.current?.measure((_x, _y, width, _height, left, top) => {
       const tap = {x: ((pageX - left) * CANVAS) / width, y: ((pageY - top) * CANVAS) / width};

@@ -41,7 +41,7 @@ export function placeLabels(view: CrossSection, plan: Plan, markerRadius: number
     const side = point.index % 2 === 1 ? 1 : -1;
     const candidates = isCircle
       ? [1, -1, 2, -2, 3, -3].map(step => beside(step * side, view.isSideways(point)))
-      : [beside(-1, true), beside(1, false), beside(-1, false), beside(1, true)];
+      : [beside(1, false), beside(-1, true), beside(-1, false), beside(1, true)];
     const free = candidates.find(
       label =>
         !placed.some(other => overlap(label, other)) &&

@@ -1,4 +1,4 @@
-import {memo, useCallback, useContext, useRef, useState, type ReactElement} from 'react';
+import {useCallback, useContext, useRef, useState, type ReactElement} from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -10,8 +10,9 @@ import {
 import type {Problem} from '../../services/records/typedNumber';
 import {Button, ButtonRow} from '../base/Button';
 import {PageContext} from '../base/pageController';
+import {steady} from '../base/steady';
 import {Text} from '../base/Text';
-import {colours, faces, hasLargeText, RADIUS, space, TARGET} from '../theme';
+import {colours, faces, hasLargeText, RADIUS, space, TARGET, textScale} from '../theme';
 
 export type FieldProps<Id extends string> = {
   field: Id;
@@ -67,34 +68,36 @@ function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
             isWrong && styles.wrong,
           ]}
         >
-          <TextInput
-            {...input}
-            ref={register}
-            aria-label={unit ? `${label}, ${unit}` : label}
-            aria-invalid={isWrong}
-            accessibilityHint={shown?.message ?? hint}
-            value={value}
-            autoCorrect={false}
-            autoComplete="off"
-            placeholderTextColor={colours.muted}
-            returnKeyType={next ? 'next' : 'done'}
-            submitBehavior={next ? 'submit' : 'blurAndSubmit'}
-            style={[styles.input, isFigure && styles.figure]}
-            onChangeText={text => {
-              setTouched(true);
-              onChange(field, text);
-            }}
-            onSubmitEditing={() => (next ? page?.focus(next) : onDone?.())}
-            onFocus={() => {
-              setFocused(true);
-              page?.keepInView(whole.current);
-            }}
-            onBlur={() => {
-              setFocused(false);
-              page?.keepInView(null);
-              onBlur?.();
-            }}
-          />
+          <View style={styles.slot}>
+            <TextInput
+              {...input}
+              ref={register}
+              aria-label={unit ? `${label}, ${unit}` : label}
+              aria-invalid={isWrong}
+              accessibilityHint={shown?.message ?? hint}
+              value={value}
+              autoCorrect={false}
+              autoComplete="off"
+              placeholderTextColor={colours.muted}
+              returnKeyType={next ? 'next' : 'done'}
+              submitBehavior={next ? 'submit' : 'blurAndSubmit'}
+              style={[styles.input, isFigure && styles.figure]}
+              onChangeText={text => {
+                setTouched(true);
+                onChange(field, text);
+              }}
+              onSubmitEditing={() => (next ? page?.focus(next) : onDone?.())}
+              onFocus={() => {
+                setFocused(true);
+                page?.keepInView(whole.current);
+              }}
+              onBlur={() => {
+                setFocused(false);
+                page?.keepInView(null);
+                onBlur?.();
+              }}
+            />
+          </View>
           {unit ? (
             <Text face="small" tone="muted" style={styles.unit} aria-hidden>
               {unit}
@@ -124,7 +127,9 @@ function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
 }
 
 /** A labelled input with its message. It shows no problem until it has been typed in. */
-export const Field = memo(AnyField) as typeof AnyField;
+export const Field = steady(AnyField);
+
+const LINE = 26;
 
 // A line height would push the text off centre in an iOS input.
 const {lineHeight: _bodyLine, ...bodyFace} = faces.body;
@@ -145,11 +150,13 @@ const styles = StyleSheet.create({
   short: {width: 140},
   focused: {borderColor: colours.accent, backgroundColor: colours.accentTint},
   wrong: {borderColor: colours.fail},
+  // The input takes its size from the slot, so typing in it does not lay the page out again.
+  slot: {flex: 1, height: Math.max(TARGET, LINE * textScale)},
   input: {
     ...bodyFace,
-    flex: 1,
-    minWidth: 0,
-    minHeight: TARGET,
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
     paddingHorizontal: space.s,
     paddingVertical: 0,
     color: colours.text,

@@ -1,4 +1,4 @@
-import {useCallback, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {
   answerRunEnd,
   typeInSection,
@@ -37,11 +37,6 @@ export function SectionFields({
   autoFocus,
   question,
 }: Props): ReactElement {
-  const type = useCallback(
-    (id: SectionField, text: string) => onEdit(old => typeInSection(old, id, text)),
-    [onEdit],
-  );
-  const setShape = useCallback((shape: Shape) => onEdit(old => ({...old, shape})), [onEdit]);
   const field = (id: SectionField, hint: string, next?: SectionField): ReactElement => (
     <NumberField<SectionField>
       key={id}
@@ -51,7 +46,7 @@ export function SectionFields({
       value={form.texts[id]}
       problem={form.endsAtOutlet && id === 'distanceToOutletMm' ? undefined : problems.get(id)}
       autoFocus={autoFocus && id === 'diameterMm'}
-      onChange={type}
+      onChange={(_, text) => onEdit(old => typeInSection(old, id, text))}
       onBlur={onBlur}
     />
   );
@@ -59,7 +54,12 @@ export function SectionFields({
     form.endsAtOutlet || (form.endsAtOutlet === false && form.texts.distanceToOutletMm === '');
   return (
     <>
-      <Select label="Shape" value={form.shape} options={SHAPES} onChange={setShape} />
+      <Select
+        label="Shape"
+        value={form.shape}
+        options={SHAPES}
+        onChange={shape => onEdit(old => ({...old, shape}))}
+      />
       {form.shape === 'circular'
         ? field('diameterMm', 'Inside', 'upstreamStraightMm')
         : [

@@ -1,5 +1,6 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
+import {steady} from '../base/steady';
 import {Text} from '../base/Text';
 import {colours, hasLargeText, RADIUS, space, TARGET} from '../theme';
 
@@ -54,7 +55,7 @@ function AnySegments<T extends string>({
 }
 
 /** A choice among a few, all in view. */
-export const Segments = memo(AnySegments) as typeof AnySegments;
+export const Segments = steady(AnySegments);
 
 const styles = StyleSheet.create({
   segments: {gap: space.xs},

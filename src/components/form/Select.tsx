@@ -1,8 +1,9 @@
 import {Picker} from '@react-native-picker/picker';
-import {memo, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 import {Button} from '../base/Button';
 import {Dialog} from '../base/Dialog';
+import {steady} from '../base/steady';
 import {Text} from '../base/Text';
 import {colours, faces, RADIUS, space, TARGET} from '../theme';
 import type {Option} from './Segments';
@@ -76,7 +77,7 @@ function AnySelect<T extends string>(props: Props<T>): ReactElement {
   );
 }
 
-export const Select = memo(AnySelect) as typeof AnySelect;
+export const Select = steady(AnySelect);
 
 const styles = StyleSheet.create({
   select: {gap: space.xs},

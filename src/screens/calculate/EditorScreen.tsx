@@ -1,34 +1,31 @@
-import {useCallback, useEffect, useRef, useState, type ReactElement} from 'react';
+import {useDeferredValue, useEffect, useRef, useState, type ReactElement} from 'react';
 import type {ViewInstance} from 'react-native';
-import {Button} from '../../components/base/Button';
 import {Failure} from '../../components/base/Notice';
 import {Page, usePageController} from '../../components/base/Page';
 import {Panel} from '../../components/base/Panel';
 import {Text} from '../../components/base/Text';
 import {CompliancePanel} from '../../components/check/CompliancePanel';
-import {OutletQuestion} from '../../components/check/OutletQuestion';
 import {StatusBadge} from '../../components/check/StatusBadge';
 import {Field} from '../../components/form/Field';
 import {SaveBar} from '../../components/form/SaveBar';
-import {SectionFields} from '../../components/form/SectionFields';
+import {hasLargeText} from '../../components/theme';
 import type {StackProps} from '../../navigation/routes';
-import {OUTLET_QUESTION_REASON, verdictAwaitsRunEnd} from '../../services/en15259';
 import type {Draft} from '../../services/records/draft';
-import type {SectionForm} from '../../services/records/duct';
-import {hasFlowReadings, settled, withGridForm, withSection} from '../../services/records/edits';
+import {hasFlowReadings, settled, withAnswer, withGridForm} from '../../services/records/edits';
 import {readDraft} from '../../services/records/readDraft';
 import {stamp} from '../../services/records/stamps';
 import {useServices} from '../shared/services';
 import {useAction} from '../shared/useAction';
+import {useLeaveGuard} from '../shared/useLeaveGuard';
 import {Corrections} from './Corrections';
+import {DuctPanel} from './DuctPanel';
+import {GasPanel} from './GasPanel';
+import {NozzlePanel} from './NozzlePanel';
 import {PointsPanel} from './PointsPanel';
 import {ReadingsPanel} from './ReadingsPanel';
-import {SaveQuestion, withAnswer} from './SaveQuestion';
+import {SaveQuestion} from './SaveQuestion';
 import {useDraft} from './useDraft';
 import {useShareStatement} from './useShareStatement';
-import {useLeaveGuard} from '../shared/useLeaveGuard';
-import {DuctPicker} from './DuctPicker';
-import {SamplingPanels} from './SamplingPanels';
 
 const UNKEPT = 'This form could not be stored, so it would not survive a restart.';
 
@@ -37,6 +34,8 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
   const {changed, unkept, ...editing} = useDraft(params.opened, params.resumed);
   const {draft, state, edit} = editing;
   const {assessment, problems} = state;
+  // The verdict is drawn first, and the figures at the foot of the page just after it.
+  const results = useDeferredValue(state.results);
   const page = usePageController();
   const checkPanel = useRef<ViewInstance>(null);
   const saving = useAction();
@@ -65,19 +64,8 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
       setSaved(true);
     });
   };
-  const editSection = useCallback(
-    (change: (form: SectionForm) => SectionForm) =>
-      edit(old => withSection(old, change(old.section))),
-    [edit],
-  );
-  const settle = useCallback(() => edit(settled), [edit]);
-  const answer = useCallback(
-    (endsAtOutlet: boolean) => edit(old => withAnswer(old, endsAtOutlet)),
-    [edit],
-  );
-  const asksHere =
-    assessment && !assessment.verdict.advice && verdictAwaitsRunEnd(assessment.section);
 
+  const inputs = {conditions: draft.conditions, problems, edit};
   const footer = (
     <SaveBar
       problem={[...problems.values()][0]}
@@ -90,7 +78,7 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
       {assessment && (
         <>
           <StatusBadge status={assessment.verdict.status} />
-          <Text face="small" tone="muted" numberOfLines={3}>
+          <Text face="small" tone="muted" numberOfLines={hasLargeText ? 2 : 3}>
             {assessment.verdict.summary}
           </Text>
         </>
@@ -99,27 +87,11 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
   );
   return (
     <Page controller={page} footer={footer}>
-      <Panel title="Duct">
-        <DuctPicker draft={draft} edit={edit} />
-        <SectionFields
-          form={draft.section}
-          problems={problems}
-          onEdit={editSection}
-          onBlur={settle}
-          autoFocus={!changed && draft.section.texts.diameterMm === ''}
-          question={
-            asksHere && <OutletQuestion reason={OUTLET_QUESTION_REASON} onAnswer={answer} />
-          }
-        />
-        {!draft.duct && (
-          <Button
-            kind="quiet"
-            label="Add duct to library"
-            disabled={!state.section}
-            onPress={() => navigation.navigate('Duct', {section: state.section})}
-          />
-        )}
-      </Panel>
+      <DuctPanel
+        {...editing}
+        autoFocus={!changed && draft.section.texts.diameterMm === ''}
+        onAddDuct={(id, section) => navigation.navigate('Duct', {id, section})}
+      />
       <PointsPanel {...editing} />
       <ReadingsPanel {...editing} startsOpen={hasFlowReadings(draft)} />
       <Panel ref={checkPanel} title="EN 15259 check">
@@ -128,7 +100,7 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
             section={assessment.section}
             verdict={assessment.verdict}
             onShareStatement={statement.share}
-            onAnswer={answer}
+            onAnswer={answer => edit(old => withAnswer(old, answer))}
             onTakeOffer={() => edit(old => settled(withGridForm(old, undefined)))}
           >
             <Corrections state={state} edit={edit} />
@@ -149,7 +121,12 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
         />
         <Failure text={unkept ? UNKEPT : undefined} />
       </Panel>
-      <SamplingPanels {...editing} onAddPitot={() => navigation.navigate('Pitot', {})} />
+      <GasPanel
+        {...inputs}
+        pitot={draft.pitot}
+        onAddPitot={id => navigation.navigate('Pitot', {id})}
+      />
+      <NozzlePanel {...inputs} basis={draft.basis} nozzle={draft.nozzle} results={results} />
       {asking && <SaveQuestion draft={draft} onSave={save} onClose={() => setAsking(false)} />}
       {guard}
     </Page>

@@ -1,11 +1,9 @@
-import type {ReactElement} from 'react';
+import {useDeferredValue, type ReactElement} from 'react';
 import {Button} from '../../components/base/Button';
-import {Notice} from '../../components/base/Notice';
 import {Panel} from '../../components/base/Panel';
+import {SuggestedMoves} from '../../components/check/PlanNotices';
 import {NumberField} from '../../components/form/NumberField';
 import {Segments} from '../../components/form/Segments';
-import {describeChange, sharedSpotNote} from '../../services/en15259';
-import type {Assessment} from '../../services/records/assessment';
 import {gridForm, type GridForm} from '../../services/records/draft';
 import {settled, withGridForm} from '../../services/records/edits';
 import type {DraftProps} from './useDraft';
@@ -15,25 +13,12 @@ const LINES = [
   {value: '1', label: 'One line'},
 ];
 
-export function SuggestedMoves({
-  assessment: {suggestedMoves, plan},
-}: {
-  assessment: Assessment;
-}): ReactElement | null {
-  if (suggestedMoves.length === 0) return null;
-  const moves = suggestedMoves
-    .map(move => `${move.field.toLowerCase()}, ${describeChange(move)}`)
-    .join('; ');
-  return (
-    <Notice text={`Already held clear of the wall: ${moves}. ${sharedSpotNote(plan) ?? ''}`} />
-  );
-}
-
 export function PointsPanel({
   draft,
   state: {grid, problems, assessment},
   edit,
 }: DraftProps): ReactElement {
+  const later = useDeferredValue(assessment);
   const {shape} = draft.section;
   const byHand = draft.grids[shape];
   const shown = byHand ?? (grid ? gridForm(shape, grid) : {lines: '', points: ''});
@@ -75,7 +60,7 @@ export function PointsPanel({
           onPress={() => edit(old => settled(withGridForm(old, undefined)))}
         />
       )}
-      {assessment && <SuggestedMoves assessment={assessment} />}
+      {later && <SuggestedMoves assessment={later} />}
     </Panel>
   );
 }

@@ -1,12 +1,13 @@
 import {useState, type ReactElement} from 'react';
 import {Button, ButtonRow} from '../../components/base/Button';
-import {Failure, Notice} from '../../components/base/Notice';
+import {Failure} from '../../components/base/Notice';
 import {Page} from '../../components/base/Page';
 import {Panel} from '../../components/base/Panel';
-import {headingOf, Table} from '../../components/base/Table';
+import {Table} from '../../components/base/Table';
 import {Text} from '../../components/base/Text';
 import {ChangeList} from '../../components/check/ChangeList';
 import {CompliancePanel} from '../../components/check/CompliancePanel';
+import {EarlierTraverse, SuggestedMoves} from '../../components/check/PlanNotices';
 import {StatusBadge} from '../../components/check/StatusBadge';
 import type {StackProps} from '../../navigation/routes';
 import {assess} from '../../services/records/assessment';
@@ -19,7 +20,6 @@ import {describeGrid} from '../../services/sampling';
 import {useServices} from '../shared/services';
 import {ConfirmDialog} from '../shared/ConfirmDialog';
 import {useRecord} from '../shared/useRecord';
-import {SuggestedMoves} from './PointsPanel';
 import {useShareStatement} from './useShareStatement';
 import {ResultFigures} from '../../components/check/ResultFigures';
 import {calculationParts} from '../../services/export/calculation';
@@ -102,19 +102,11 @@ export function ResultScreen({navigation, route}: StackProps<'Result'>): ReactEl
           )}
         </CompliancePanel>
         {earlier.map((traverse, position) => (
-          <Notice
-            key={position}
-            title={`Earlier traverse, ${describeGrid(traverse.shape, traverse)}`}
-            text={`${traverse.deltaPPa.map(reading => reading ?? '–').join('; ')} Pa`}
-          />
+          <EarlierTraverse key={position} grid={traverse} readings={traverse.deltaPPa} />
         ))}
       </Panel>
       <Panel title="Probe positions">
-        <Table
-          testID="positions"
-          columns={columns.map(headingOf)}
-          rows={rows.map(row => row.map(String))}
-        />
+        <Table testID="positions" columns={columns} rows={rows.map(row => row.map(String))} />
         <Text face="small" tone="muted">
           {positionsKey(section)}
         </Text>

@@ -2,11 +2,7 @@ import type {ReactElement} from 'react';
 import {Dialog} from '../../components/base/Dialog';
 import {OUTLET_QUESTION, OUTLET_QUESTION_REASON} from '../../services/en15259';
 import type {Draft} from '../../services/records/draft';
-import {answerRunEnd} from '../../services/records/duct';
-import {withProposalAccepted, withSection} from '../../services/records/edits';
-
-export const withAnswer = (draft: Draft, endsAtOutlet: boolean): Draft =>
-  withSection(draft, answerRunEnd(draft.section, endsAtOutlet));
+import {withAnswer, withProposalAccepted} from '../../services/records/edits';
 
 type Props = {
   draft: Draft;

@@ -13,14 +13,21 @@ export function useLibraryOptions<T extends {id: string}>(
   none: string,
   held?: Origin,
 ): {options: Option<string>[]; value: string} {
-  const library = useMemo(
-    () => indexByName(items, nameOf)('').map(item => ({value: item.id, label: nameOf(item)})),
-    [items, nameOf],
-  );
-  const linked = library.find(option => option.value === held?.libraryId);
-  const copy = held && !linked ? [{value: COPY, label: describeOrigin({name: held.name})}] : [];
-  return {
-    options: [{value: NONE, label: none}, ...copy, ...library],
-    value: linked?.value ?? copy[0]?.value ?? NONE,
-  };
+  const heldName = held?.name;
+  const heldId = held?.libraryId;
+  return useMemo(() => {
+    const library = indexByName(
+      items,
+      nameOf,
+    )('').map(item => ({value: item.id, label: nameOf(item)}));
+    const linked = library.find(option => option.value === heldId);
+    const copy =
+      heldName !== undefined && !linked
+        ? [{value: COPY, label: describeOrigin({name: heldName})}]
+        : [];
+    return {
+      options: [{value: NONE, label: none}, ...copy, ...library],
+      value: linked?.value ?? copy[0]?.value ?? NONE,
+    };
+  }, [items, nameOf, none, heldName, heldId]);
 }

@@ -68,7 +68,7 @@ export function AddInstrumentScreen({navigation}: StackProps<'AddInstrument'>): 
         <Failure text={failure} />
         <Notice
           tone="caution"
-          text="Real instruments will not connect until their maker’s protocol is added to the app. Only its simulator answers."
+          text="Real instruments will not connect until their maker’s protocol is added to the app. Until then it works only with the simulator."
         />
         <Field
           field="address"

@@ -26,7 +26,7 @@ export function DuctScreen({route: {params}}: StackProps<'Duct'>): ReactElement 
     <ItemForm
       initial={{name: old?.name ?? '', section: sectionForm(old?.section ?? params.section)}}
       read={readDuct}
-      save={value => ducts.save({...value, ...stamp(old)})}
+      save={value => ducts.save({...value, ...stamp(old ?? params)})}
     >
       {({form, problems, edit, bind}) => (
         <>
@@ -55,7 +55,7 @@ export function PitotScreen({route}: StackProps<'Pitot'>): ReactElement {
     <ItemForm
       initial={initial}
       read={readPitot}
-      save={value => pitots.save({...value, ...stamp(old)})}
+      save={value => pitots.save({...value, ...stamp(old ?? route.params)})}
     >
       {({form, edit, bind}) => (
         <>

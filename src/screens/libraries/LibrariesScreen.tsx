@@ -4,8 +4,6 @@ import {EmptyState} from '../../components/base/EmptyState';
 import {List} from '../../components/base/List';
 import {Frame} from '../../components/base/Page';
 import {Panel} from '../../components/base/Panel';
-import {Row} from '../../components/base/Row';
-import {Swipe} from '../../components/base/Swipe';
 import {Field} from '../../components/form/Field';
 import {Segments} from '../../components/form/Segments';
 import type {TabProps} from '../../navigation/routes';
@@ -16,6 +14,7 @@ import {useServices} from '../shared/services';
 import {useRecords} from '../shared/useRecord';
 import {StorageNotice} from '../shared/StorageNotice';
 import {DeleteDialog} from './DeleteDialog';
+import {LibraryRow} from './LibraryRow';
 
 const KINDS = [
   {value: 'Duct', label: 'Ducts'},
@@ -47,24 +46,12 @@ function Library<T extends {id: string}>({
   const [query, setQuery] = useState('');
   const [doomed, setDoomed] = useState<T>();
   const row = ({item}: {item: T}): ReactElement => (
-    <Swipe onSwipe={() => setDoomed(item)}>
-      {sliding => (
-        <Row
-          title={nameOf(item)}
-          detail={detailOf?.(item)}
-          onPress={() => !sliding && onOpen(item.id)}
-          trailing={
-            <Button
-              kind="quiet"
-              icon="delete"
-              iconOnly
-              label={`Delete ${nameOf(item)}`}
-              onPress={() => setDoomed(item)}
-            />
-          }
-        />
-      )}
-    </Swipe>
+    <LibraryRow
+      name={nameOf(item)}
+      detail={detailOf?.(item)}
+      onOpen={() => onOpen(item.id)}
+      onDelete={() => setDoomed(item)}
+    />
   );
   const empty =
     items.length === 0 ? (
@@ -83,6 +70,8 @@ function Library<T extends {id: string}>({
     >
       <List
         data={search(query)}
+        // By place, so that a search rewrites the rows on screen and does not build new ones.
+        keyExtractor={(_, place) => String(place)}
         renderItem={row}
         ListEmptyComponent={empty}
         ListHeaderComponent={

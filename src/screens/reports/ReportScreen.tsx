@@ -4,8 +4,9 @@ import {List} from '../../components/base/List';
 import {Notice} from '../../components/base/Notice';
 import {Frame} from '../../components/base/Page';
 import {Panel} from '../../components/base/Panel';
-import {headingOf, TableHeader, TableRow} from '../../components/base/Table';
+import {TableHeader, TableRow} from '../../components/base/Table';
 import {Text} from '../../components/base/Text';
+import {hasLargeText} from '../../components/theme';
 import type {StackProps} from '../../navigation/routes';
 import {reportParts} from '../../services/export/report';
 import type {Identity, ReportContent, ReportPoint} from '../../services/instruments/values';
@@ -22,25 +23,22 @@ import {ReportHeader} from './ReportHeader';
 function Sheet(props: {instrument: Identity; content: ReportContent}): ReactElement {
   const {instrument, content} = props;
   const columns = columnsOf(instrument);
-  const headings = columns.map(headingOf);
-  const row = ({item}: {item: ReportPoint}): ReactElement => {
+  const row = ({item}: {item: ReportPoint | null}): ReactElement => {
+    if (!item) return <TableHeader columns={columns} />;
     const cells = columns.map(({of, decimals}) => {
       const value = of(item);
       return value === undefined ? '–' : figure(value, decimals?.(value));
     });
-    return <TableRow columns={headings} cells={cells} failing={fails(instrument, item)} />;
+    return <TableRow columns={columns} cells={cells} failing={fails(instrument, item)} />;
   };
   return (
     <List
-      data={content.points}
+      // The column names are the first row, so that they can stay in view.
+      data={[null, ...content.points]}
+      stickyHeaderIndices={hasLargeText ? undefined : [1]}
       renderItem={row}
       initialNumToRender={12}
-      ListHeaderComponent={
-        <>
-          <ReportHeader {...props} />
-          <TableHeader columns={headings} />
-        </>
-      }
+      ListHeaderComponent={<ReportHeader {...props} />}
     />
   );
 }

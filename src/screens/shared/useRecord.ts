@@ -1,11 +1,13 @@
+import {useMemo} from 'react';
 import {useStore} from 'zustand';
 import type {Collection} from '../../services/storage/collection';
 
 export function useRecord<T extends {id: string}>(
   collection: Collection<T>,
-  id: string,
+  id: string | undefined,
 ): T | undefined {
-  return useStore(collection.state, state => state.items.find(item => item.id === id));
+  const items = useRecords(collection);
+  return useMemo(() => items.find(item => item.id === id), [items, id]);
 }
 
 export function useRecords<T extends {id: string}>(collection: Collection<T>): readonly T[] {

@@ -6,7 +6,7 @@ import {LinkError, WrongInstrument} from './errors';
 import {retrying} from './retry';
 import type {Identity, InstrumentStatus} from './values';
 
-export const MAY_STILL_SAMPLE = 'It may still be sampling.';
+const MAY_STILL_SAMPLE = 'The instrument may still be sampling.';
 /** A status arrives every second, so a link that has been quiet for longer than this is in doubt. */
 const FRESH_MS = 2000;
 

@@ -50,11 +50,11 @@ describe('a download of 4 bytes', () => {
     ['an error status', job => job.end(404), 'HTTP 404'],
     ['a short body', job => (job.receive('ab'), job.end(200)), 'cut short'],
     ['an endless body', job => job.receive('abcde'), 'longer than'],
-    ['a drop on Android', job => (job.receive('ab'), job.fail()), 'link to the instrument is down'],
+    ['a drop on Android', job => (job.receive('ab'), job.fail()), 'link is down'],
     [
       'a drop on iOS, which never settles',
       job => (job.receive('ab'), job.options.resumable()),
-      'link to the instrument is down',
+      'link is down',
     ],
   ])('fails on %s', async (_, act, message) => {
     const {job, outcome} = await begin();
@@ -64,7 +64,7 @@ describe('a download of 4 bytes', () => {
 
   test('times out in silence, and is stopped', async () => {
     const {outcome} = await begin(200);
-    expect(await outcome).toMatch('did not answer in time');
+    expect(await outcome).toMatch('No answer came in time');
     expect(fs.stopDownload.mock.calls).toEqual([[1]]);
   });
 

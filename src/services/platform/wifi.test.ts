@@ -80,7 +80,7 @@ test('iOS joins by name, and explains a wrong password', async () => {
     [{ssid: 'Sampler', password: null}],
   ]);
   manager.connectToProtectedWifiSSID.mockRejectedValue({code: 'invalidPassphrase'});
-  await expect(wifi.join('Sampler', 'x')).rejects.toThrow('password was not accepted');
+  await expect(wifi.join('Sampler', 'wrong one')).rejects.toThrow('password was not accepted');
 });
 
 test.each([
@@ -135,3 +135,16 @@ test.each([
   );
   expect(android.request).toHaveBeenCalledTimes(times);
 });
+
+test.each([
+  ['é'.repeat(17), '', 'at most 32 bytes'],
+  ['Sampler', 'pässwörter', 'without accents'],
+  ['Sampler', 'short', '8 to 63'],
+])(
+  'joining %s with “%s” is refused before it reaches native code',
+  async (name, password, message) => {
+    const {wifi, manager} = phone();
+    await expect(wifi.join(name, password)).rejects.toThrow(message);
+    expect(manager.connectToProtectedWifiSSID).not.toHaveBeenCalled();
+  },
+);

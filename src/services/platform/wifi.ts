@@ -1,6 +1,7 @@
 import {Platform} from 'react-native';
 import {NetworkInfo} from 'react-native-network-info';
 import WifiManager, {type WifiEntry} from 'react-native-wifi-reborn';
+import {byteLength} from '../storage/envelope';
 import {messageOf} from '../text/words';
 import {TimedOut, withDeadline} from '../timing/deadline';
 import {LOCATION_DENIED, requireLocation} from './permissions';
@@ -16,7 +17,9 @@ const JOIN_S = 60;
 const UNKNOWN = ['', '<unknown ssid>', 'error', '0.0.0.0'];
 
 const WRONG_PASSWORD = 'The password was not accepted.';
-const NOT_FOUND = 'The network was not found, or its password is wrong.';
+const NOT_FOUND =
+  'The network was not found, or its password is wrong. A WEP or WPA3 network has to be joined in Settings.';
+const BAD_NAME = 'A network name has at most 32 bytes.';
 const CAUSES: Partial<Record<string, string>> = {
   locationPermissionMissing: LOCATION_DENIED,
   locationPermissionDenied: LOCATION_DENIED,
@@ -28,6 +31,10 @@ const CAUSES: Partial<Record<string, string>> = {
   invalidPassphrase: WRONG_PASSWORD,
   didNotFindNetwork: NOT_FOUND,
   unableToConnect: NOT_FOUND,
+  timeoutOccurred: NOT_FOUND,
+  invalidSSID: BAD_NAME,
+  android10ImmediatelyDroppedConnection:
+    'The phone did not confirm the network. Try the instrument’s address, or join again.',
   userDenied: 'Joining was cancelled.',
 };
 
@@ -70,6 +77,10 @@ export const wifi: Wifi = {
     return withDeadline(SCAN_MS, listNetworks).catch(explain);
   },
   async join(ssid, password) {
+    // Android throws on these in native code, where the library does not catch it.
+    if (byteLength(ssid) > 32) throw new Error(BAD_NAME);
+    if (!/^([ -~]{8,63})?$/.test(password))
+      throw new Error('A Wi-Fi password has 8 to 63 characters, without accents.');
     await requireLocation();
     const join = (): Promise<void> =>
       WifiManager.connectToProtectedWifiSSID({ssid, password: password || null, timeout: JOIN_S});

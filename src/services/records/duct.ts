@@ -59,6 +59,12 @@ const SECTION_FIELDS = [
 ] as const;
 
 export type SectionField = (typeof SECTION_FIELDS)[number];
+type SectionNumbers = Partial<Record<SectionField, number>>;
+
+/** The same numbers. The answer about the outlet counts only through the distance that it sets. */
+export function isSameSection(a: SectionNumbers, b: SectionNumbers): boolean {
+  return SECTION_FIELDS.every(field => a[field] === b[field]);
+}
 
 export const sectionFormSchema = z.object({
   shape: shapeSchema,

@@ -2,7 +2,7 @@ import {describeSize, gridOf, pointCount, type Grid} from '../sampling';
 import {sameTraverseGrid} from './assessment';
 import type {PitotCopy, TraverseGrid} from './calculation';
 import {gridForm, type Draft, type GridForm} from './draft';
-import {sectionForm, type SectionForm} from './duct';
+import {answerRunEnd, sectionForm, type SectionForm} from './duct';
 import type {Duct, Pitot} from './library';
 import {readDraft} from './readDraft';
 
@@ -16,6 +16,10 @@ const MEASURED_CONDITIONS = {
 
 export function withSection(draft: Draft, section: SectionForm): Draft {
   return {...draft, section, proposing: false};
+}
+
+export function withAnswer(draft: Draft, endsAtOutlet: boolean): Draft {
+  return withSection(draft, answerRunEnd(draft.section, endsAtOutlet));
 }
 
 /** Without a form, the plan follows the suggestion again. */

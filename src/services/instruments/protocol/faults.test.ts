@@ -65,10 +65,10 @@ describe.each([
     const made = await connected(1500);
     const {ended} = await watching(made.client);
     const stalled = midDownload(made, 'stall');
-    await expect(stalled).rejects.toThrow('did not answer in time');
+    await expect(stalled).rejects.toThrow('No answer came in time');
     await expect(made.client.getStatus()).rejects.toBeInstanceOf(LinkError);
-    expect((await ended).message).toMatch('did not answer in time');
-  }, 15_000);
+    expect((await ended).message).toMatch('No answer came in time');
+  });
 
   test('refuse: the words come through, for a download too', async () => {
     const {client, set} = await connected();
@@ -112,7 +112,7 @@ describe.each([
       new TooLarge('The report is over the limit of 20 MB.'),
     );
     expect(onProgress).not.toHaveBeenCalled();
-  }, 15_000);
+  });
 });
 
 describe('a server that is not the simulator', () => {

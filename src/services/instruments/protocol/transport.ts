@@ -8,7 +8,7 @@ import {decodeMessage, HTTP, refusalSchema} from './dialect';
 export const SILENCE_MS = 5000;
 const MOST_REPLY_BYTES = 2_000_000;
 
-const LINK_DOWN = 'The link to the instrument is down.';
+const LINK_DOWN = 'The link is down.';
 
 function lost(): never {
   throw new LinkError(LINK_DOWN);
@@ -100,9 +100,7 @@ export class Transport {
 
   private watched<T>(job: (signal: AbortSignal, alive: () => void) => Promise<T>): Promise<T> {
     return withDeadline(this.silenceMs, job, this.signal).catch(error => {
-      throw error instanceof TimedOut
-        ? new LinkError('The instrument did not answer in time.')
-        : error;
+      throw error instanceof TimedOut ? new LinkError('No answer came in time.') : error;
     });
   }
 }

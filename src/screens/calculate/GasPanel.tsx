@@ -1,0 +1,68 @@
+import type {ReactElement} from 'react';
+import {Button} from '../../components/base/Button';
+import {Panel} from '../../components/base/Panel';
+import {steady} from '../../components/base/steady';
+import {Text} from '../../components/base/Text';
+import {Select} from '../../components/form/Select';
+import type {PitotCopy} from '../../services/records/calculation';
+import {copyOfPitot} from '../../services/records/edits';
+import {describePitot, KP_FORMULA, type Pitot} from '../../services/records/library';
+import {QUANTITIES} from '../../services/records/quantities';
+import {readNumber} from '../../services/records/typedNumber';
+import {figure} from '../../services/text/numbers';
+import {useServices} from '../shared/services';
+import {useRecord, useRecords} from '../shared/useRecord';
+import {ConditionInput, type ConditionProps} from './ConditionInput';
+import {LibraryDiffers} from './LibraryDiffers';
+import {NONE, useLibraryOptions} from './useLibraryOptions';
+import {useNewItem} from './useNewItem';
+
+const nameOf = (pitot: Pitot): string => pitot.name;
+
+type Props = ConditionProps & {pitot?: PitotCopy; onAddPitot: (id: string) => void};
+
+export const GasPanel = steady(function GasPanel({
+  pitot,
+  onAddPitot,
+  ...inputs
+}: Props): ReactElement {
+  const {pitots} = useServices().database;
+  const choice = useLibraryOptions(useRecords(pitots), nameOf, 'Not chosen', pitot);
+  const inLibrary = useRecord(pitots, pitot?.libraryId);
+  const take = (taken?: Pitot): void =>
+    inputs.edit(old => ({...old, pitot: taken && copyOfPitot(taken)}));
+  const newPitotId = useNewItem(pitots, take);
+  const pick = (id: string): void => {
+    const picked = pitots.find(id);
+    if (picked || id === NONE) take(picked);
+  };
+  const staticHPa = readNumber(inputs.conditions.staticHPa, QUANTITIES.staticHPa).value;
+  return (
+    <Panel title="Pitot and gas">
+      <Select label="Pitot" {...choice} onChange={pick} />
+      {pitot && <Text face="small" tone="muted">{`${describePitot(pitot)}. ${KP_FORMULA}`}</Text>}
+      {pitot && inLibrary && describePitot(inLibrary) !== describePitot(pitot) && (
+        <LibraryDiffers
+          text={`The library now has: ${describePitot(inLibrary)}.`}
+          onTake={() => take(inLibrary)}
+        />
+      )}
+      <Button
+        kind="quiet"
+        icon="add"
+        label="Add a pitot"
+        onPress={() => onAddPitot(newPitotId())}
+      />
+      <ConditionInput {...inputs} field="tempC" next="staticHPa" />
+      <ConditionInput
+        {...inputs}
+        field="staticHPa"
+        next="baroHPa"
+        hint={staticHPa === undefined ? 'Against the air outside' : `${figure(staticHPa * 100)} Pa`}
+      />
+      <ConditionInput {...inputs} field="baroHPa" next="molarMass" />
+      <ConditionInput {...inputs} field="molarMass" next="moisturePct" />
+      <ConditionInput {...inputs} field="moisturePct" next="targetFlowLmin" />
+    </Panel>
+  );
+});

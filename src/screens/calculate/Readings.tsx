@@ -1,0 +1,79 @@
+import {useContext, useEffect, useState, type ReactElement} from 'react';
+import {Button, ButtonRow} from '../../components/base/Button';
+import {PageContext} from '../../components/base/pageController';
+import {Text} from '../../components/base/Text';
+import {NumberField} from '../../components/form/NumberField';
+import type {TraverseGrid} from '../../services/records/calculation';
+import {readingTexts, withReading} from '../../services/records/edits';
+import {readingField, readingPosition} from '../../services/records/readDraft';
+import {MOST_POINTS_ON_A_DIAMETER, pointCount} from '../../services/sampling';
+import type {DraftProps} from './useDraft';
+
+/** Every circular plan fits. A denser grid is shown a line at a time. */
+const MOST_AT_ONCE = 2 * MOST_POINTS_ON_A_DIAMETER;
+
+/** The Δp fields. Next on a line's last point moves on to the following line. */
+export function Readings({
+  draft,
+  state: {problems, assessment},
+  edit,
+  grid,
+}: DraftProps & {grid: TraverseGrid}): ReactElement {
+  const {lines, pointsPerLine} = grid;
+  const count = pointCount(grid);
+  const page = useContext(PageContext);
+  const [wantedLine, showLine] = useState(0);
+  useEffect(
+    () =>
+      page?.whenAbsent(field => {
+        const position = readingPosition(field);
+        if (position !== undefined) showLine(Math.floor(position / pointsPerLine));
+      }),
+    [page, pointsPerLine],
+  );
+  const isPaged = count > MOST_AT_ONCE;
+  const line = isPaged ? Math.min(wantedLine, lines - 1) : 0;
+  const texts = readingTexts(draft, grid);
+  const reading = (_: unknown, place: number): ReactElement => {
+    const position = line * pointsPerLine + place;
+    const field = readingField(position);
+    const point = assessment?.plan.points[position];
+    return (
+      <NumberField
+        key={field}
+        field={field}
+        quantity="deltaPPa"
+        label={`Δp ${position + 1}`}
+        hint={`Line ${Math.floor(position / pointsPerLine) + 1}${point ? `, ${point.depthMm} mm` : ''}`}
+        value={texts?.[position] ?? ''}
+        problem={problems.get(field)}
+        next={position + 1 < count ? readingField(position + 1) : 'swirlDeg'}
+        onChange={(_field, text) => edit(old => withReading(old, grid, position, text))}
+      />
+    );
+  };
+  return (
+    <>
+      {isPaged && (
+        <>
+          <Text face="strong">{`Line ${line + 1} of ${lines} · ${texts?.filter(text => text.trim()).length ?? 0} of ${count} points read`}</Text>
+          <ButtonRow>
+            <Button
+              grow
+              label="Previous line"
+              disabled={line === 0}
+              onPress={() => showLine(line - 1)}
+            />
+            <Button
+              grow
+              label="Next line"
+              disabled={line === lines - 1}
+              onPress={() => showLine(line + 1)}
+            />
+          </ButtonRow>
+        </>
+      )}
+      {Array.from({length: isPaged ? pointsPerLine : count}, reading)}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import type {ReactElement} from 'react';
+import {Button} from '../../components/base/Button';
+import {Row} from '../../components/base/Row';
+import {steady} from '../../components/base/steady';
+import {Swipe} from '../../components/base/Swipe';
+
+type Props = {name: string; detail?: string; onOpen: () => void; onDelete: () => void};
+
+export const LibraryRow = steady(function LibraryRow({
+  name,
+  detail,
+  onOpen,
+  onDelete,
+}: Props): ReactElement {
+  return (
+    <Swipe onSwipe={onDelete}>
+      {sliding => (
+        <Row
+          title={name}
+          detail={detail}
+          onPress={() => !sliding && onOpen()}
+          trailing={
+            <Button
+              kind="quiet"
+              icon="delete"
+              iconOnly
+              label={`Delete ${name}`}
+              onPress={onDelete}
+            />
+          }
+        />
+      )}
+    </Swipe>
+  );
+});
