@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {colours, hasLargeText, space} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
+import {useFirstFew} from './useFirstFew';
 
 export type Column = {name: string; unit?: string};
 
@@ -62,12 +63,14 @@ export function Table({
   rows: readonly string[][];
   testID?: string;
 }): ReactElement {
+  const {shown, more} = useFirstFew(rows, 'points');
   return (
     <View testID={testID}>
       <TableHeader columns={columns} />
-      {rows.map((cells, position) => (
+      {shown.map((cells, position) => (
         <TableRow key={position} columns={columns} cells={cells} />
       ))}
+      {more}
     </View>
   );
 }

@@ -1,15 +1,12 @@
-import {memo, useState, type ReactElement, type ReactNode} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {describeChange, ruleTitle, sharedSpotNote, type Correction} from '../../services/en15259';
 import type {Plan, Section} from '../../services/sampling';
-import {Button} from '../base/Button';
 import {Notice} from '../base/Notice';
 import {Heading, Text} from '../base/Text';
+import {useFirstFew} from '../base/useFirstFew';
 import {BeforeAfter} from '../diagram/BeforeAfter';
 import {colours, RADIUS, space} from '../theme';
-
-/** Only the densest rectangular grids have more changes than this. */
-const FIRST_SHOWN = 50;
 
 type ChangeProps = {field: string; change: string; rule: string; reason: string};
 
@@ -46,8 +43,7 @@ export function ChangeList({
   corrections,
   children,
 }: Props): ReactElement {
-  const [showsAll, setShowsAll] = useState(false);
-  const shown = showsAll ? corrections : corrections.slice(0, FIRST_SHOWN);
+  const {shown, more} = useFirstFew(corrections, 'changes');
   const note = sharedSpotNote(after);
   return (
     <View testID="change-list" style={styles.list}>
@@ -64,13 +60,7 @@ export function ChangeList({
           />
         ))}
       </View>
-      {shown.length < corrections.length && (
-        <Button
-          kind="quiet"
-          label={`Show all ${corrections.length} changes`}
-          onPress={() => setShowsAll(true)}
-        />
-      )}
+      {more}
       {note && <Notice text={note} />}
       {children}
     </View>

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {pointCount, type Plan, type Size} from '../../services/sampling';
 import {counted} from '../../services/text/words';
+import {steady} from '../base/steady';
 import {Text} from '../base/Text';
 import {colours, space} from '../theme';
 import {CANVAS, CrossSection} from './crossSection';
@@ -11,7 +12,7 @@ import {DuctOutline} from './DuctOutline';
 const WIDTH = 200;
 
 /** Both plans in one drawing: old points hollow, new points filled. */
-export function BeforeAfter({
+export const BeforeAfter = steady(function BeforeAfter({
   size,
   before,
   after,
@@ -47,7 +48,7 @@ export function BeforeAfter({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   figure: {

@@ -13,7 +13,7 @@ const overlap = (a: Label, b: Label): boolean =>
 
 /**
  * Puts each number beside its point: on alternate sides of a diameter, and further out where points
- * crowd. On a grid too dense for them all, a number that would overlap another is left out.
+ * crowd. On a grid too dense for them all, a number that would overlap another or a point is left out.
  */
 export function placeLabels(view: CrossSection, plan: Plan, markerRadius: number): Label[] {
   const placed: Label[] = [];
@@ -45,7 +45,7 @@ export function placeLabels(view: CrossSection, plan: Plan, markerRadius: number
     const free = candidates.find(
       label =>
         !placed.some(other => overlap(label, other)) &&
-        (!isCircle || !markers.some(marker => overlap(label, marker))),
+        !markers.some(marker => overlap(label, marker)),
     );
     if (free) placed.push(free);
   });

@@ -38,6 +38,9 @@ function Sheet(props: {instrument: Identity; content: ReportContent}): ReactElem
       stickyHeaderIndices={hasLargeText ? undefined : [1]}
       renderItem={row}
       initialNumToRender={12}
+      // Rows are short and cheap, so a flick passes many.
+      maxToRenderPerBatch={60}
+      windowSize={9}
       ListHeaderComponent={<ReportHeader {...props} />}
     />
   );

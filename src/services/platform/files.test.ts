@@ -106,3 +106,10 @@ test('a file is shared from the cache folder, and cancelling is no error', async
     [{message: 'words'}],
   ]);
 });
+
+test('text too long for a message is shared as a file', async () => {
+  await require('./sharing').sharing.shareText('x'.repeat(50_001), 'report-1.txt');
+  expect(share.open.mock.calls).toMatchObject([
+    [{url: 'file:///cache/report-1.txt', type: 'text/plain'}],
+  ]);
+});

@@ -1,15 +1,22 @@
 import {CachesDirectoryPath, writeFile} from 'react-native-fs';
 import Share from 'react-native-share';
-import type {Sharing} from './types';
+import type {SharedFile, Sharing} from './types';
+
+/** Android passes a message through a buffer of 1 MB that the whole app shares. */
+const MOST_MESSAGE_CHARACTERS = 50_000;
+
+async function shareFile({name, mimeType, text}: SharedFile): Promise<void> {
+  // Android can share from the cache folder, but not from Documents.
+  const path = `${CachesDirectoryPath}/${name}`;
+  await writeFile(path, text, 'utf8');
+  await Share.open({url: `file://${path}`, type: mimeType, failOnCancel: false});
+}
 
 export const sharing: Sharing = {
-  async shareText(text) {
-    await Share.open({message: text, failOnCancel: false});
-  },
-  async shareFile({name, mimeType, text}) {
-    // Android can share from the cache folder, but not from Documents.
-    const path = `${CachesDirectoryPath}/${name}`;
-    await writeFile(path, text, 'utf8');
-    await Share.open({url: `file://${path}`, type: mimeType, failOnCancel: false});
+  shareFile,
+  async shareText(text, name) {
+    if (text.length > MOST_MESSAGE_CHARACTERS)
+      await shareFile({name, mimeType: 'text/plain', text});
+    else await Share.open({message: text, failOnCancel: false});
   },
 };

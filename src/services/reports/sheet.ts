@@ -1,6 +1,7 @@
 import {modelOf} from '../instruments/models';
 import type {Identity, ReportContent, ReportPoint} from '../instruments/values';
 import {isIsokinetic, ratioDecimals} from '../sampling';
+import {plain} from '../text/numbers';
 import {ratioOf} from './verification';
 
 export const SIMULATED_NOTE =
@@ -10,16 +11,23 @@ export type Column = {
   name: string;
   unit?: string;
   of: (point: ReportPoint) => number | undefined;
-  /** For a figure that the app works out. The instrument's own are given in full. */
   decimals?: (value: number) => number;
 };
 
+/** An instrument's own figures are never rounded, only padded so that they line up. */
+const inFull = (value: number): number => Math.max(2, plain(value).split('.')[1]?.length ?? 0);
+
 const POINT: Column = {name: 'Point', of: point => point.index};
 const TIME: Column = {name: 'Time', unit: 's', of: point => point.durationS};
-export const FLOW: Column = {name: 'Flow', unit: 'L/min', of: point => point.flowLmin};
+export const FLOW: Column = {
+  name: 'Flow',
+  unit: 'L/min',
+  of: point => point.flowLmin,
+  decimals: inFull,
+};
 const VELOCITIES: Column[] = [
-  {name: 'Duct', unit: 'm/s', of: point => point.ductVelMs},
-  {name: 'Nozzle', unit: 'm/s', of: point => point.nozzleVelMs},
+  {name: 'Duct', unit: 'm/s', of: point => point.ductVelMs, decimals: inFull},
+  {name: 'Nozzle', unit: 'm/s', of: point => point.nozzleVelMs, decimals: inFull},
   {name: 'Ratio', unit: '%', of: ratioOf, decimals: ratioDecimals},
 ];
 

@@ -1,0 +1,24 @@
+import {useState, type ReactElement} from 'react';
+import {Button} from './Button';
+
+/** Only dense rectangular grids have more points or changes than this. */
+const FIRST_SHOWN = 50;
+
+/** The items to draw, and the button that brings in the rest if there are more. */
+export function useFirstFew<T>(
+  items: readonly T[],
+  noun: string,
+): {shown: readonly T[]; more?: ReactElement} {
+  const [showsAll, setShowsAll] = useState(false);
+  if (showsAll || items.length <= FIRST_SHOWN) return {shown: items};
+  return {
+    shown: items.slice(0, FIRST_SHOWN),
+    more: (
+      <Button
+        kind="quiet"
+        label={`Show all ${items.length} ${noun}`}
+        onPress={() => setShowsAll(true)}
+      />
+    ),
+  };
+}
