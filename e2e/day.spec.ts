@@ -137,6 +137,8 @@ for (const percent of [100, 200]) {
     await pick(page, 'Shape', 'Rectangular');
     await fill(page, {Width: '1500', Depth: '1000', Upstream: '2400', Downstream: '6000'});
     await look('explanation', heading('EN 15259 check'));
+    // The longest status stays on one line beside Save.
+    expect((await seen(page, 'status').boundingBox()).height).toBeLessThan(percent * 0.3);
     await press('Save', 'View positions');
     await look('rectangle');
     await press('Back', 'Back');

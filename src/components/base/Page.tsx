@@ -2,7 +2,7 @@ import {HeaderHeightContext} from '@react-navigation/elements';
 import {useContext, useState, type ReactElement, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {colours, space} from '../theme';
+import {colours, hasLargeText, space} from '../theme';
 import {PageContext, PageController} from './pageController';
 
 type FrameProps = {
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   content: {flex: 1, backgroundColor: colours.page},
   footer: {
-    paddingHorizontal: space.l,
+    paddingHorizontal: hasLargeText ? space.s : space.l,
     paddingVertical: space.s,
     gap: space.s,
     borderTopWidth: 1,

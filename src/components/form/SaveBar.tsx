@@ -64,7 +64,7 @@ export function SaveBar({
 }
 
 const styles = StyleSheet.create({
-  bar: {flexDirection: 'row', alignItems: 'center', gap: space.m},
+  bar: {flexDirection: 'row', alignItems: 'center', gap: space.s},
   state: {flex: 1, minHeight: TARGET, justifyContent: 'center', gap: 2},
   pressed: {opacity: 0.65},
 });

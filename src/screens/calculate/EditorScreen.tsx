@@ -75,14 +75,7 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
       onShowProblem={field => page.focus(field)}
       onPress={() => page.scrollTo(checkPanel.current)}
     >
-      {assessment && (
-        <>
-          <StatusBadge status={assessment.verdict.status} />
-          <Text face="small" tone="muted" numberOfLines={hasLargeText ? 2 : 3}>
-            {assessment.verdict.summary}
-          </Text>
-        </>
-      )}
+      {assessment && <StatusBadge verdict={assessment.verdict} lines={hasLargeText ? 2 : 3} />}
     </SaveBar>
   );
   return (

@@ -58,10 +58,7 @@ export function ResultScreen({navigation, route}: StackProps<'Result'>): ReactEl
     >
       <Panel title={calculation.name}>
         <Text>{`${describeDuct(section, calculation.duct)} · ${describeGrid(section.shape, plan)}`}</Text>
-        <StatusBadge status={verdict.status} />
-        <Text face="small" tone="muted">
-          {verdict.summary}
-        </Text>
+        <StatusBadge verdict={verdict} />
         <ButtonRow>
           <Button
             grow

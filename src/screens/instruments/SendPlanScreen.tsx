@@ -5,7 +5,6 @@ import {Figure} from '../../components/base/Figure';
 import {List} from '../../components/base/List';
 import {Notice} from '../../components/base/Notice';
 import {Frame} from '../../components/base/Page';
-import {Text} from '../../components/base/Text';
 import {StatusBadge} from '../../components/check/StatusBadge';
 import type {StackProps} from '../../navigation/routes';
 import {planCommand} from '../../services/instruments/commands';
@@ -49,10 +48,7 @@ function SendDialog({calculation, connection, onSent, onClose}: DialogProps): Re
       onClose={onClose}
       actions={[{kind: 'primary', label: 'Send', disabled: busy || !nozzle, onPress: send}]}
     >
-      <StatusBadge status={verdict.status} />
-      <Text face="small" tone="muted">
-        {verdict.summary}
-      </Text>
+      <StatusBadge verdict={verdict} />
       <Figure label="Plan" value={describeGrid(section.shape, plan)} />
       <Figure
         label="Nozzle"

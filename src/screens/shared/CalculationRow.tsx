@@ -1,6 +1,5 @@
 import {memo, type ReactElement} from 'react';
 import {Row} from '../../components/base/Row';
-import {Text} from '../../components/base/Text';
 import {StatusBadge} from '../../components/check/StatusBadge';
 import {assess} from '../../services/records/assessment';
 import type {Calculation} from '../../services/records/calculation';
@@ -21,10 +20,7 @@ export const CalculationRow = memo(function CalculationRow({
       detail={`${describeDuct(section, duct)} · ${dateTime(createdAt)}`}
       onPress={() => onPress(calculation)}
     >
-      <StatusBadge status={verdict.status} />
-      <Text face="small" tone="muted">
-        {verdict.summary}
-      </Text>
+      <StatusBadge verdict={verdict} />
     </Row>
   );
 });

@@ -1,8 +1,7 @@
 import {Platform} from 'react-native';
 import {NetworkInfo} from 'react-native-network-info';
 import WifiManager, {type WifiEntry} from 'react-native-wifi-reborn';
-import {byteLength} from '../storage/envelope';
-import {messageOf} from '../text/words';
+import {byteLength, messageOf} from '../text/words';
 import {TimedOut, withDeadline} from '../timing/deadline';
 import {LOCATION_DENIED, requireLocation} from './permissions';
 import {holdRoute} from './route';

@@ -2,8 +2,8 @@ import {v4 as uuid} from 'uuid';
 import type {z} from 'zod';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {KeyValueStore} from '../platform/types';
-import {messageOf} from '../text/words';
-import {byteLength, decode, encode, MOST_BYTES, type Contents} from './envelope';
+import {byteLength, messageOf} from '../text/words';
+import {decode, encode, MOST_BYTES, type Contents} from './envelope';
 import type {Queue} from './queue';
 
 export type CollectionState<T> = Contents<T> & {

@@ -49,7 +49,3 @@ export function decode<T extends {id: string}>(
 export function encode<T>({items, setAside}: Contents<T>): string {
   return JSON.stringify({version: FORMAT_VERSION, items, ...(setAside.length > 0 && {setAside})});
 }
-
-export function byteLength(text: string): number {
-  return new TextEncoder().encode(text).length;
-}

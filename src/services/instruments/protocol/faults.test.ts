@@ -176,3 +176,21 @@ describe('a server that is not the simulator', () => {
     await expect(get((await answering(replies)).client)).rejects.toThrow(message);
   });
 });
+
+test('the simulator takes orders only from pages on this machine', async () => {
+  const {simulator} = await overHttp({});
+  const post = Origin =>
+    fetch(`http://${simulator.host}/control/fault`, {
+      method: 'POST',
+      body: 'fault=stall',
+      headers: {Origin},
+    });
+  expect([(await post('http://localhost.example')).status, simulator.link.fault]).toEqual([
+    403,
+    'none',
+  ]);
+  expect([(await post('http://localhost:15259')).status, simulator.link.fault]).toEqual([
+    200,
+    'stall',
+  ]);
+});
