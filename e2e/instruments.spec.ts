@@ -16,6 +16,12 @@ import {
 const AFTER_RETRIES = {timeout: 15_000};
 const state = page => seen(page, 'state');
 
+async function startRun(page, host) {
+  await addInstrument(page, host);
+  await button(page, 'Start').click();
+  await expect(state(page)).toHaveText('Sampling');
+}
+
 async function minutesBehind(page) {
   await expect(page.getByTestId('instrument-time')).not.toHaveText('–');
   const [phone, instrument] = await page.getByTestId(/-time$/).allTextContents();
@@ -44,9 +50,7 @@ test('acceptance 9: the clock is refused while sampling, and stays as it was', a
   page,
   served,
 }) => {
-  await addInstrument(page, served.host);
-  await button(page, 'Start').click();
-  await expect(state(page)).toHaveText('Sampling');
+  await startRun(page, served.host);
   await button(page, 'Set clock').click();
   await shows(page, 'Stop sampling before setting the clock.');
   await button(page, 'Close').click();
@@ -65,9 +69,7 @@ test('a lost link is retried visibly, marks its values stale, and comes back', a
   page,
   served,
 }) => {
-  await addInstrument(page, served.host);
-  await button(page, 'Start').click();
-  await expect(state(page)).toHaveText('Sampling');
+  await startRun(page, served.host);
   await served.control('fault', {fault: 'down'});
   for (const retry of [1, 2, 3]) await shows(page, `Retry ${retry} of 3`);
   await shows(page, 'The instrument may still be sampling.', AFTER_RETRIES);

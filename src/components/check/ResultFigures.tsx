@@ -5,12 +5,14 @@ import {figure} from '../../services/text/numbers';
 import {Figure} from '../base/Figure';
 import {Notice} from '../base/Notice';
 
+export function Cautions({results}: {results: Results}): ReactElement[] {
+  return cautionsOf(results).map(caution => <Notice key={caution} tone="caution" text={caution} />);
+}
+
 export function ResultFigures({results}: {results: Results}): ReactElement {
   return (
     <>
-      {cautionsOf(results).map(caution => (
-        <Notice key={caution} tone="caution" text={caution} />
-      ))}
+      <Cautions results={results} />
       {figuresOf(results).map(({label, value, unit, decimals}) => (
         <Figure key={label} label={label} value={`${figure(value, decimals)} ${unit}`} />
       ))}

@@ -18,7 +18,7 @@ export type FieldProps<Id extends string> = {
   field: Id;
   label: string;
   value: string;
-  onChange: (field: Id, text: string) => void;
+  onChange: (text: string) => void;
   problem?: Problem;
   hint?: string;
   /** The field that the Next key moves to. */
@@ -84,7 +84,7 @@ function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
               style={[styles.input, isFigure && styles.figure]}
               onChangeText={text => {
                 setTouched(true);
-                onChange(field, text);
+                onChange(text);
               }}
               onSubmitEditing={() => (next ? page?.focus(next) : onDone?.())}
               onFocus={() => {
@@ -117,7 +117,7 @@ function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
               key={choice.text}
               grow
               label={`Use ${choice.label}`}
-              onPress={() => onChange(field, choice.text)}
+              onPress={() => onChange(choice.text)}
             />
           ))}
         </ButtonRow>

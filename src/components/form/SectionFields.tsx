@@ -46,7 +46,7 @@ export function SectionFields({
       value={form.texts[id]}
       problem={form.endsAtOutlet && id === 'distanceToOutletMm' ? undefined : problems.get(id)}
       autoFocus={autoFocus && id === 'diameterMm'}
-      onChange={(_, text) => onEdit(old => typeInSection(old, id, text))}
+      onChange={text => onEdit(old => typeInSection(old, id, text))}
       onBlur={onBlur}
     />
   );

@@ -41,19 +41,3 @@ export function StateBadge({state, stale}: {state: State; stale: boolean}): Reac
 export function VerdictBadge({verdict}: {verdict: ReportVerdict}): ReactElement {
   return <Badge testID="verdict" {...VERDICTS[verdict]} />;
 }
-
-/** The labels that go wherever an instrument or its report is named. */
-export function Marks({
-  simulated,
-  preliminary,
-}: {
-  simulated: boolean;
-  preliminary: boolean;
-}): ReactElement {
-  return (
-    <>
-      {simulated && <Badge label="Simulated" tone="caution" icon="simulated" />}
-      {preliminary && <Badge label="Preliminary" tone="caution" icon="info" />}
-    </>
-  );
-}

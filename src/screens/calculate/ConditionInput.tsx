@@ -22,9 +22,7 @@ export function ConditionInput({
       {...{field, next, hint}}
       value={conditions[field]}
       problem={problems.get(field)}
-      onChange={(_, text) =>
-        edit(old => ({...old, conditions: {...old.conditions, [field]: text}}))
-      }
+      onChange={text => edit(old => ({...old, conditions: {...old.conditions, [field]: text}}))}
     />
   );
 }

@@ -110,7 +110,7 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
           label="Name"
           value={draft.name}
           problem={problems.get('name')}
-          onChange={(_, name) => edit(old => ({...old, name}))}
+          onChange={name => edit(old => ({...old, name}))}
         />
         <Failure text={unkept ? UNKEPT : undefined} />
       </Panel>

@@ -35,7 +35,7 @@ export function PointsPanel({
       hint={byHand ? 'Set by hand' : 'Suggested'}
       value={form[part]}
       problem={problems.get(id)}
-      onChange={(_, text) => set({[part]: text})}
+      onChange={text => set({[part]: text})}
       onBlur={() => edit(settled)}
     />
   );

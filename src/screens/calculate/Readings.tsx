@@ -48,7 +48,7 @@ export function Readings({
         value={texts?.[position] ?? ''}
         problem={problems.get(field)}
         next={position + 1 < count ? readingField(position + 1) : 'swirlDeg'}
-        onChange={(_field, text) => edit(old => withReading(old, grid, position, text))}
+        onChange={text => edit(old => withReading(old, grid, position, text))}
       />
     );
   };

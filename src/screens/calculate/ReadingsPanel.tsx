@@ -51,7 +51,7 @@ export function ReadingsPanel({
         hint="From the duct’s axis"
         value={draft.swirlDeg}
         problem={problems.get('swirlDeg')}
-        onChange={(_, swirlDeg) => edit(old => ({...old, swirlDeg}))}
+        onChange={swirlDeg => edit(old => ({...old, swirlDeg}))}
       />
       <Segments
         label="Reverse flow"

@@ -78,7 +78,7 @@ export function AddInstrumentScreen({navigation}: StackProps<'AddInstrument'>): 
           autoCapitalize="none"
           value={text}
           problem={problem}
-          onChange={(_, typed) => type(typed)}
+          onChange={type}
           onDone={add}
         />
         {gateway !== undefined && gateway !== host && (

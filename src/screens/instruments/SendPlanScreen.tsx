@@ -3,15 +3,14 @@ import {Dialog} from '../../components/base/Dialog';
 import {EmptyState} from '../../components/base/EmptyState';
 import {Figure} from '../../components/base/Figure';
 import {List} from '../../components/base/List';
-import {Notice} from '../../components/base/Notice';
 import {Frame} from '../../components/base/Page';
+import {Cautions} from '../../components/check/ResultFigures';
 import {StatusBadge} from '../../components/check/StatusBadge';
 import type {StackProps} from '../../navigation/routes';
 import {planCommand} from '../../services/instruments/commands';
 import type {Connection} from '../../services/instruments/connection';
 import {assess} from '../../services/records/assessment';
 import type {Calculation} from '../../services/records/calculation';
-import {cautionsOf} from '../../services/records/figures';
 import {describeNozzle} from '../../services/records/library';
 import {chosenNozzle, resultsOf} from '../../services/records/results';
 import {describeGrid} from '../../services/sampling';
@@ -54,9 +53,7 @@ function SendDialog({calculation, connection, onSent, onClose}: DialogProps): Re
         label="Nozzle"
         value={nozzle ? describeNozzle(nozzle) : 'None, so it cannot be sent yet'}
       />
-      {cautionsOf(results).map(caution => (
-        <Notice key={caution} tone="caution" text={caution} />
-      ))}
+      <Cautions results={results} />
       <LinkNotice of={connection} />
     </Dialog>
   );

@@ -46,7 +46,7 @@ function JoinDialog({network, onJoined, onClose}: JoinProps): ReactElement {
           label="Network name"
           autoCapitalize="none"
           value={name}
-          onChange={(_, text) => setName(text)}
+          onChange={setName}
         />
       )}
       {network?.secured !== false && (
@@ -57,7 +57,7 @@ function JoinDialog({network, onJoined, onClose}: JoinProps): ReactElement {
           autoCapitalize="none"
           secureTextEntry
           value={password}
-          onChange={(_, text) => setPassword(text)}
+          onChange={setPassword}
         />
       )}
     </Dialog>

@@ -17,7 +17,7 @@ type Parts<Form> = {
   ) => {
     field: Key;
     problem: ReturnType<Problems['get']>;
-    onChange: (field: Key, text: string) => void;
+    onChange: (text: string) => void;
   };
 };
 
@@ -48,7 +48,7 @@ export function ItemForm<Form, Value>({
   const bind: Parts<Form>['bind'] = field => ({
     field,
     problem: problems.get(field),
-    onChange: (_, text) => edit(old => ({...old, [field]: text})),
+    onChange: text => edit(old => ({...old, [field]: text})),
   });
   const onSave = (): void =>
     run('Not saved.', async () => value && save(value).then(() => setSaved(true)));

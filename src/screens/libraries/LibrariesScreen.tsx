@@ -77,12 +77,7 @@ function Library<T extends {id: string}>({
         ListHeaderComponent={
           <Panel>
             {segments}
-            <Field
-              field="search"
-              label="Search"
-              value={query}
-              onChange={(_, text) => setQuery(text)}
-            />
+            <Field field="search" label="Search" value={query} onChange={setQuery} />
             <StorageNotice of={collection} />
           </Panel>
         }

@@ -1,6 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {BadgeRow} from '../../components/base/Badge';
-import {Marks} from '../../components/instruments/badges';
+import {Badge, BadgeRow} from '../../components/base/Badge';
 import {modelOf} from '../../services/instruments/models';
 import type {Identity} from '../../services/instruments/values';
 
@@ -15,7 +14,8 @@ export function InstrumentMarks({
   return (
     <BadgeRow>
       {children}
-      <Marks simulated={of.simulated} preliminary={modelOf(of).preliminary} />
+      {of.simulated && <Badge label="Simulated" tone="caution" icon="simulated" />}
+      {modelOf(of).preliminary && <Badge label="Preliminary" tone="caution" icon="info" />}
     </BadgeRow>
   );
 }
