@@ -22,6 +22,7 @@ import {LibrariesScreen} from '../screens/libraries/LibrariesScreen';
 import {ReportScreen} from '../screens/reports/ReportScreen';
 import {ReportsScreen} from '../screens/reports/ReportsScreen';
 import {useServices} from '../screens/shared/services';
+import {hasEditor, stateResuming} from './openEditor';
 import type {Routes} from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -65,21 +66,14 @@ function Tabs(): ReactElement {
 }
 
 export function AppNavigator(): ReactElement {
-  const {editor} = useServices().database;
-  const [initialState] = useState(() => {
-    const [open] = editor.items;
-    return (
-      open && {
-        index: 1,
-        routes: [
-          {name: 'Tabs'},
-          {name: 'Editor', params: {opened: open.opened, resumed: open.draft}},
-        ],
-      }
-    );
-  });
+  const {editorKeeper} = useServices();
+  const [initialState] = useState(() => editorKeeper.open && stateResuming(editorKeeper.open));
   return (
-    <NavigationContainer theme={THEME} initialState={initialState}>
+    <NavigationContainer
+      theme={THEME}
+      initialState={initialState}
+      onStateChange={state => state && !hasEditor(state) && editorKeeper.forget()}
+    >
       <Stack.Navigator
         screenOptions={({navigation}) => ({
           headerLeft: () => (

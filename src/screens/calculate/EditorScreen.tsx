@@ -44,8 +44,6 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
   const [saved, setSaved] = useState(false);
   const guard = useLeaveGuard(changed && !saved);
 
-  // If this write fails, the worst outcome is that the editor opens again after a restart.
-  useEffect(() => () => void editorKeeper.keep(undefined).catch(() => undefined), [editorKeeper]);
   useEffect(() => {
     if (saved) navigation.popTo('Result', {id: draft.id});
   }, [saved, navigation, draft.id]);
@@ -60,7 +58,7 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
     if (mustAsk || !calculation) return;
     saving.run('Not saved.', async () => {
       await database.calculations.save({...calculation, ...stamp(calculation)});
-      await editorKeeper.keep(undefined).catch(() => undefined);
+      await editorKeeper.forget();
       setSaved(true);
     });
   };
