@@ -69,7 +69,9 @@ test('acceptance 12: a pitot in use is duplicated inline first', async ({page}) 
   await radio(page, 'Pitots');
   await button(page, 'Delete S1').click();
   await button(page, 'Duplicate with values inline').click();
-  await button(page, 'Delete it and the originals').click();
+  await button(page, 'Keep the values in these calculations').click();
+  await button(page, 'Keep the values').click();
+  await button(page, 'Delete').click();
   await shows(page, 'Add your first pitot');
   await tab(page, 'Calculate');
   await page.getByRole('button', {name: /\(copy\)/}).click();

@@ -8,7 +8,7 @@ import {
   type ViewInstance,
 } from 'react-native';
 import type {Problem} from '../../services/records/typedNumber';
-import {Button, ButtonRow} from '../base/Button';
+import {Button, ButtonRow, type ButtonProps} from '../base/Button';
 import {PageContext} from '../base/pageController';
 import {steady} from '../base/steady';
 import {Text} from '../base/Text';
@@ -20,6 +20,8 @@ export type FieldProps<Id extends string> = {
   value: string;
   onChange: (text: string) => void;
   problem?: Problem;
+  /** One more way out of the problem, as a button under its message. */
+  action?: Pick<ButtonProps, 'label' | 'onPress'>;
   hint?: string;
   /** The field that the Next key moves to. */
   next?: string;
@@ -34,8 +36,20 @@ export type FieldProps<Id extends string> = {
 >;
 
 function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
-  const {field, label, value, onChange, problem, hint, next, onDone, onBlur, unit, ...input} =
-    props;
+  const {
+    field,
+    label,
+    value,
+    onChange,
+    problem,
+    action,
+    hint,
+    next,
+    onDone,
+    onBlur,
+    unit,
+    ...input
+  } = props;
   const page = useContext(PageContext);
   const whole = useRef<ViewInstance>(null);
   const [focused, setFocused] = useState(false);
@@ -110,9 +124,9 @@ function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
           {shown.message}
         </Text>
       )}
-      {shown?.choices && (
+      {shown && (shown.choices || action) && (
         <ButtonRow>
-          {shown.choices.map(choice => (
+          {shown.choices?.map(choice => (
             <Button
               key={choice.text}
               grow
@@ -120,6 +134,7 @@ function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
               onPress={() => onChange(choice.text)}
             />
           ))}
+          {action && <Button grow {...action} />}
         </ButtonRow>
       )}
     </View>

@@ -1,60 +1,99 @@
-import {useState, type ReactElement} from 'react';
+import {useMemo, useState, type ComponentProps, type ReactElement} from 'react';
+import {useStore} from 'zustand';
 import {Dialog} from '../../components/base/Dialog';
-import {copyWithValuesInline, usesLibraryItem} from '../../services/records/copies';
-import {stamp} from '../../services/records/stamps';
-import {listed} from '../../services/text/words';
+import type {Calculation} from '../../services/records/calculation';
+import {
+  awaitingDuplicate,
+  usesLibraryItem,
+  withInlineDuplicates,
+  withValuesKept,
+} from '../../services/records/inlineValues';
+import type {CollectionState} from '../../services/storage/collection';
+import {counted, listedFirst} from '../../services/text/words';
 import {useServices} from '../shared/services';
 import {useAction} from '../shared/useAction';
 
-type Props = {id: string; name: string; remove: () => Promise<void>; onClose: () => void};
+const MOST_NAMED = 5;
 
-/** An item in use is not deleted until its calculations have copies that hold its values. */
+type Props = {id: string; name: string; remove: () => Promise<void>; onClose: () => void};
+type Step = Pick<ComponentProps<typeof Dialog>, 'title' | 'text' | 'actions' | 'closeLabel'>;
+
+/** Who uses the item, or undefined while some calculations cannot be read. */
+function usersOf(
+  {items, locked, setAside}: CollectionState<Calculation>,
+  id: string,
+): Calculation[] | undefined {
+  return locked || setAside.length > 0
+    ? undefined
+    : items.filter(each => usesLibraryItem(each, id));
+}
+
+/** A library item is deleted only when it is known that no calculation refers to it. */
 export function DeleteDialog({id, name, remove, onClose}: Props): ReactElement {
   const {calculations} = useServices().database;
-  const [users] = useState(() => calculations.items.filter(item => usesLibraryItem(item, id)));
-  const [copied, setCopied] = useState(false);
+  const state = useStore(calculations.state);
+  const users = usersOf(state, id);
+  const canDuplicate = useMemo(() => awaitingDuplicate(state.items, id).length > 0, [state, id]);
+  const [keeping, setKeeping] = useState(false);
   const {busy, failure, run} = useAction();
-  const names = listed(users.map(user => `“${user.name}”`));
-  const copy = (): void =>
-    run('Not duplicated.', async () => {
-      await calculations.update(items => [
-        ...users.map(user => copyWithValuesInline(user, id, stamp())),
-        ...items,
-      ]);
-      setCopied(true);
-    });
-  const removeAll = (): void =>
+
+  const duplicate = (): void =>
+    run('Not duplicated.', () => calculations.update(items => withInlineDuplicates(items, id)));
+  const keep = (): void =>
+    run('Nothing was changed.', () => calculations.update(items => withValuesKept(items, id)));
+  const removeIfUnused = (): void =>
     run('Not deleted.', async () => {
-      if (copied) await calculations.remove(...users.map(user => user.id));
+      // Another browser tab may have started to use the item.
+      await calculations.load();
+      if (usersOf(calculations.state.getState(), id)?.length !== 0) return;
       await remove();
       onClose();
     });
-  return users.length > 0 && !copied ? (
+
+  function currentStep(): Step {
+    if (!users) {
+      return {
+        title: `“${name}” may be in use`,
+        text: 'It cannot be deleted while saved calculations that may use it cannot be read. Deal with the notice on the Calculate tab first.',
+        actions: [],
+        closeLabel: 'Close',
+      };
+    }
+    if (users.length === 0) {
+      return {
+        title: `Delete “${name}”?`,
+        text: `${keeping ? 'The calculations now hold its values themselves. ' : ''}It cannot be restored.`,
+        actions: [{kind: 'danger', label: 'Delete', onPress: removeIfUnused}],
+      };
+    }
+    if (keeping) {
+      return {
+        title: `Keep the values in ${counted(users.length, 'calculation')}?`,
+        text: `Names, readings and results stay as they are. The link to “${name}” in the library is removed for good, and you can then delete it.`,
+        actions: [{kind: 'primary', label: 'Keep the values', onPress: keep}],
+      };
+    }
+    const names = listedFirst(
+      users.map(user => `“${user.name}”`),
+      MOST_NAMED,
+    );
+    return {
+      title: `“${name}” is in use`,
+      text: `It cannot be deleted, because it is used by ${names}.${canDuplicate ? '' : ' Each has a duplicate with the values inline.'}`,
+      actions: [
+        {label: 'Duplicate with values inline', disabled: !canDuplicate, onPress: duplicate},
+        {label: 'Keep the values in these calculations', onPress: () => setKeeping(true)},
+      ],
+    };
+  }
+
+  const {actions, ...words} = currentStep();
+  return (
     <Dialog
-      title={`“${name}” is in use`}
-      text={`It cannot be deleted, because it is used by ${names}. A duplicate keeps the readings and holds the values itself.`}
+      {...words}
       failure={failure}
       onClose={onClose}
-      actions={[{label: 'Duplicate with values inline', disabled: busy, onPress: copy}]}
-    />
-  ) : (
-    <Dialog
-      title={`Delete “${name}”?`}
-      text={
-        copied
-          ? `The duplicates are saved. This also deletes the originals: ${names}.`
-          : 'It cannot be restored.'
-      }
-      failure={failure}
-      onClose={onClose}
-      actions={[
-        {
-          kind: 'danger',
-          label: copied ? 'Delete it and the originals' : 'Delete',
-          disabled: busy,
-          onPress: removeAll,
-        },
-      ]}
+      actions={actions.map(action => ({...action, disabled: busy || action.disabled}))}
     />
   );
 }

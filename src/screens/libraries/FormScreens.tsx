@@ -88,7 +88,7 @@ export function NozzleScreen({route}: StackProps<'Nozzle'>): ReactElement {
     <ItemForm
       initial={initial}
       read={readNozzle}
-      save={value => nozzles.save({...value, ...stamp(old)})}
+      save={value => nozzles.save({...value, ...stamp(old ?? route.params)})}
     >
       {({form, bind}) => (
         <>

@@ -31,7 +31,7 @@ export const pitotCopySchema = pitotValuesSchema.extend({libraryId: z.string().o
 export type PitotCopy = z.infer<typeof pitotCopySchema>;
 
 export const nozzleCopySchema = nozzleValuesSchema.extend({
-  libraryId: z.string(),
+  libraryId: z.string().optional(),
   /** The ideal diameter that the app chose it for. Absent when the user picked it. */
   nearestToMm: z.number().optional(),
 });

@@ -1,15 +1,8 @@
 import type {Calculation} from './calculation';
 import {draftOf, type Draft} from './draft';
 import {copyOfPitot, withoutMeasurements} from './edits';
-import {MOST_NAME_CHARACTERS} from './form';
+import {copyName} from './inlineValues';
 import type {Pitot, Stamps} from './library';
-
-function copyName(name: string): string {
-  const suffix = ' (copy)';
-  return (
-    name.slice(0, MOST_NAME_CHARACTERS - suffix.length).replace(/[\ud800-\udbff]$/, '') + suffix
-  );
-}
 
 /** The same plan for a new visit: no measurements, and the pitot as it is calibrated now. */
 export function draftForNewVisit(
@@ -24,28 +17,5 @@ export function draftForNewVisit(
     createdAt,
     name: copyName(calculation.name),
     pitot: current ? copyOfPitot(current) : calculation.pitot,
-  };
-}
-
-export function usesLibraryItem({duct, pitot}: Calculation, libraryId: string): boolean {
-  return duct?.libraryId === libraryId || pitot?.libraryId === libraryId;
-}
-
-/** The same calculation, readings and date included, that no longer refers to the library item. */
-export function copyWithValuesInline(
-  calculation: Calculation,
-  libraryId: string,
-  {id, updatedAt}: Stamps,
-): Calculation {
-  const unlinked = <T extends {libraryId?: string}>(copy: T | undefined): T | undefined =>
-    copy?.libraryId === libraryId ? {...copy, libraryId: undefined} : copy;
-  const {name, duct, pitot} = calculation;
-  return {
-    ...calculation,
-    id,
-    updatedAt,
-    name: copyName(name),
-    duct: unlinked(duct),
-    pitot: unlinked(pitot),
   };
 }

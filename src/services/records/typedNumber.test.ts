@@ -2,6 +2,30 @@ import fc from 'fast-check';
 import {QUANTITIES} from './quantities';
 import {readNumber, textOf} from './typedNumber';
 
+test.each([
+  ['coefficientKp', '0,84', 0.84],
+  ['diameterMm', ' 1 200 ', 1200],
+  ['diameterMm', '1.200', 1200],
+  ['diameterMm', '800 mm', 800],
+  ['upstreamStraightMm', '6,000', 6000],
+  ['tempC', '−5', -5],
+  ['tempC', '+5', 5],
+  ['baroHPa', '1.013,25', 1013.25],
+  ['deltaPPa', '5.1250', 5.125],
+])('%s reads "%s"', (id, text, value) => expect(readNumber(text, QUANTITIES[id])).toEqual({value}));
+
+test.each([
+  ['upstreamStraightMm', '60.000', 'can mean'],
+  ['upstreamStraightMm', '6', 'metres'],
+  ['diameterMm', '12abc', 'abc'],
+  ['diameterMm', '1.2.3', 'decimal mark'],
+  ['diameterMm', '1e999', 'Exponents'],
+  ['baroHPa', '101.3', 'kPa'],
+  ['staticHPa', '-150', 'Which'],
+])('%s refuses "%s"', (id, text, cause) =>
+  expect(readNumber(text, QUANTITIES[id]).problem.message).toContain(cause),
+);
+
 const RUNS = {seed: 15259, numRuns: 3000};
 const quantity = fc.constantFrom(...Object.values(QUANTITIES));
 const piece = fc.constantFrom(

@@ -9,6 +9,8 @@ export type Problem = {
   choices?: Choice[];
   /** More digits could still make it right, so it need not look like an error yet. */
   unfinished?: boolean;
+  /** The number is below zero, in a field that takes no such number. */
+  negative?: boolean;
 };
 
 /** Blank text has neither a value nor a problem. */
@@ -72,6 +74,7 @@ function refuseRange(value: number, quantity: Quantity, unfinished: boolean): Ty
   const {min, max, unit, whole, mistakenFor = []} = quantity;
   if (whole && !Number.isInteger(value)) return refuse('Must be a whole number.');
   const range = `Must be ${quantity.orZero ? '0, or ' : ''}${figure(min)} to ${withUnit(max, quantity)}.`;
+  if (value < 0 && min >= 0) return refuse(range, {negative: true});
   const other = mistakenFor.find(
     ({factor}) => value !== 0 && accepts(quantity, settle(value * factor)),
   );

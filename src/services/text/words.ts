@@ -12,15 +12,18 @@ export function capitalised(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-const MOST_NAMED = 8;
+/** "a, b and 3 more". */
+export function listedFirst(items: readonly (string | number)[], named: number): string {
+  const rest = items.length - named;
+  return listed(rest > 0 ? [...items.slice(0, named), `${rest} more`] : items);
+}
+
+const MOST_NUMBERED = 8;
 
 /** "point 4", "points 1 and 4", or the first few and how many more. */
 export function numbered(noun: string, numbers: readonly number[]): string {
-  const named =
-    numbers.length > MOST_NAMED
-      ? [...numbers.slice(0, MOST_NAMED - 1), `${numbers.length - MOST_NAMED + 1} more`]
-      : numbers;
-  return `${noun}${numbers.length === 1 ? '' : 's'} ${listed(named)}`;
+  const named = numbers.length > MOST_NUMBERED ? MOST_NUMBERED - 1 : MOST_NUMBERED;
+  return `${noun}${numbers.length === 1 ? '' : 's'} ${listedFirst(numbers, named)}`;
 }
 
 /** Text without case or accents, for searching and sorting. */
