@@ -1,15 +1,16 @@
-import {moveFile, readFile, unlink, writeFile} from 'react-native-fs';
+import {moveFile, unlink} from 'react-native-fs';
 import {FOLDER, folderReady, withPartialFile} from './folder';
+import {readText, writeText} from './textFile';
 import type {Files} from './types';
 
 const pathOf = (name: string): string => `${FOLDER}/${name}.json`;
 
 export const files: Files = {
   tidy: folderReady,
-  read: name => readFile(pathOf(name), 'utf8'),
+  read: name => readText(pathOf(name)),
   write: (name, text) =>
     withPartialFile(async partial => {
-      await writeFile(partial, text, 'utf8');
+      await writeText(partial, text);
       await moveFile(partial, pathOf(name));
     }),
   remove: name => unlink(pathOf(name)),

@@ -1,4 +1,13 @@
-/** Hermes has had this since React Native 0.74, but React Native's types leave it out. */
+// Hermes has these, but React Native's types leave them out.
+
 declare class TextEncoder {
   encode(text: string): Uint8Array;
 }
+
+declare class TextDecoder {
+  constructor(encoding: 'utf-8', options: {fatal: boolean});
+  decode(bytes: Uint8Array): string;
+}
+
+declare function atob(base64: string): string;
+declare function btoa(binary: string): string;

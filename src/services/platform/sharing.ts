@@ -1,5 +1,6 @@
-import {CachesDirectoryPath, writeFile} from 'react-native-fs';
+import {CachesDirectoryPath} from 'react-native-fs';
 import Share from 'react-native-share';
+import {writeText} from './textFile';
 import type {SharedFile, Sharing} from './types';
 
 /** Android passes a message through a buffer of 1 MB that the whole app shares. */
@@ -8,7 +9,7 @@ const MOST_MESSAGE_CHARACTERS = 50_000;
 async function shareFile({name, mimeType, text}: SharedFile): Promise<void> {
   // Android can share from the cache folder, but not from Documents.
   const path = `${CachesDirectoryPath}/${name}`;
-  await writeFile(path, text, 'utf8');
+  await writeText(path, text);
   await Share.open({url: `file://${path}`, type: mimeType, failOnCancel: false});
 }
 

@@ -1,4 +1,7 @@
-/** react-native-fs as its native sources behave. A test drives each download through `jobs`. */
+/**
+ * react-native-fs as its native sources behave. `disk` holds each file as text or a Buffer, and a test
+ * drives each download through `jobs`.
+ */
 export function fakeFs() {
   const disk = new Map();
   const jobs = [];
@@ -16,8 +19,11 @@ export function fakeFs() {
       [...disk.keys()]
         .filter(path => path.startsWith(folder))
         .map(path => ({path, name: path.split('/').at(-1)})),
-    readFile: async path => existing(path),
-    writeFile: jest.fn(async (path, text) => void disk.set(path, text)),
+    readFile: jest.fn(async (path, encoding) => Buffer.from(existing(path)).toString(encoding)),
+    writeFile: jest.fn(
+      async (path, contents, encoding) =>
+        void disk.set(path, Buffer.from(contents, encoding).toString()),
+    ),
     unlink: async path => void (existing(path), disk.delete(path)),
     moveFile: async (from, to) => {
       if (disk.has(to)) throw new Error('iOS does not replace.');
