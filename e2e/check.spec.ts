@@ -15,14 +15,14 @@ test('acceptance 5: 4 points become 8, and the change survives a restart', async
   await button(page, 'Save').click();
   await expect(button(page, 'View positions')).toBeVisible();
   await page.reload();
-  await page.getByRole('button', {name: /Ø 1,200 mm/}).click();
+  await page.getByRole('button', {name: /Ø 1200 mm/}).click();
   await expect(status(page)).toHaveText('Corrected');
   await expect(page.getByTestId('change')).toContainText('4 → 8');
 });
 
 for (const [Diameter, Upstream, short] of [
-  ['1200', '2400', '3,600'],
-  ['2500', '5000', '7,500'],
+  ['1200', '2400', '3600'],
+  ['2500', '5000', '7500'],
 ]) {
   test(`acceptance 6: 2 Dh upstream at Ø ${Diameter} has no fix`, async ({page}, info) => {
     await enter(page, {Diameter, Upstream, Downstream: '8000'});
@@ -60,7 +60,7 @@ test('the verdict waits for the outlet question', async ({page}) => {
   await enter(page, {Diameter: '1200', Upstream: '10000', Downstream: '3000'});
   await expect(status(page)).toHaveText('Draft');
   await button(page, 'Yes').click();
-  await expect(page.getByTestId('port-advice')).toContainText('3,000 to 4,000 mm further upstream');
+  await expect(page.getByTestId('port-advice')).toContainText('3000 to 4000 mm further upstream');
 });
 
 test('a rectangle has its lines moved', async ({page}) => {
@@ -97,6 +97,6 @@ test('a calculation is edited, duplicated and deleted', async ({page}, info) => 
   await expect(page.getByRole('heading', {name: /\(copy\)/})).toBeVisible();
   await button(page, 'Delete').click();
   await page.getByRole('dialog').getByRole('button', {name: 'Delete'}).click();
-  await expect(page.getByRole('button', {name: /Ø 1,200 mm/})).toHaveCount(1);
+  await expect(page.getByRole('button', {name: /Ø 1200 mm/})).toHaveCount(1);
   await page.screenshot({path: info.outputPath('home.png')});
 });

@@ -9,4 +9,4 @@ export {RULES, ruleTitle} from './rules';
 export {isComplete, takenOf} from './rules/traverseRule';
 export type * from './types';
 export * from './verdict';
-export {clearOfWall, sharedSpotNote} from './wall';
+export {clearanceMm, clearOfWall, sharedSpotNote} from './wall';

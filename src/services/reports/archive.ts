@@ -5,11 +5,11 @@ import {reportContentSchema, type ReportContent} from '../instruments/values';
 import type {Files} from '../platform/types';
 import {stamp} from '../records/stamps';
 import type {Collection} from '../storage/collection';
-import {FORMAT_VERSION} from '../storage/envelope';
 import {parseJson} from '../text/json';
 import {isSameReport, type RemoteReport, type Report} from './report';
 import {verify} from './verification';
 
+const FORMAT_VERSION = 1;
 const fileSchema = z.object({version: z.literal(FORMAT_VERSION), report: reportContentSchema});
 
 /**

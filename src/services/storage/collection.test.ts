@@ -5,7 +5,7 @@ import {createQueue} from './queue';
 const schema = z.object({id: z.string()});
 const stored = (...items) => JSON.stringify({version: 1, items});
 
-async function open(values, failAt = -1) {
+async function open(values, failAt = -1, format = {schema, migrations: []}) {
   let calls = 0;
   const step = async job => {
     if (calls++ === failAt) throw new Error('disk');
@@ -15,7 +15,7 @@ async function open(values, failAt = -1) {
     getItem: key => step(() => values[key] ?? null),
     setItem: (key, text) => step(() => void (values[key] = text)),
   };
-  const collection = new Collection(store, createQueue(), {key: 'k', label: 'things', schema});
+  const collection = new Collection(store, createQueue(), {key: 'k', label: 'things', ...format});
   await collection.load();
   return collection;
 }
@@ -46,6 +46,39 @@ test('a newer format is not written over', async () => {
   const values = {k: '{"version":2}'};
   await expect((await open(values)).save({id: 'a'})).rejects.toThrow('newer version');
   expect(values).toEqual({k: '{"version":2}'});
+});
+
+describe('a collection at version 3', () => {
+  const format = {
+    schema: schema.extend({lengthMm: z.number()}),
+    migrations: [
+      ({id, metres}) => ({id, cm: z.number().parse(metres) * 100}),
+      ({id, cm}) => ({id, lengthMm: cm * 10}),
+    ],
+  };
+
+  test.each([
+    [1, {id: 'a', metres: 2}],
+    [2, {id: 'a', cm: 200}],
+    [3, {id: 'a', lengthMm: 2000}],
+  ])('opens version %i, and writes version 3', async (version, item) => {
+    const values = {k: JSON.stringify({version, items: [item]})};
+    await (await open(values, -1, format)).save({id: 'b', lengthMm: 1});
+    expect(JSON.parse(values.k)).toEqual({
+      version: 3,
+      items: [
+        {id: 'b', lengthMm: 1},
+        {id: 'a', lengthMm: 2000},
+      ],
+    });
+  });
+
+  test('sets aside only the record that a step refuses', async () => {
+    const text = stored({id: 'a', metres: 2}, {id: 'b'});
+    const collection = await open({k: text}, -1, format);
+    expect(collection.items).toEqual([{id: 'a', lengthMm: 2000}]);
+    expect(await collection.setAsideText()).toBe(text);
+  });
 });
 
 test('the size limit counts UTF-8 bytes', async () => {

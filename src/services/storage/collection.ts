@@ -1,9 +1,8 @@
 import {v4 as uuid} from 'uuid';
-import type {z} from 'zod';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {KeyValueStore} from '../platform/types';
 import {byteLength, messageOf} from '../text/words';
-import {decode, encode, MOST_BYTES, type Contents} from './envelope';
+import {decode, encode, MOST_BYTES, type Contents, type Format} from './envelope';
 import type {Queue} from './queue';
 
 export type CollectionState<T> = Contents<T> & {
@@ -11,10 +10,10 @@ export type CollectionState<T> = Contents<T> & {
   locked?: 'unreadable' | 'newer';
 };
 
-type Definition<T> = {
+type Definition<T> = Format<T> & {
   key: string;
-  /** Plural, for messages. */ label: string;
-  schema: z.ZodType<T>;
+  /** Plural, for messages. */
+  label: string;
 };
 
 const EMPTY = {items: [], setAside: [], locked: undefined};
@@ -112,7 +111,7 @@ export class Collection<T extends {id: string}> {
   private async read(): Promise<void> {
     const text = await this.store.getItem(this.definition.key);
     if (text === this.text) return;
-    const decoded = decode(text, this.definition.schema);
+    const decoded = decode(text, this.definition);
     if (decoded.kind === 'newer') return this.lock('newer');
     if (decoded.kind === 'whole') return this.show(text, decoded);
 
@@ -131,7 +130,7 @@ export class Collection<T extends {id: string}> {
   }
 
   private async write(contents: Contents<T>): Promise<void> {
-    const text = encode(contents);
+    const text = encode(contents, this.definition.migrations);
     // A UTF-16 unit is at most three bytes, which spares small writes the count.
     if (text.length * 3 > MOST_BYTES && byteLength(text) > MOST_BYTES) {
       throw new Error(

@@ -18,6 +18,7 @@ import {
 } from '../records/library';
 import {reportSchema, type Report} from '../reports/report';
 import {Collection} from './collection';
+import {MIGRATIONS} from './migrations';
 import {createQueue} from './queue';
 
 export type Database = {
@@ -35,10 +36,11 @@ export type Database = {
 export async function openDatabase(store: KeyValueStore): Promise<Database> {
   const queue = createQueue();
   const collection = <T extends {id: string}>(
-    key: string,
+    key: keyof typeof MIGRATIONS,
     schema: z.ZodType<T>,
-    label = key,
-  ): Collection<T> => new Collection(store, queue, {key, label, schema});
+    label: string = key,
+  ): Collection<T> =>
+    new Collection(store, queue, {key, label, schema, migrations: MIGRATIONS[key]});
   const database = {
     calculations: collection('calculations', calculationSchema),
     editor: collection('editor', openEditorSchema, 'editor contents'),

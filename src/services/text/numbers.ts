@@ -16,10 +16,27 @@ export function plain(value: number): string {
         .replace(/\.?0+$/, '');
 }
 
+let decimalMark = '.';
+
+/** Every figure that `write` makes has a decimal comma. Text from elsewhere stays as it is. */
+export function withDecimalComma<T>(write: () => T): T {
+  const outer = decimalMark;
+  decimalMark = ',';
+  try {
+    return write();
+  } finally {
+    decimalMark = outer;
+  }
+}
+
+const NARROW_SPACE = '\u202f';
+
+/** Half of Europe reads "2,500" as two and a half, so only a space groups digits, from five up. */
 function typeset(digits: string): string {
   return digits
     .replace(/^-(?=[0.]*$)/, '')
-    .replace(/\d+/, whole => whole.replace(/\B(?=(\d{3})+$)/g, ','))
+    .replace(/^-?\d{5,}/, whole => whole.replace(/\B(?=(\d{3})+$)/g, NARROW_SPACE))
+    .replace('.', decimalMark)
     .replace('-', '−');
 }
 
@@ -42,11 +59,19 @@ export function figureApart(value: number, limits: number[], decimals: number): 
   return figure(value, decimalsApart(value, limits, decimals));
 }
 
+/** The same for a sentence, where words serve better than many decimals: "just under 5". */
+export function figureNear(value: number, limit: number, decimals: number): string {
+  const needed = decimalsApart(value, [limit], decimals);
+  return needed <= decimals + 1
+    ? figure(value, needed)
+    : `just ${value < limit ? 'under' : 'over'} ${figure(limit)}`;
+}
+
 export function mm(value: number): string {
   return `${figure(value)} mm`;
 }
 
-/** "812 B", "4.1 kB", "20 MB", in powers of 1,000. */
+/** "812 B", "4.1 kB", "20 MB", in powers of 1000. */
 export function byteSize(bytes: number): string {
   if (bytes < 1000) return `${bytes} B`;
   const [size, unit] = bytes < 999_950 ? [bytes / 1e3, 'kB'] : [bytes / 1e6, 'MB'];

@@ -168,7 +168,7 @@ describe('a server that is not the simulator', () => {
     [
       '10,001 points',
       offering({...REPORT, points: Array(10_001).fill(0)}),
-      '10,001 points. The limit is 10,000.',
+      '10\u202f001 points. The limit is 10\u202f000.',
     ],
     ['a redirect', {offer: [{}, 302, {Location: '/v2/elsewhere'}]}, 'HTTP 302'],
     ['a reply over 2 MB', {offer: ['x'.repeat(2e6)]}, 'limit of 2 MB'],
