@@ -113,7 +113,8 @@ export function ResultScreen({navigation, route}: StackProps<'Result'>): ReactEl
         <ShareDialog
           kind="calculation"
           name={calculation.name}
-          parts={calculationParts(calculation)}
+          date={calculation.createdAt}
+          document={() => calculationParts(calculation)}
           onClose={() => setSharing(false)}
         />
       )}

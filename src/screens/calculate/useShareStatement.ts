@@ -10,7 +10,9 @@ export function useShareStatement(name: string): {
   const {failure, run} = useAction();
   return {
     failure,
-    share: statement =>
-      run('Not shared.', () => sharing.shareText(statement, fileName('deviation', name, 'txt'))),
+    share: statement => {
+      const file = fileName({kind: 'deviation', name, date: new Date().toISOString()}, 'txt');
+      run('Not shared.', () => sharing.shareText(statement, file));
+    },
   };
 }

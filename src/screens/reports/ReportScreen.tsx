@@ -94,7 +94,8 @@ export function ReportScreen({navigation, route}: StackProps<'Report'>): ReactEl
         <ShareDialog
           kind={instrument.simulated ? 'simulated-report' : 'report'}
           name={titleOf(content)}
-          parts={reportParts(instrument, content)}
+          date={content.startedAt}
+          document={() => reportParts(instrument, content)}
           onClose={close}
         />
       )}

@@ -1,39 +1,35 @@
 import type {ReactElement} from 'react';
 import {Dialog} from '../../components/base/Dialog';
-import {toCsv, toText, type CsvForm, type Part} from '../../services/export/document';
-import {fileName} from '../../services/export/fileName';
+import {toCsv, toText, type CsvForm, type Document} from '../../services/export/document';
+import {fileName, type FileSubject} from '../../services/export/fileName';
 import {useServices} from './services';
 import {useAction} from './useAction';
 
-export function ShareDialog({
-  kind,
-  name,
-  parts,
-  onClose,
-}: {
-  kind: string;
-  name: string;
-  parts: Part[];
-  onClose: () => void;
-}): ReactElement {
+type Props = FileSubject & {document: Document; onClose: () => void};
+
+export function ShareDialog({document, onClose, ...subject}: Props): ReactElement {
   const {sharing} = useServices().device;
   const {failure, run} = useAction();
-  const share = (job: () => Promise<void>) => () => run('Not shared.', () => job().then(onClose));
-  const csv = (form: CsvForm): (() => void) =>
+  const share = (job: () => Promise<void>) => () =>
+    run('Not shared.', async () => {
+      await job();
+      onClose();
+    });
+  const csv = (form: CsvForm, variant: string): (() => void) =>
     share(() =>
       sharing.shareFile({
-        name: fileName(kind, name, 'csv'),
+        name: fileName(subject, 'csv', variant),
         mimeType: 'text/csv',
-        text: toCsv(parts, form),
+        text: toCsv(document, form),
       }),
     );
   const actions = [
     {
       label: 'Plain text',
-      onPress: share(() => sharing.shareText(toText(parts), fileName(kind, name, 'txt'))),
+      onPress: share(() => sharing.shareText(toText(document), fileName(subject, 'txt'))),
     },
-    {label: 'CSV, decimal point', onPress: csv('comma')},
-    {label: 'CSV, decimal comma', onPress: csv('semicolon')},
+    {label: 'CSV, decimal point', onPress: csv('comma', 'decimal-point')},
+    {label: 'CSV, decimal comma', onPress: csv('semicolon', 'decimal-comma')},
   ];
   return <Dialog title="Share as" failure={failure} actions={actions} onClose={onClose} />;
 }

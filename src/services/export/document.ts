@@ -1,36 +1,63 @@
 import Papa from 'papaparse';
-import {plain} from '../text/numbers';
+import {plain, withDecimalComma} from '../text/numbers';
 
+/** A spreadsheet gets a number as a number, and a string as text however much it looks like one. */
 export type Cell = string | number;
 
-/** What is shared: titled parts, each rows of cells. */
 export type Part = {title: string; rows: Cell[][]};
+
+/** What is shared. Each writer builds it anew, since the figures in its sentences follow the writer's form. */
+export type Document = () => Part[];
 
 export type CsvForm = 'comma' | 'semicolon';
 
 const BOM = '\ufeff';
 
-/** Text that a spreadsheet would run as a formula gets an apostrophe. Numbers never do. */
+const MONTH =
+  '(jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|nov(ember)?|dec(ember)?)';
+
+/** What a spreadsheet would turn into a number, a date, a time or a truth value. None can hold a quote. */
+const CONVERTED = [
+  /^(?=.*\d)[\d .,:/%()$€£+-]+([et][\d.:+-]+| ?[ap]m)? *$/i,
+  new RegExp(`^(?=.*\\d)[\\d ./-]*${MONTH}[\\d ./-]*$`, 'i'),
+  /^ *(true|false) *$/i,
+];
+
+/** A whole number this short is shown with the very same digits. */
+const UNHARMED = /^(0|[1-9]\d{0,10})$/;
+
+const FORMULA_AT_START = /^(?=[\s"]*[=+\-@]|[\t\r])/;
+
+/** Opened with the wrong separator, a file is split inside its quotes too. */
+const FORMULA_AFTER_SEPARATOR = /[,;\t\r\n](?=[ "]*=|"*[+\-@])/g;
+
+function textCell(text: string): string {
+  // Quotes alone do not stop the conversion. A formula that is only a string does.
+  if (!UNHARMED.test(text) && CONVERTED.some(form => form.test(text))) return `="${text}"`;
+  return text.replace(FORMULA_AT_START, "'").replace(FORMULA_AFTER_SEPARATOR, "$&'");
+}
+
 function csvCell(cell: Cell, form: CsvForm): string {
-  if (typeof cell === 'string') return cell.replace(/^(?=\s*[=+\-@]|[\t\r])/, "'");
+  if (typeof cell === 'string') return textCell(cell);
   return form === 'comma' ? plain(cell) : plain(cell).replace('.', ',');
 }
 
-export function toCsv(parts: Part[], form: CsvForm): string {
+export function toCsv(document: Document, form: CsvForm): string {
+  const parts = form === 'comma' ? document() : withDecimalComma(document);
   const rows = parts.flatMap(part => [[part.title], ...part.rows, ['']]);
   const cells = rows.map(row => row.map(cell => csvCell(cell, form)));
-  // Text with either delimiter is quoted, so that it stays one cell if the form is mistaken.
-  const quotes = (cell: string): boolean => /[,;]/.test(cell) && !/^-?\d+,\d+$/.test(cell);
+  // LibreOffice offers to split at commas, semicolons and tabs all at once.
+  const quotes = (cell: string): boolean => /[,;\t=]/.test(cell) && !/^-?\d+,\d+$/.test(cell);
   return BOM + Papa.unparse(cells, {delimiter: form === 'comma' ? ',' : ';', quotes});
 }
 
-export function toText(parts: Part[]): string {
+export function toText(document: Document): string {
   const line = (row: Cell[]): string =>
     row
       .map(cell => (typeof cell === 'number' ? plain(cell) : cell))
       .filter(Boolean)
       .join(' | ');
-  return parts
+  return document()
     .map(part => [part.title.toUpperCase(), ...part.rows.map(line)].join('\n'))
     .join('\n\n');
 }

@@ -107,6 +107,12 @@ test('a file is shared from the cache folder, and cancelling is no error', async
   ]);
 });
 
+test('a name in another script is a valid URL', async () => {
+  await require('./sharing').sharing.shareFile({name: 'Пе.csv', mimeType: 'text/csv', text: 'a'});
+  expect([...fs.disk.keys()]).toEqual(['/cache/Пе.csv']);
+  expect(share.open.mock.calls).toMatchObject([[{url: 'file:///cache/%D0%9F%D0%B5.csv'}]]);
+});
+
 test('text too long for a message is shared as a file', async () => {
   await require('./sharing').sharing.shareText('x'.repeat(50_001), 'report-1.txt');
   expect(share.open.mock.calls).toMatchObject([

@@ -8,9 +8,9 @@ const MOST_MESSAGE_CHARACTERS = 50_000;
 
 async function shareFile({name, mimeType, text}: SharedFile): Promise<void> {
   // Android can share from the cache folder, but not from Documents.
-  const path = `${CachesDirectoryPath}/${name}`;
-  await writeText(path, text);
-  await Share.open({url: `file://${path}`, type: mimeType, failOnCancel: false});
+  await writeText(`${CachesDirectoryPath}/${name}`, text);
+  const url = `file://${CachesDirectoryPath}/${encodeURIComponent(name)}`;
+  await Share.open({url, type: mimeType, failOnCancel: false});
 }
 
 export const sharing: Sharing = {

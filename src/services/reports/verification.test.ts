@@ -67,7 +67,7 @@ describe('the export', () => {
   };
   const csv = model =>
     toCsv(
-      reportParts({model, serial: '@7', firmware: '1', simulated: false}, content),
+      () => reportParts({model, serial: '@7', firmware: '1', simulated: false}, content),
       'semicolon',
     );
 
@@ -75,7 +75,7 @@ describe('the export', () => {
     for (const line of [
       '1;60;10;9,496;94,96;20;Fail',
       '2;60;0;1;–;20;Fail',
-      "Title;'=1+1",
+      `Title;"'=1+1"`,
       "Serial;'@7",
     ])
       expect(csv('isoStd').split('\r\n')).toContain(line);
