@@ -20,7 +20,7 @@ module.exports = {
       'components-are-pure',
       {path: '^src/components'},
       {
-        path: '^src/services/(?!sampling/|en15259/|records/|text/)',
+        path: '^src/services/(?!sampling/|en15259/|drawing/|records/|text/)',
         dependencyTypesNot: ['type-only'],
       },
     ),
@@ -33,6 +33,11 @@ module.exports = {
       'maths-runs-under-plain-node',
       {path: '^src/services/(sampling|en15259|text)/'},
       {pathNot: '^src/services/(sampling|en15259|text)/'},
+    ),
+    forbid(
+      'drawings-are-pure',
+      {path: '^src/services/drawing/'},
+      {pathNot: '^src/services/(drawing|sampling|en15259|text)/'},
     ),
     forbid(
       'records-are-pure',

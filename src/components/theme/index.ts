@@ -29,6 +29,7 @@ export const faces = {
   figure: {...face(18, 24, fonts.strong), fontVariant: ['tabular-nums']},
   cell: {...face(15, 22, fonts.regular), fontVariant: ['tabular-nums']},
   display: {...face(26, 32, fonts.strong), fontVariant: ['tabular-nums']},
+  hero: {...face(44, 50, fonts.strong), fontVariant: ['tabular-nums']},
 } satisfies Record<string, TextStyle>;
 
 export type Face = keyof typeof faces;

@@ -1,42 +1,49 @@
 import {useMemo, useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Button, ButtonRow} from '../../components/base/Button';
 import {Page} from '../../components/base/Page';
 import {Panel} from '../../components/base/Panel';
 import {Text} from '../../components/base/Text';
+import {StatusBadge} from '../../components/check/StatusBadge';
+import {PointReadout} from '../../components/diagram/PointReadout';
+import {PointWarnings} from '../../components/diagram/PointWarnings';
 import {ProbeDiagram} from '../../components/diagram/ProbeDiagram';
+import {space} from '../../components/theme';
 import type {StackProps} from '../../navigation/routes';
 import {assess} from '../../services/records/assessment';
 import {positionsKey} from '../../services/records/positions';
-import {describeSize, probeMarkMm} from '../../services/sampling';
+import {describeGrid, describeSize} from '../../services/sampling';
 import {useServices} from '../shared/services';
 
 export function PositionsScreen({route}: StackProps<'Positions'>): ReactElement | null {
   const calculation = useServices().database.calculations.find(route.params.id);
-  const plan = useMemo(() => calculation && assess(calculation).plan, [calculation]);
+  const assessment = useMemo(() => calculation && assess(calculation), [calculation]);
   const [selected, select] = useState(0);
-  const point = plan?.points[selected];
-  if (!calculation || !plan || !point) return null;
-  const {section} = calculation;
+  const point = assessment?.plan.points[selected];
+  if (!assessment || !point) return null;
+  const {section, plan, verdict} = assessment;
   const count = plan.points.length;
-  const markMm = probeMarkMm(section, point);
+  const step = (by: number): void => select(old => (old + count + by) % count);
   const footer = (
     <ButtonRow>
-      <Button
-        grow
-        icon="previous"
-        label="Previous"
-        onPress={() => select((selected + count - 1) % count)}
-      />
-      <Button grow icon="next" label="Next" onPress={() => select((selected + 1) % count)} />
+      <Button grow icon="previous" label="Previous" disabled={count < 2} onPress={() => step(-1)} />
+      <Button grow icon="next" label="Next" disabled={count < 2} onPress={() => step(1)} />
     </ButtonRow>
   );
   return (
     <Page footer={footer}>
-      <Panel title={describeSize(section)}>
-        <ProbeDiagram size={section} plan={plan} selected={selected} onSelect={select} />
-        <Text face="strong">{`Point ${selected + 1} of ${count} · line ${point.line}${point.offsetMm === undefined ? '' : ` · offset ${point.offsetMm} mm`}`}</Text>
-        <Text face="display" testID="depth" aria-live="polite">{`Depth ${point.depthMm} mm`}</Text>
-        {markMm !== undefined && <Text face="figure">{`Probe mark ${markMm} mm`}</Text>}
+      <Panel>
+        <View style={styles.point}>
+          <PointReadout section={section} point={point} number={selected + 1} count={count} />
+          <ProbeDiagram size={section} plan={plan} selected={selected} onSelect={select} />
+          {/* Under the diagram, so that a warning never moves it from under the finger. */}
+          <PointWarnings size={section} plan={plan} point={point} />
+          <View style={styles.status}>
+            <StatusBadge verdict={verdict} />
+          </View>
+        </View>
+      </Panel>
+      <Panel title={`${describeSize(section)}, ${describeGrid(section.shape, plan)}`}>
         <Text face="small" tone="muted">
           {positionsKey(section)}
         </Text>
@@ -44,3 +51,8 @@ export function PositionsScreen({route}: StackProps<'Positions'>): ReactElement 
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  point: {gap: space.s, marginTop: -space.s},
+  status: {gap: space.xs},
+});

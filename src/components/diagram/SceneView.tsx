@@ -1,0 +1,63 @@
+import type {ReactElement, Ref} from 'react';
+import {StyleSheet, View, type ViewInstance} from 'react-native';
+import Svg, {Path, Text as SvgText} from 'react-native-svg';
+import type {Scene} from '../../services/drawing';
+import {Text} from '../base/Text';
+import {colours, fonts} from '../theme';
+
+/** From the middle of a digit down to its baseline, in ems. */
+const BASELINE = 0.36;
+/** On a tablet, a drawing grows no more than this. */
+const MOST_ZOOM = 1.4;
+
+/** Draws any scene at the width that it is given. `ref` is the picture, without its caption. */
+export function SceneView({scene, ref}: {scene: Scene; ref?: Ref<ViewInstance>}): ReactElement {
+  const {width, height, layers, labels, description, caption} = scene;
+  return (
+    <View style={[styles.figure, {maxWidth: width * MOST_ZOOM}]}>
+      <View
+        ref={ref}
+        accessible
+        role="img"
+        aria-label={description}
+        style={{aspectRatio: width / height}}
+      >
+        <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+          {layers.map(({id, path, fill, stroke, strokeWidth, dashed}) => (
+            <Path
+              key={id}
+              d={path}
+              fill={fill ? colours[fill] : 'none'}
+              stroke={stroke && colours[stroke]}
+              strokeWidth={strokeWidth}
+              strokeDasharray={dashed ? '4 3' : undefined}
+            />
+          ))}
+          {labels.map(({x, y, text, size, paint, strong}, place) => (
+            <SvgText
+              key={place}
+              x={x}
+              y={y + size * BASELINE}
+              textAnchor="middle"
+              fontSize={size}
+              fontFamily={strong ? fonts.strong : fonts.regular}
+              fill={colours[paint]}
+            >
+              {text}
+            </SvgText>
+          ))}
+        </Svg>
+      </View>
+      {caption ? (
+        <Text face="small" tone="muted" style={styles.caption}>
+          {caption}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: {width: '100%', alignSelf: 'center'},
+  caption: {textAlign: 'center'},
+});

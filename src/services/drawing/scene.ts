@@ -1,0 +1,47 @@
+/** In drawing units, which are dp on a screen 360 dp wide. `y` runs down. */
+export type Spot = {x: number; y: number};
+export type Box = Spot & {width: number; height: number};
+
+/** A colour by its name in the theme. */
+export type Paint =
+  | 'text'
+  | 'muted'
+  | 'accent'
+  | 'pass'
+  | 'fail'
+  | 'outline'
+  | 'surface'
+  | 'page'
+  | 'accentTint'
+  | 'passTint'
+  | 'failTint'
+  | 'cautionTint';
+
+/** All the shapes of one kind as one SVG path, which draws far faster than a node each. */
+export type Layer = {
+  id: string;
+  path: string;
+  fill?: Paint;
+  stroke?: Paint;
+  strokeWidth?: number;
+  dashed?: boolean;
+};
+
+/** One line of text, centred on its spot. */
+export type Label = Spot & {text: string; size: number; paint: Paint; strong?: boolean};
+
+/** A finished picture that any SVG writer can draw: the layers in order, then the labels. */
+export type Scene = {
+  width: number;
+  height: number;
+  layers: Layer[];
+  labels: Label[];
+  /** For those who cannot see it. */
+  description: string;
+  /** Has to be shown with the picture. */
+  caption?: string;
+};
+
+export function withoutEmpty(layers: Layer[]): Layer[] {
+  return layers.filter(layer => layer.path !== '');
+}
