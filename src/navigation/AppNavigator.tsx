@@ -5,6 +5,7 @@ import {
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useState, type ReactElement} from 'react';
+import {useStore} from 'zustand';
 import {Button} from '../components/base/Button';
 import {Icon, type IconName} from '../components/base/Icon';
 import {colours, fonts} from '../components/theme';
@@ -55,11 +56,16 @@ const tab = (icon: IconName): BottomTabNavigationOptions => ({
 });
 
 function Tabs(): ReactElement {
+  const tabBarBadge = useStore(useServices().fleet.hasFailedCommand) ? '!' : undefined;
   return (
     <Tab.Navigator>
       <Tab.Screen name="Calculate" component={HomeScreen} options={tab('calculate')} />
       <Tab.Screen name="Libraries" component={LibrariesScreen} options={tab('libraries')} />
-      <Tab.Screen name="Instruments" component={InstrumentsScreen} options={tab('instruments')} />
+      <Tab.Screen
+        name="Instruments"
+        component={InstrumentsScreen}
+        options={{...tab('instruments'), tabBarBadge}}
+      />
       <Tab.Screen name="Reports" component={ReportsScreen} options={tab('reports')} />
     </Tab.Navigator>
   );

@@ -18,7 +18,7 @@ export type Services = {
 
 export async function startServices(
   device: Device,
-  dial: Dial = httpDial(device.download),
+  dial: Dial = httpDial(device),
 ): Promise<Services> {
   // If this fails, the next download tries again and shows why.
   device.files.tidy().catch(() => undefined);

@@ -4,12 +4,13 @@ import {Dialog} from '../../components/base/Dialog';
 import {Figure} from '../../components/base/Figure';
 import {Notice} from '../../components/base/Notice';
 import {CLOCK_REFUSAL, isRunning} from '../../services/instruments/client';
-import {SET_CLOCK} from '../../services/instruments/commands';
+import {isClockSet, readClockAheadMs, SET_CLOCK} from '../../services/instruments/commands';
 import type {Connection} from '../../services/instruments/connection';
 import {dateTimeSeconds} from '../../services/text/dates';
-import {useAction} from '../shared/useAction';
 import {useAnswer} from '../shared/useAnswer';
+import {CommandNotice} from './CommandNotice';
 import {LinkNotice} from './LinkNotice';
+import {useDialogCommand} from './useDialogCommand';
 
 const TICK_MS = 250;
 
@@ -25,30 +26,31 @@ export function ClockDialog({
     ({status}) => status !== undefined && isRunning(status.state),
   );
   const connected = useStore(connection.state, ({phase}) => phase === 'connected');
-  const aheadMs = useAnswer(
-    useCallback(
-      (signal: AbortSignal) =>
-        connection.ask(async client => (await client.getClock()).getTime() - Date.now(), signal),
-      [connection],
-    ),
+  const read = useCallback(
+    (signal: AbortSignal) => connection.ask(readClockAheadMs, signal),
+    [connection],
   );
-  const {busy, failure, run} = useAction();
+  const aheadMs = useAnswer(connected ? read : undefined);
+  const {canSend} = useDialogCommand(connection, 'clock');
   const [isSet, setIsSet] = useState(false);
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), TICK_MS);
     return () => clearInterval(timer);
   }, []);
-  const set = (): void =>
-    run('Setting the clock was not confirmed.', async () => {
-      await connection.send(SET_CLOCK);
-      aheadMs.askAgain();
-      setIsSet(true);
-    });
+  const set = async (): Promise<void> => {
+    setIsSet(await connection.commands.send(SET_CLOCK));
+    aheadMs.askAgain();
+  };
+  const readsRight = aheadMs.value !== undefined && isClockSet(aheadMs.value);
   return (
     <Dialog
       title="Set clock"
-      failure={running && !isSet ? CLOCK_REFUSAL : (failure ?? aheadMs.failure)}
+      failure={
+        running && !isSet
+          ? CLOCK_REFUSAL
+          : aheadMs.failure && `The instrument’s clock could not be read. ${aheadMs.failure}`
+      }
       closeLabel={isSet || running ? 'Close' : 'Cancel'}
       onClose={onClose}
       actions={
@@ -58,7 +60,7 @@ export function ClockDialog({
               {
                 kind: 'primary',
                 label: 'Set to the phone’s time',
-                disabled: busy || !connected,
+                disabled: !canSend,
                 onPress: set,
               },
             ]
@@ -71,7 +73,8 @@ export function ClockDialog({
         value={aheadMs.value === undefined ? '–' : dateTimeSeconds(now + aheadMs.value)}
       />
       <LinkNotice of={connection} />
-      {isSet && <Notice tone="pass" text="The clock is set." />}
+      {!running && <CommandNotice of={connection.commands} subject="clock" />}
+      {isSet && readsRight && <Notice tone="pass" text="The clock is set." />}
     </Dialog>
   );
 }

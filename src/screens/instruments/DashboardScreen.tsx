@@ -1,6 +1,7 @@
 import {useEffect, useState, type ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {Button, ButtonRow} from '../../components/base/Button';
+import {Failure} from '../../components/base/Notice';
 import {Page} from '../../components/base/Page';
 import {Panel} from '../../components/base/Panel';
 import {Text} from '../../components/base/Text';
@@ -32,13 +33,7 @@ export function DashboardScreen({navigation, route}: StackProps<'Dashboard'>): R
   const live = phase === 'connected';
   const close = (): void => setDialog(undefined);
   return (
-    <Page
-      footer={
-        !preliminary && (
-          <RunControls connection={connection} state={live ? status?.state : undefined} />
-        )
-      }
-    >
+    <Page footer={!preliminary && <RunControls connection={connection} />}>
       <Panel title={name}>
         <Text face="small" tone="muted">{`${describeUnit(instrument)} · ${instrument.host}`}</Text>
         <InstrumentMarks of={instrument}>
@@ -48,6 +43,11 @@ export function DashboardScreen({navigation, route}: StackProps<'Dashboard'>): R
       </Panel>
       <Panel>
         {status && <StateBadge state={status.state} stale={!live} />}
+        {live && status?.state === 'error' && (
+          <Failure
+            text={`The instrument has halted. ${preliminary ? 'Clear the error on the instrument.' : 'Stop ends the run and clears the error.'}`}
+          />
+        )}
         {!live && (
           <Text face="smallStrong" tone="caution">
             {heardAt

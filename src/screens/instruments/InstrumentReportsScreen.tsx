@@ -3,7 +3,7 @@ import {useStore} from 'zustand';
 import {Button} from '../../components/base/Button';
 import {EmptyState} from '../../components/base/EmptyState';
 import {List} from '../../components/base/List';
-import {Failure} from '../../components/base/Notice';
+import {Failure, Notice} from '../../components/base/Notice';
 import {Frame} from '../../components/base/Page';
 import {Panel} from '../../components/base/Panel';
 import {Text} from '../../components/base/Text';
@@ -11,10 +11,12 @@ import {Segments} from '../../components/form/Segments';
 import type {StackProps} from '../../navigation/routes';
 import {describeInstrument} from '../../services/instruments/instrument';
 import {entriesOf} from '../../services/reports/report';
+import {counted} from '../../services/text/words';
 import {ReportRow} from '../reports/ReportRow';
 import {useServices} from '../shared/services';
 import {useAnswer} from '../shared/useAnswer';
 import {useRecord, useRecords} from '../shared/useRecord';
+import {CommandNotice} from './CommandNotice';
 import {LinkNotice} from './LinkNotice';
 
 const SPEEDS = [
@@ -43,11 +45,14 @@ export function InstrumentReportsScreen({
   const listing = useAnswer(connected ? list : undefined, finishedRuns);
   const [speed, setSpeed] = useState<(typeof SPEEDS)[number]['value']>('normal');
   const entries = useMemo(
-    () => instrument && entriesOf(instrument, listing.value ?? [], reports),
+    () =>
+      instrument &&
+      entriesOf(instrument, listing.value?.filter(entry => entry !== null) ?? [], reports),
     [instrument, listing.value, reports],
   );
   if (!instrument) return null;
 
+  const unreadable = listing.value?.filter(entry => entry === null).length ?? 0;
   const header = (
     <Panel>
       <Text face="small" tone="muted">
@@ -57,7 +62,14 @@ export function InstrumentReportsScreen({
         <Segments label="Transfer" hideLabel value={speed} options={SPEEDS} onChange={setSpeed} />
       )}
       <LinkNotice of={connection} />
-      {connected && listing.failure !== undefined && (
+      <CommandNotice of={connection.commands} subject="run" />
+      {unreadable > 0 && (
+        <Notice
+          tone="caution"
+          text={`Left out: ${counted(unreadable, 'report')} whose number, title or date could not be read.`}
+        />
+      )}
+      {listing.failure !== undefined && (
         <>
           <Failure text={`The list could not be fetched. ${listing.failure}`} />
           <Button icon="retry" label="Fetch the list again" onPress={listing.askAgain} />
@@ -85,13 +97,13 @@ export function InstrumentReportsScreen({
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          listing.value && (
+          listing.value?.length === 0 ? (
             <EmptyState
               icon="reports"
               title="No reports on this instrument"
               text="A finished run adds one."
             />
-          )
+          ) : undefined
         }
       />
     </Frame>

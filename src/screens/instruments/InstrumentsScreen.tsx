@@ -13,6 +13,7 @@ import {InstrumentMarks} from '../shared/InstrumentMarks';
 import {useServices} from '../shared/services';
 import {StorageNotice} from '../shared/StorageNotice';
 import {useRecords} from '../shared/useRecord';
+import {CommandNotice} from './CommandNotice';
 
 function InstrumentRow({
   instrument,
@@ -21,9 +22,16 @@ function InstrumentRow({
   instrument: Instrument;
   onPress: () => void;
 }): ReactElement {
-  const phase = useStore(useServices().fleet.connection(instrument.id).state, state => state.phase);
+  const {state, commands} = useServices().fleet.connection(instrument.id);
+  const phase = useStore(state, link => link.phase);
+  const hasCommand = useStore(commands.state, ({run}) => run !== undefined);
   return (
-    <Row title={modelOf(instrument).name} detail={describeUnit(instrument)} onPress={onPress}>
+    <Row
+      title={modelOf(instrument).name}
+      detail={describeUnit(instrument)}
+      onPress={onPress}
+      below={hasCommand && <CommandNotice of={commands} subject="run" />}
+    >
       <InstrumentMarks of={instrument}>
         <ConnectionBadge phase={phase} />
       </InstrumentMarks>

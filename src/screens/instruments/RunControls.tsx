@@ -1,55 +1,67 @@
 import {useState, type ReactElement} from 'react';
+import {useStore} from 'zustand';
 import {Button, ButtonRow} from '../../components/base/Button';
 import {Dialog} from '../../components/base/Dialog';
-import {Failure} from '../../components/base/Notice';
-import {PAUSE, START, STOP, type RunCommand} from '../../services/instruments/commands';
+import {
+  appliesIn,
+  runCommand,
+  type Command,
+  type RunAction,
+} from '../../services/instruments/commands';
 import type {Connection} from '../../services/instruments/connection';
-import type {State} from '../../services/instruments/values';
-import {useAction} from '../shared/useAction';
+import {CommandNotice} from './CommandNotice';
 
-/** `state` is absent while there is no live link. */
-export function RunControls({
-  connection,
-  state,
-}: {
-  connection: Connection;
-  state?: State;
-}): ReactElement {
-  const {busy, failure, run} = useAction();
-  const [stopping, setStopping] = useState(false);
-  const control = (
-    command: RunCommand,
-    label: string,
-  ): {disabled: boolean; onPress: () => void} => ({
-    disabled: busy || !state || !command.from.includes(state),
-    onPress: () => {
-      setStopping(false);
-      // Not "Not started": the instrument may have acted and only its reply been lost.
-      run(`${label} was not confirmed.`, () => connection.send(command));
-    },
+export function RunControls({connection}: {connection: Connection}): ReactElement {
+  const {commands} = connection;
+  const {phase, status} = useStore(connection.state);
+  const pending = useStore(commands.state, ({run}) => run?.phase === 'pending');
+  const [stopToConfirm, setStopToConfirm] = useState<Command>();
+  // The question goes with its run, so that it can never stop the next one.
+  if (status && stopToConfirm?.isSettledBy(status)) setStopToConfirm(undefined);
+
+  const live = phase === 'connected' ? status : undefined;
+  const allows = (action: RunAction): boolean =>
+    live !== undefined && appliesIn(action, live.state);
+  const control = (action: RunAction): {disabled: boolean; onPress: () => void} => ({
+    disabled: pending || !allows(action),
+    onPress: () => live && commands.send(runCommand(action, live.run)),
   });
-  const start = state === 'paused' ? 'Resume' : 'Start';
-  const stop = control(STOP, 'Stop');
+  const paused = live?.state === 'paused';
   return (
     <>
-      <Failure text={failure} />
+      <CommandNotice of={commands} subject="run" />
       <ButtonRow>
-        <Button grow kind="primary" label={start} {...control(START, start)} />
-        <Button grow label="Pause" {...control(PAUSE, 'Pause')} />
+        <Button
+          grow
+          kind="primary"
+          label={paused ? 'Resume' : 'Start'}
+          {...control(paused ? 'resume' : 'start')}
+        />
+        <Button grow label="Pause" {...control('pause')} />
         <Button
           grow
           kind="danger"
           label="Stop"
-          disabled={stop.disabled}
-          onPress={() => setStopping(true)}
+          disabled={!allows('stop')}
+          onPress={() => setStopToConfirm(live && runCommand('stop', live.run))}
         />
       </ButtonRow>
-      {stopping && (
+      {stopToConfirm && (
         <Dialog
           title="Stop sampling?"
           text="This ends the run. It cannot be resumed."
-          onClose={() => setStopping(false)}
-          actions={[{kind: 'danger', label: 'Stop sampling', ...stop}]}
+          onClose={() => setStopToConfirm(undefined)}
+          actions={[
+            {
+              kind: 'danger',
+              label: 'Stop sampling',
+              disabled: !live,
+              onPress: () => {
+                setStopToConfirm(undefined);
+                commands.send(stopToConfirm);
+              },
+            },
+          ]}
         />
       )}
     </>

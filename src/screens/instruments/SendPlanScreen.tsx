@@ -16,9 +16,10 @@ import {chosenNozzle, resultsOf} from '../../services/records/results';
 import {describeGrid} from '../../services/sampling';
 import {CalculationRow} from '../shared/CalculationRow';
 import {useServices} from '../shared/services';
-import {useAction} from '../shared/useAction';
 import {useRecords} from '../shared/useRecord';
+import {CommandNotice} from './CommandNotice';
 import {LinkNotice} from './LinkNotice';
+import {useDialogCommand} from './useDialogCommand';
 
 type DialogProps = {
   calculation: Calculation;
@@ -28,24 +29,20 @@ type DialogProps = {
 };
 
 function SendDialog({calculation, connection, onSent, onClose}: DialogProps): ReactElement {
-  const {busy, failure, run} = useAction();
+  const {canSend} = useDialogCommand(connection, 'plan');
   const assessment = assess(calculation);
   const {section, plan, verdict} = assessment;
   const results = resultsOf(calculation, assessment);
   const nozzle = chosenNozzle(results);
-  const send = (): void =>
-    run(
-      'The plan was not confirmed.',
-      async () =>
-        nozzle && connection.send(planCommand(nozzle.diameterMm, plan.points)).then(onSent),
-    );
+  const send = async (): Promise<void> => {
+    if (nozzle && (await connection.commands.send(planCommand(nozzle.diameterMm, plan.points))))
+      onSent();
+  };
   return (
     <Dialog
       title={`Send “${calculation.name}”?`}
-      failure={failure}
-      closeLabel={busy ? 'Close' : 'Cancel'}
       onClose={onClose}
-      actions={[{kind: 'primary', label: 'Send', disabled: busy || !nozzle, onPress: send}]}
+      actions={[{kind: 'primary', label: 'Send', disabled: !canSend || !nozzle, onPress: send}]}
     >
       <StatusBadge verdict={verdict} />
       <Figure label="Plan" value={describeGrid(section.shape, plan)} />
@@ -55,6 +52,7 @@ function SendDialog({calculation, connection, onSent, onClose}: DialogProps): Re
       />
       <Cautions results={results} />
       <LinkNotice of={connection} />
+      <CommandNotice of={connection.commands} subject="plan" />
     </Dialog>
   );
 }

@@ -6,7 +6,7 @@ type Answer<T> = {value?: T; failure?: string};
 
 /**
  * Asks while the screen is shown, and again when `ask` or `trigger` changes. The last value stays until there is a
- * new one. With neither a value nor a failure, the answer is on its way.
+ * new one, and a failure goes with its question. With neither a value nor a failure, the answer is on its way.
  */
 export function useAnswer<T>(
   ask: Question<T> | undefined,
@@ -21,11 +21,11 @@ export function useAnswer<T>(
       value => signal.aborted || setAnswer({value}),
       error => signal.aborted || setAnswer(({value}) => ({value, failure: messageOf(error)})),
     );
-    return () => controller.abort();
+    return () => {
+      controller.abort();
+      setAnswer(last => (last.failure === undefined ? last : {value: last.value}));
+    };
   }, [ask, trigger, round]);
-  const askAgain = useCallback(() => {
-    setAnswer(({value}) => ({value}));
-    setRound(last => last + 1);
-  }, []);
+  const askAgain = useCallback(() => setRound(last => last + 1), []);
   return {...answer, askAgain};
 }

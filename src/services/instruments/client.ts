@@ -1,5 +1,5 @@
 import type {ProbePoint} from '../sampling';
-import type {Identity, InstrumentStatus, ListedReport, ReportContent, State} from './values';
+import type {Identity, InstrumentStatus, Listing, ReportContent, State} from './values';
 
 export type Progress = {bytesDone: number; bytesTotal: number};
 
@@ -23,7 +23,7 @@ export interface InstrumentClient {
   sendPlan(nozzleMm: number, points: ProbePoint[], planId: string): Promise<void>;
   getClock(): Promise<Date>;
   setClock(date: Date): Promise<void>;
-  listReports(): Promise<ListedReport[]>;
+  listReports(): Promise<Listing>;
   downloadReport(
     remoteId: string,
     options: {highSpeed: boolean},
@@ -33,3 +33,9 @@ export interface InstrumentClient {
 
 /** Finds out who answers at `host`. The client's calls end when `signal` is aborted. */
 export type Dial = (host: string, signal: AbortSignal) => Promise<InstrumentClient>;
+
+/** Runs a job against the right instrument, once. */
+export type Reach = <T>(
+  job: (client: InstrumentClient) => Promise<T>,
+  signal?: AbortSignal,
+) => Promise<T>;

@@ -1,55 +1,81 @@
 import {v4 as uuid} from 'uuid';
 import type {ProbePoint} from '../sampling';
 import type {InstrumentClient} from './client';
+import {ClockUnchanged} from './errors';
 import type {InstrumentStatus, State} from './values';
 
 /** A clock this near to the phone's has been set. */
 const CLOCK_SET_MS = 2000;
 
+export type RunAction = 'start' | 'resume' | 'pause' | 'stop';
+
+/** What a command changes. A newer command with the same subject supersedes it. */
+export type Subject = 'run' | 'plan' | 'clock';
+
 export type Command = {
+  action: RunAction | 'sendPlan' | 'setClock';
+  subject: Subject;
+  /** Asked before each attempt: the instrument may have moved on, or only the reply been lost. */
+  isNeeded(client: InstrumentClient, wasSent: boolean): Promise<boolean>;
+  /** Whether a status shows that it has been carried out, or no longer applies. */
+  isSettledBy(status: InstrumentStatus): boolean;
   send(client: InstrumentClient): Promise<void>;
-  /** Asked before it is sent again, since only the reply may have been lost. `before` is what the user saw. */
-  isStillNeeded(client: InstrumentClient, before: InstrumentStatus): Promise<boolean>;
 };
 
-export type RunCommand = Command & {
-  /** The states that it can be given in. */ from: readonly State[];
+const RUN_ACTIONS: Record<RunAction, {call: 'start' | 'pause' | 'stop'; from: readonly State[]}> = {
+  start: {call: 'start', from: ['idle']},
+  resume: {call: 'start', from: ['paused']},
+  pause: {call: 'pause', from: ['sampling']},
+  stop: {call: 'stop', from: ['sampling', 'paused', 'error']},
 };
 
-function runCommand(
-  send: Command['send'],
-  from: readonly State[],
-  applies: (now: State, before: State) => boolean = now => from.includes(now),
-): RunCommand {
-  return {
-    send,
-    from,
-    async isStillNeeded(client, before) {
-      const now = await client.getStatus();
-      return now.run === before.run && applies(now.state, before.state);
-    },
-  };
+export function appliesIn(action: RunAction, state: State): boolean {
+  return RUN_ACTIONS[action].from.includes(state);
 }
 
-// Resuming a run that has since been stopped would start a new one.
-export const START = runCommand(
-  client => client.start(),
-  ['idle', 'paused'],
-  (now, before) => now === before,
-);
-export const PAUSE = runCommand(client => client.pause(), ['sampling']);
-export const STOP = runCommand(client => client.stop(), ['sampling', 'paused', 'error']);
-
-export const SET_CLOCK: Command = {
-  send: client => client.setClock(new Date()),
-  isStillNeeded: async client =>
-    Math.abs((await client.getClock()).getTime() - Date.now()) > CLOCK_SET_MS,
-};
+/** `run` is the run counter that the user saw. The command never acts on a later run. */
+export function runCommand(action: RunAction, run: number): Command {
+  const isSettledBy = (now: InstrumentStatus): boolean =>
+    now.run !== run || !appliesIn(action, now.state);
+  return {
+    action,
+    subject: 'run',
+    isSettledBy,
+    isNeeded: async client => !isSettledBy(await client.getStatus()),
+    send: client => client[RUN_ACTIONS[action].call](),
+  };
+}
 
 export function planCommand(nozzleMm: number, points: ProbePoint[]): Command {
   const id = uuid();
+  const isSettledBy = (now: InstrumentStatus): boolean => now.plan?.id === id;
   return {
+    action: 'sendPlan',
+    subject: 'plan',
+    isSettledBy,
+    isNeeded: async (client, wasSent) => !wasSent || !isSettledBy(await client.getStatus()),
     send: client => client.sendPlan(nozzleMm, points, id),
-    isStillNeeded: async client => (await client.getStatus()).plan?.id !== id,
   };
 }
+
+/** How far the instrument's clock is ahead of the phone's. The time that the reply took does not count. */
+export async function readClockAheadMs(client: InstrumentClient): Promise<number> {
+  const askedAt = Date.now();
+  const time = (await client.getClock()).getTime();
+  return time < askedAt ? time - askedAt : Math.max(0, time - Date.now());
+}
+
+export function isClockSet(aheadMs: number): boolean {
+  return Math.abs(aheadMs) <= CLOCK_SET_MS;
+}
+
+export const SET_CLOCK: Command = {
+  action: 'setClock',
+  subject: 'clock',
+  isSettledBy: () => false,
+  isNeeded: async (client, wasSent) => !wasSent || !isClockSet(await readClockAheadMs(client)),
+  async send(client) {
+    await client.setClock(new Date());
+    if (!isClockSet(await readClockAheadMs(client))) throw new ClockUnchanged();
+  },
+};

@@ -1,6 +1,6 @@
 import {SimulatedInstrument} from '../../../simulator/instrument';
 import {paired, pass} from '../testing/standIn';
-import {PAUSE, planCommand, SET_CLOCK, START, STOP} from './commands';
+import {planCommand, runCommand} from './commands';
 import {LinkError} from './errors';
 
 beforeEach(() => jest.useFakeTimers({now: 1e12}));
@@ -15,8 +15,8 @@ function goDown(standIn) {
 
 test('time advances each second, and a run with a plan ends by itself with a report', async () => {
   const {connection, state, standIn} = await paired();
-  await connection.send(planCommand(5.5, POINTS));
-  await connection.send(START);
+  await connection.commands.send(planCommand(5.5, POINTS));
+  await connection.commands.send(runCommand('start', 0));
   await pass(3000);
   expect(state().status).toMatchObject({state: 'sampling', elapsedS: 3});
   await pass(7000);
@@ -73,7 +73,8 @@ test('the foreground reconnects a failed link, and leaves a live or removed one 
 test('another serial at the address gets no command and no retry', async () => {
   const {standIn, state, connection, dials} = await paired();
   standIn.instrument = new SimulatedInstrument({model: 'isoEvo'});
-  await expect(connection.send(START)).rejects.toThrow('serial SIM-1002');
+  expect(await connection.commands.send(runCommand('start', 0))).toBe(false);
+  expect(state().error).toMatch('serial SIM-1002');
   await pass(8000);
   expect([state().phase, dials.length, standIn.instrument.status.state]).toEqual([
     'error',
@@ -88,74 +89,23 @@ test('adding the same serial again changes its address', async () => {
   expect(database.instruments.items).toMatchObject([{id: instrument.id, host: '127.0.0.1:81'}]);
 });
 
-test('a refusal is not retried, and leaves the link up', async () => {
-  const {connection, state, dials} = await paired();
-  await expect(connection.send(PAUSE)).rejects.toThrow('Not sampling.');
-  await pass(8000);
-  expect([state().phase, dials.length]).toEqual(['connected', 1]);
+test('a listing that fails for good leaves the live link up', async () => {
+  const listReports = jest.fn(() => Promise.reject(new LinkError('No answer came in time.')));
+  const {connection, state} = await paired({wrap: client => ({...client, listReports})});
+  const asked = connection.ask(client => client.listReports()).catch(error => error);
+  await pass(7000);
+  expect(await asked).toBeInstanceOf(LinkError);
+  expect(listReports).toHaveBeenCalledTimes(4);
+  expect(state()).toMatchObject({phase: 'connected', requestRetry: undefined});
 });
 
-/** Loses the first call of a method, before or after the instrument has acted on it. */
-async function losing(method, acted) {
-  const calls = [];
-  const lose =
-    client =>
-    async (...args) => {
-      calls.push(args);
-      if (acted || calls.length > 1) await client[method](...args);
-      if (calls.length === 1) throw new LinkError('Lost.');
-    };
-  return {calls, ...(await paired({wrap: client => ({...client, [method]: lose(client)})}))};
-}
-
-describe.each([
-  ['start', START, false],
-  ['pause', PAUSE, true],
-  ['stop', STOP, true],
-  ['setClock', SET_CLOCK, false],
-  ['sendPlan', planCommand(6, POINTS), false],
-])('%s', (method, command, running) => {
-  test.each([
-    ['is not sent again if only its reply was lost', true, 1],
-    ['is sent again if it never arrived', false, 2],
-  ])('%s', async (_, acted, times) => {
-    const {connection, standIn, calls, state} = await losing(method, acted);
-    if (running) standIn.instrument.start();
-    const sent = connection.send(command);
-    await pass(500);
-    expect(state().requestRetry).toBe(1);
-    await pass(500);
-    await sent;
-    expect(calls).toHaveLength(times);
-  });
-});
-
-test.each([
-  ['a start whose run has already ended', true, () => undefined, instrument => instrument.stop()],
-  [
-    'a resume whose run was stopped meanwhile',
-    false,
-    instrument => (instrument.start(), instrument.pause()),
-    instrument => instrument.stop(),
-  ],
-])('%s begins no second run', async (_, acted, before, meanwhile) => {
-  const {connection, standIn} = await losing('start', acted);
-  before(standIn.instrument);
-  const sent = connection.send(START);
-  await pass(500);
-  meanwhile(standIn.instrument);
-  await pass(500);
-  await sent;
-  expect(standIn.instrument.status).toMatchObject({state: 'idle', run: 1});
-});
-
-test('a stop that was lost does not end the next run', async () => {
-  const {connection, standIn} = await losing('stop', true);
-  standIn.instrument.start();
-  const sent = connection.send(STOP);
-  await pass(500);
-  standIn.instrument.start();
-  await pass(500);
-  await sent;
-  expect(standIn.instrument.status).toMatchObject({state: 'sampling', run: 2});
+test('“last seen” is the minute of the last status, at one write a minute', async () => {
+  const {standIn, database, device} = await paired();
+  const writes = jest.spyOn(device.store, 'setItem');
+  // The test starts at 01:46:40.
+  await pass(600_000);
+  goDown(standIn);
+  await pass(600_000);
+  expect(database.instruments.items[0].lastSeen).toMatch('2001-09-09T01:56:');
+  expect(writes).toHaveBeenCalledTimes(10);
 });

@@ -1,14 +1,15 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {messageOf} from '../text/words';
-import type {InstrumentClient} from './client';
-import type {Command} from './commands';
-import {LinkError, WrongInstrument} from './errors';
+import type {InstrumentClient, Reach} from './client';
+import {Commander} from './commander';
+import {WrongInstrument} from './errors';
 import {retrying} from './retry';
 import type {Identity, InstrumentStatus} from './values';
 
 const MAY_STILL_SAMPLE = 'The instrument may still be sampling.';
 /** A status arrives every second, so a link that has been quiet for longer than this is in doubt. */
 const FRESH_MS = 2000;
+const MINUTE_MS = 60_000;
 
 export type Phase = 'disconnected' | 'connecting' | 'connected' | 'error';
 
@@ -16,19 +17,13 @@ export type ConnectionState = {
   phase: Phase;
   /** The retry of the live link, while connecting. */
   retry?: number;
-  /** The retry of a command or a question. */
+  /** The retry of a question. */
   requestRetry?: number;
   error?: string;
   /** The last one heard. It is stale unless the phase is `connected`. */
   status?: InstrumentStatus;
   heardAt?: number;
 };
-
-/** Runs a job against the right instrument, once. */
-export type Reach = <T>(
-  job: (client: InstrumentClient) => Promise<T>,
-  signal?: AbortSignal,
-) => Promise<T>;
 
 type Link = {lost: Promise<never>};
 
@@ -37,12 +32,15 @@ export class Connection {
   readonly state: StoreApi<ConnectionState> = createStore<ConnectionState>(() => ({
     phase: 'disconnected',
   }));
+  readonly commands: Commander;
   private session: AbortController | undefined;
 
   constructor(
     readonly reach: Reach,
     private readonly onSeen: (identity: Identity) => void,
-  ) {}
+  ) {
+    this.commands = new Commander(reach, error => this.noteFailure(error));
+  }
 
   /** Does nothing while the link is up or on its way. */
   connect(): void {
@@ -63,16 +61,14 @@ export class Connection {
   }
 
   disconnect(): void {
+    this.commands.cancelAll();
     this.end({phase: 'disconnected'});
   }
 
-  /** Runs a job with the retries. If the link stays down, the instrument goes to `error`. */
-  async ask<T>(
-    job: (client: InstrumentClient, retry: number) => Promise<T>,
-    signal?: AbortSignal,
-  ): Promise<T> {
+  /** Runs a job that changes nothing on the instrument, with the retries. */
+  async ask<T>(job: (client: InstrumentClient) => Promise<T>, signal?: AbortSignal): Promise<T> {
     try {
-      return await retrying(retry => this.reach(client => job(client, retry), signal), {
+      return await retrying(() => this.reach(job, signal), {
         signal,
         onRetry: requestRetry => this.state.setState({requestRetry}),
       });
@@ -84,17 +80,12 @@ export class Connection {
     }
   }
 
-  async send(command: Command): Promise<void> {
-    const {phase, status} = this.state.getState();
-    if (phase !== 'connected' || !status) throw new Error('The instrument is not connected.');
-    await this.ask(async (client, retry) => {
-      if (retry === 0 || (await command.isStillNeeded(client, status))) await command.send(client);
-    });
-  }
-
-  /** Takes the failure of a job whose retries are over. */
+  /**
+   * Takes the failure of a job whose retries are over. Whether the link is lost is left to the live
+   * status, so that one failed job never takes Stop away from an instrument that answers.
+   */
   noteFailure(error: unknown): void {
-    if (error instanceof LinkError || error instanceof WrongInstrument) this.fail(error);
+    if (error instanceof WrongInstrument) this.fail(error);
   }
 
   private fail(error: unknown): void {
@@ -124,9 +115,15 @@ export class Connection {
   private open(signal: AbortSignal): Promise<Link> {
     return new Promise((resolve, reject) => {
       const lost: Promise<never> = this.reach(client => {
-        this.onSeen(client.identity);
+        let seenMinute: number | undefined;
         return client.watchStatus(status => {
-          this.state.setState({phase: 'connected', retry: undefined, status, heardAt: Date.now()});
+          const heardAt = Date.now();
+          this.state.setState({phase: 'connected', retry: undefined, status, heardAt});
+          this.commands.noteStatus(status);
+          // "Last seen" is shown to the minute, so one write a minute keeps it exact.
+          const minute = Math.floor(heardAt / MINUTE_MS);
+          if (minute !== seenMinute) this.onSeen(client.identity);
+          seenMinute = minute;
           resolve({lost});
         });
       }, signal);

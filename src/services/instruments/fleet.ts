@@ -1,3 +1,4 @@
+import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {Wifi} from '../platform/types';
 import {stamp} from '../records/stamps';
 import type {Collection} from '../storage/collection';
@@ -11,6 +12,8 @@ import {isSameInstrument, type Identity} from './values';
 
 /** The paired instruments and their connections. */
 export class Fleet {
+  /** Whether a Start, Pause or Stop has failed on any instrument, and is still on show. */
+  readonly hasFailedCommand: StoreApi<boolean> = createStore<boolean>(() => false);
   private readonly connections = new Map<string, Connection>();
 
   constructor(
@@ -42,18 +45,26 @@ export class Fleet {
   }
 
   connection(id: string): Connection {
-    const connection =
-      this.connections.get(id) ??
-      new Connection(
-        (job, signal) => this.reach(id, job, signal),
-        identity => this.noteSeen(id, identity),
-      );
-    this.connections.set(id, connection);
-    return connection;
+    return this.connections.get(id) ?? this.addConnection(id);
   }
 
   resume(): void {
     this.connections.forEach(connection => connection.resume());
+  }
+
+  private addConnection(id: string): Connection {
+    const connection = new Connection(
+      (job, signal) => this.reach(id, job, signal),
+      identity => this.noteSeen(id, identity),
+    );
+    this.connections.set(id, connection);
+    connection.commands.state.subscribe(() => {
+      const runs = [...this.connections.values()].map(
+        ({commands}) => commands.state.getState().run,
+      );
+      this.hasFailedCommand.setState(runs.some(run => run?.phase === 'failed'));
+    });
+    return connection;
   }
 
   /** Instruments often share an address, so the serial is checked before anything else is done. */

@@ -1,3 +1,4 @@
+import {DIRECT, readBody} from './streaming.web';
 import type {Download} from './types';
 
 function utf8(bytes: ArrayBuffer): string | undefined {
@@ -9,16 +10,9 @@ function utf8(bytes: ArrayBuffer): string | undefined {
 }
 
 export const download: Download = async (url, signal, onProgress) => {
-  const {ok, status, body} = await fetch(url, {signal, redirect: 'manual', credentials: 'omit'});
-  if (!ok || !body) return {status, bytes: 0};
-  let bytes = 0;
-  const counter = new TransformStream<Uint8Array, Uint8Array>({
-    transform(chunk, out) {
-      bytes += chunk.length;
-      onProgress(bytes);
-      out.enqueue(chunk);
-    },
-  });
-  const whole = await new Response(body.pipeThrough(counter)).arrayBuffer();
-  return {status, bytes, text: utf8(whole)};
+  const response = await fetch(url, {...DIRECT, signal});
+  const {ok, status} = response;
+  if (!ok) return {status, bytes: 0};
+  const body = await readBody(response, onProgress);
+  return {status, bytes: body.byteLength, text: utf8(body)};
 };

@@ -21,12 +21,7 @@ describe('a download of 4 bytes', () => {
     const {Transport} = require('../instruments/protocol/transport');
     const controller = new AbortController();
     const progress = [];
-    const outcome = new Transport(
-      '127.0.0.1',
-      controller.signal,
-      require('./download').download,
-      silenceMs,
-    )
+    const outcome = new Transport('127.0.0.1', controller.signal, require('./download'), silenceMs)
       .fetchFile('/file', 4, bytes => progress.push(bytes))
       .catch(error => error.message);
     await settled();
@@ -60,6 +55,21 @@ describe('a download of 4 bytes', () => {
     const {job, outcome} = await begin();
     act(job);
     expect(await outcome).toMatch(message);
+  });
+
+  test('shows no progress when iOS refuses it without a byte count', async () => {
+    fs.downloadFile = () => ({jobId: 1, promise: Promise.resolve({statusCode: 409})});
+    const {progress, outcome} = await begin();
+    expect([await outcome, progress]).toEqual([expect.stringContaining('HTTP 409'), []]);
+  });
+
+  test('is stopped as soon as iOS begins to fetch an error page', async () => {
+    const {job, outcome} = await begin();
+    job.options.begin({statusCode: 500});
+    expect([await outcome, fs.stopDownload.mock.calls]).toEqual([
+      expect.stringContaining('HTTP 500'),
+      [[1]],
+    ]);
   });
 
   test('times out in silence, and is stopped', async () => {

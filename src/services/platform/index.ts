@@ -2,6 +2,7 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {AppState} from 'react-native';
 import {download} from './download';
 import {files} from './files';
+import {request} from './request';
 import {sharing} from './sharing';
 import type {Device} from './types';
 import {wifi} from './wifi';
@@ -11,6 +12,7 @@ export const device: Device = {
   sharing,
   files,
   download,
+  request,
   wifi,
   onForeground(then) {
     AppState.addEventListener('change', state => state === 'active' && then());

@@ -32,6 +32,17 @@ export type Download = (
   onProgress: (bytesDone: number) => void,
 ) => Promise<Downloaded>;
 
+/** A GET, or with `json` a POST. Rejects when it breaks off or is aborted. */
+export type Request = (
+  url: string,
+  json: string | undefined,
+  signal: AbortSignal,
+  onProgress: (bytesDone: number) => void,
+) => Promise<{status: number; text: string}>;
+
+/** Both tell `onProgress` the size of a body before they resolve with it. */
+export type Http = {request: Request; download: Download};
+
 export type Network = {name: string; secured: boolean};
 
 /** Its errors are in words for the user. */
@@ -53,6 +64,7 @@ export type Device = {
   sharing: Sharing;
   files: Files;
   download: Download;
+  request: Request;
   wifi: Wifi;
   /** Calls back whenever the app returns to the foreground. */
   onForeground(then: () => void): void;

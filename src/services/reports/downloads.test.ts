@@ -64,7 +64,7 @@ test('the fallback from high speed is the first of three retries, after 1, 2 and
   expect([records()[0].copy, fileCount(), state().phase, transfers()]).toEqual([
     undefined,
     0,
-    'error',
+    'connected',
     [],
   ]);
 

@@ -2,6 +2,9 @@ import WebSocket from 'ws';
 import {Simulator} from '../../../simulator/server';
 import {httpDial} from '../instruments/protocol/httpClient';
 import {download} from '../platform/download.web';
+import {request} from '../platform/request.web';
+
+export const http = {download, request};
 
 // Node 20 has no WebSocket of its own.
 globalThis.WebSocket ??= WebSocket;
@@ -21,6 +24,6 @@ export function dialUntilTestEnds(dial, host) {
 export async function overHttp(build, silenceMs?) {
   const simulator = await new Simulator(build).listen(0);
   afterTest(() => simulator.close());
-  const dial = () => dialUntilTestEnds(httpDial(download, silenceMs), simulator.host);
+  const dial = () => dialUntilTestEnds(httpDial(http, silenceMs), simulator.host);
   return {simulator, instrument: simulator.api.instrument, dial};
 }

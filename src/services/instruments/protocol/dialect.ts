@@ -7,9 +7,9 @@ import {
   reportContentSchema,
   statusSchema,
   timeSchema,
-  wordsSchema,
+  shownTextSchema,
   type InstrumentStatus,
-  type ListedReport,
+  type Listing,
   type ReportContent,
   type SentPlan,
 } from '../values';
@@ -26,12 +26,12 @@ export type Dialect = {
   status: z.ZodType<InstrumentStatus>;
   plan: z.ZodType<SentPlan>;
   clock: z.ZodType<{time: string}>;
-  listing: z.ZodType<ListedReport[]>;
+  listing: z.ZodType<Listing>;
   report: z.ZodType<ReportContent>;
 };
 
 export const doneSchema = z.object({done: z.literal(true)});
-export const refusalSchema = z.object({refusal: wordsSchema.min(1)});
+export const refusalSchema = z.object({refusal: shownTextSchema.min(1)});
 export const offerSchema = z.object({bytes: z.int().positive()});
 export const clockSchema = z.object({time: timeSchema});
 
@@ -52,7 +52,7 @@ export function decodeMessage<T>(schema: z.ZodType<T>, text: unknown): T {
   const json = typeof text === 'string' ? parseJson(text) : undefined;
   if (json === undefined)
     throw new BadReply('The reply could not be read: it is not in this app’s protocol.');
-  const result = schema.safeParse(json);
+  const result = schema.safeParse(json, {error: () => 'a value is missing or not allowed'});
   if (result.success) return result.data;
   const [issue] = result.error.issues;
   const where = issue?.path.length ? ` at “${issue.path.join('.')}”` : '';

@@ -1,7 +1,8 @@
+import {once} from 'node:events';
 import {createServer} from 'node:http';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {listen} from '../../../../simulator/listen';
-import {download} from '../../platform/download.web';
-import {afterTest, dialUntilTestEnds, overHttp} from '../../testing/network';
+import {afterTest, dialUntilTestEnds, http, overHttp} from '../../testing/network';
 import {BadReply, LinkError, Refusal, TooLarge, WrongInstrument} from '../errors';
 import {httpDial} from './httpClient';
 
@@ -131,22 +132,54 @@ describe('a server that is not the simulator', () => {
     points: [],
   };
 
-  async function answering(replies) {
+  /** A reply is `[body, status, headers]`, or a function that writes it. */
+  async function answering(replies, silenceMs?) {
     const urls = [];
     const server = createServer((request, response) => {
       const url = new URL(request.url, 'http://localhost');
       urls.push(url);
-      const [body, status = 200, headers] = {identity: [IDENTITY], ...replies}[
-        url.pathname.split('/').at(-1)
-      ];
+      const reply = {identity: [IDENTITY], ...replies}[url.pathname.split('/').at(-1)];
+      if (typeof reply === 'function') return reply(response);
+      const [body, status = 200, headers] = reply;
       response.writeHead(status, {Connection: 'close', ...headers}).end(JSON.stringify(body));
     });
     afterTest(() => server.close());
-    return {urls, client: await dialUntilTestEnds(httpDial(download), await listen(server, 0))};
+    return {
+      urls,
+      client: await dialUntilTestEnds(httpDial(http, silenceMs), await listen(server, 0)),
+    };
   }
   const offering = (report, more = 0) => ({
     offer: [{bytes: JSON.stringify(report).length + more}],
     file: [report],
+  });
+
+  test('a listing that keeps coming outlasts the timeout', async () => {
+    const reports = async response => {
+      for (const piece of ['[', ...Array(20).fill(' '), ']'])
+        await sleep(100, response.write(piece));
+      response.end();
+    };
+    expect(await (await answering({reports}, 1500)).client.listReports()).toEqual([]);
+  });
+
+  test.each([
+    ['listing', 'reports', client => client.listReports()],
+    ['report', 'file', get],
+  ])('an endless %s is cut, with an error that is never retried', async (_, resource, call) => {
+    let closed;
+    let sent = 0;
+    const endless = response => {
+      closed = once(response, 'close');
+      const more = () =>
+        response.write(Buffer.alloc(1e5, ' '), error => error || ((sent += 1e5), more()));
+      more();
+    };
+    const {client} = await answering({...offering(REPORT), [resource]: endless});
+    await expect(call(client)).rejects.toBeInstanceOf(TooLarge);
+    await closed;
+    // The 2 MB limit, and what the system's buffers hold.
+    expect(sent).toBeLessThan(30e6);
   });
 
   test('its serial and ids stay text in a URL', async () => {

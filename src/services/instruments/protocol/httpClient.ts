@@ -1,4 +1,4 @@
-import type {Download} from '../../platform/types';
+import type {Http} from '../../platform/types';
 import {byteSize} from '../../text/numbers';
 import type {Dial, InstrumentClient} from '../client';
 import {BadReply, TooLarge} from '../errors';
@@ -56,9 +56,9 @@ function httpClient(transport: Transport, identity: Identity): InstrumentClient 
 }
 
 /** The protocol of `docs/protocol.md`. A maker's protocol would be another `Dial`. */
-export function httpDial(download: Download, silenceMs: number = SILENCE_MS): Dial {
+export function httpDial(http: Http, silenceMs: number = SILENCE_MS): Dial {
   return async (host, signal) => {
-    const transport = new Transport(host, signal, download, silenceMs);
+    const transport = new Transport(host, signal, http, silenceMs);
     return httpClient(transport, await transport.request(IDENTITY_PATH, identitySchema));
   };
 }

@@ -5,6 +5,7 @@ import {
   listOf,
   MOST_LISTED_REPORTS,
   MOST_REPORT_POINTS,
+  orNull,
   planSchema,
   reportContentSchema,
   stateSchema,
@@ -23,6 +24,8 @@ const toTime = (unix: number): string => new Date(unix * 1000).toISOString();
 const toSeconds = (time: string): number => Math.round(Date.parse(time) / 1000);
 const toLmin = (lh: number): number => settle(lh / MINUTES_AN_HOUR);
 const toLh = (lmin: number): number => settle(lmin * MINUTES_AN_HOUR);
+const scaled = (value: number | null, convert: (value: number) => number): number | null =>
+  value === null ? null : convert(value);
 
 const head = z.object({id: z.string(), name: z.string(), from: seconds});
 type Head = z.infer<typeof head>;
@@ -44,12 +47,12 @@ const status = z.codec(
       .min(0)
       .max(stateSchema.options.length - 1),
     run: number,
-    t: number,
-    q: number,
-    iso: number.optional(),
+    t: orNull(number),
+    q: orNull(number),
+    iso: orNull(number).optional(),
     temp: statusSchema.shape.tempsC,
-    bat: number,
-    plan: z.tuple([z.string(), number, number]).optional(),
+    bat: orNull(number),
+    plan: orNull(z.tuple([z.string(), number, number])).optional(),
   }),
   statusSchema,
   {
@@ -57,9 +60,9 @@ const status = z.codec(
       state: stateSchema.options[st] as State,
       run,
       elapsedS: t,
-      flowLmin: toLmin(q),
+      flowLmin: scaled(q, toLmin),
       isoRatioPct: iso,
-      tempsC: temp.map(tenths => settle(tenths / 10)),
+      tempsC: temp.map(each => scaled(each, tenths => settle(tenths / 10))),
       batteryPct: bat,
       plan: plan && {id: plan[0], nozzleMm: plan[1], pointCount: plan[2]},
     }),
@@ -67,9 +70,9 @@ const status = z.codec(
       st: stateSchema.options.indexOf(state),
       run,
       t: elapsedS,
-      q: toLh(flowLmin),
+      q: scaled(flowLmin, toLh),
       iso: isoRatioPct,
-      temp: tempsC.map(celsius => settle(celsius * 10)),
+      temp: tempsC.map(each => scaled(each, celsius => settle(celsius * 10))),
       bat: batteryPct,
       plan: plan && ([plan.id, plan.nozzleMm, plan.pointCount] as [string, number, number]),
     }),
@@ -149,8 +152,8 @@ export const LEGACY: Dialect = {
     decode: ({t}) => ({time: toTime(t)}),
     encode: ({time}) => ({t: toSeconds(time)}),
   }),
-  listing: z.codec(listOf(head, MOST_LISTED_REPORTS, 'reports'), listingSchema, {
-    decode: heads => heads.map(readHead),
-    encode: listing => listing.map(writeHead),
+  listing: z.codec(listOf(orNull(head), MOST_LISTED_REPORTS, 'reports'), listingSchema, {
+    decode: heads => heads.map(entry => entry && readHead(entry)),
+    encode: listing => listing.map(entry => entry && writeHead(entry)),
   }),
 };

@@ -93,3 +93,73 @@ test.each(['', 'rev B', '3.2.1', '20201105', '11.2021'])(
     );
   },
 );
+
+describe('one odd value in a status costs only itself', () => {
+  const [[, status, legacy]] = MESSAGES;
+  test.each([
+    ['batteryPct', 'bat', 87.5],
+    ['batteryPct', 'bat', 101],
+    ['batteryPct', 'bat', undefined],
+    ['flowLmin', 'q', 'n/a'],
+    ['flowLmin', 'q', null],
+    ['elapsedS', 't', -1],
+    ['isoRatioPct', 'iso', 1e9],
+    ['plan', 'plan', 7],
+  ])('%s (%s) of %s', (key, legacyKey, odd) => {
+    const read = (dialect, wire) => decodeMessage(dialect.status, JSON.stringify(wire));
+    expect(read(CURRENT, {...status, [key]: odd})).toEqual({...status, [key]: null});
+    expect(read(LEGACY, {...JSON.parse(legacy), [legacyKey]: odd})).toEqual({
+      ...status,
+      [key]: null,
+    });
+  });
+
+  test.each([
+    ['[null,20]', [null, 20], [null, 2]],
+    ['"none"', [null], [null]],
+    ['[0,0,0,0,0,0,0,0,0]', Array(8).fill(0), Array(8).fill(0)],
+  ])('temperatures of %s', (odd, current, old) => {
+    const wire = JSON.stringify(status).replace('[150.2,-3.5]', odd);
+    expect(decodeMessage(CURRENT.status, wire).tempsC).toEqual(current);
+    expect(decodeMessage(LEGACY.status, legacy.replace('[1502,-35]', odd)).tempsC).toEqual(old);
+  });
+
+  test('except for the state, whose error is in plain words', () => {
+    expect(() => decodeMessage(CURRENT.status, JSON.stringify({...status, state: 7}))).toThrow(
+      'The reply could not be read at “state”: a value is missing or not allowed.',
+    );
+  });
+});
+
+test('one bad entry in a listing costs only itself', () => {
+  const listing = [
+    {...HEAD, title: 'x'.repeat(198) + '😀😀'},
+    {...HEAD, startedAt: '2026-05-04T08:00:00+00:00'},
+    {...HEAD, startedAt: '2026-05-04T10:00:00+02:00'},
+    {...HEAD, startedAt: '0000-00-00T00:00:00Z'},
+    {...HEAD, startedAt: null},
+    'junk',
+    HEAD,
+  ];
+  const cut = {...HEAD, title: 'x'.repeat(198) + '…'};
+  expect(decodeMessage(CURRENT.listing, JSON.stringify(listing))).toEqual([
+    cut,
+    HEAD,
+    HEAD,
+    null,
+    null,
+    null,
+    HEAD,
+  ]);
+  const head = {id: '17', name: 'Kiln A', from: 1777881600};
+  const heads = [{...head, name: listing[0].title}, {...head, from: -1}, {...head, id: ''}, head];
+  expect(decodeMessage(LEGACY.listing, JSON.stringify(heads))).toEqual([cut, null, null, HEAD]);
+});
+
+test('a report with a long title and an offset in its times can be read', () => {
+  const report = {...MESSAGES[4][1], title: 'x'.repeat(300), endedAt: '2026-05-04T03:05:00-05:00'};
+  expect(decodeMessage(CURRENT.report, JSON.stringify(report))).toMatchObject({
+    title: 'x'.repeat(199) + '…',
+    endedAt: '2026-05-04T08:05:00.000Z',
+  });
+});

@@ -1,5 +1,5 @@
 import type {z} from 'zod';
-import type {Download, Downloaded} from '../../platform/types';
+import type {Downloaded, Http} from '../../platform/types';
 import {onAbort, TimedOut, withDeadline} from '../../timing/deadline';
 import {BadReply, LinkError, Refusal, TooLarge, WrongInstrument} from '../errors';
 import {decodeMessage, HTTP, refusalSchema} from './dialect';
@@ -22,9 +22,8 @@ function checkStatus(status: number): void {
     throw new BadReply(`The reply was HTTP ${status}, which is not in this app’s protocol.`);
 }
 
-function checkSize(bytes: number): void {
-  if (bytes > MOST_REPLY_BYTES)
-    throw new TooLarge(`The reply is over the limit of ${MOST_REPLY_BYTES / 1e6} MB.`);
+function replyTooLarge(): TooLarge {
+  return new TooLarge(`The reply is over the limit of ${MOST_REPLY_BYTES / 1e6} MB.`);
 }
 
 /** HTTP and WebSocket to one host. Android has no timeouts of its own, so every call has one here. */
@@ -32,68 +31,77 @@ export class Transport {
   constructor(
     private readonly host: string,
     private readonly signal: AbortSignal,
-    private readonly download: Download,
+    private readonly http: Http,
     private readonly silenceMs: number,
   ) {}
 
   /** With a body, a POST. */
-  request<T>(path: string, schema: z.ZodType<T>, body?: string): Promise<T> {
-    return this.watched(async signal => {
-      const post = body && {method: 'POST', body, headers: {'Content-Type': 'application/json'}};
-      const options = {...post, signal, redirect: 'manual', credentials: 'omit'} as const;
-      const response = await fetch(`http://${this.host}${path}`, options).catch(lost);
-      const refused = response.status === HTTP.refused;
-      if (!refused) checkStatus(response.status);
-      checkSize(Number(response.headers.get('Content-Length')));
-      const text = await response.text().catch(lost);
-      checkSize(text.length);
-      if (refused) throw new Refusal(decodeMessage(refusalSchema, text).refusal);
-      return decodeMessage(schema, text);
-    });
+  async request<T>(path: string, schema: z.ZodType<T>, body?: string): Promise<T> {
+    const {status, text} = await this.limited(MOST_REPLY_BYTES, replyTooLarge, (signal, progress) =>
+      this.http.request(`http://${this.host}${path}`, body, signal, progress),
+    );
+    if (status === HTTP.refused) throw new Refusal(decodeMessage(refusalSchema, text).refusal);
+    checkStatus(status);
+    return decodeMessage(schema, text);
   }
 
   /** Resolves only with exactly `bytes` bytes. */
-  fetchFile(
+  async fetchFile(
     path: string,
     bytes: number,
     onProgress: (bytesDone: number) => void,
   ): Promise<Downloaded['text']> {
-    const tooLong = new BadReply('The report is longer than the instrument announced.');
-    return this.watched(async (signal, alive) => {
-      const file = await new Promise<Downloaded>((resolve, reject) => {
-        const progress = (bytesDone: number): void => {
-          alive();
-          if (bytesDone > bytes) reject(tooLong);
-          else if (!signal.aborted) onProgress(bytesDone);
-        };
-        this.download(`http://${this.host}${path}`, signal, progress)
-          .catch(lost)
-          .then(resolve, reject);
-      });
-      checkStatus(file.status);
-      if (file.bytes > bytes) throw tooLong;
-      if (file.bytes < bytes) throw new LinkError('The report arrived cut short.');
-      return file.text;
-    });
+    const tooLong = (): Error =>
+      new TooLarge('The report is longer than the instrument announced.');
+    const file = await this.limited(bytes, tooLong, (signal, progress) =>
+      this.http.download(`http://${this.host}${path}`, signal, bytesDone => {
+        progress(bytesDone);
+        if (bytesDone <= bytes && !signal.aborted) onProgress(bytesDone);
+      }),
+    );
+    checkStatus(file.status);
+    if (file.bytes < bytes) throw new LinkError('The report arrived cut short.');
+    return file.text;
   }
 
+  /** Once a message has been read, one that cannot be read counts as silence, and does not end the link. */
   listen<T>(path: string, schema: z.ZodType<T>, onMessage: (message: T) => void): Promise<never> {
     return this.watched(
       (signal, alive) =>
         new Promise<never>((_, reject) => {
           const socket = new WebSocket(`ws://${this.host}${path}`);
+          let hasRead = false;
           onAbort(signal, () => socket.close());
+          // Android ignores `close` until the socket is open.
+          socket.onopen = () => signal.aborted && socket.close();
           socket.onerror = socket.onclose = () => reject(new LinkError(LINK_DOWN));
           socket.onmessage = ({data}) => {
             if (signal.aborted) return;
-            alive();
             try {
-              checkSize(String(data).length);
+              if (String(data).length > MOST_REPLY_BYTES) throw replyTooLarge();
               onMessage(decodeMessage(schema, data));
+              hasRead = true;
+              alive();
             } catch (error) {
-              reject(error);
+              if (!(hasRead && error instanceof BadReply)) reject(error);
             }
           };
+        }),
+    );
+  }
+
+  /** A transfer lasts as long as it keeps moving, and is cut as soon as it passes `mostBytes`. */
+  private limited<T>(
+    mostBytes: number,
+    tooLarge: () => Error,
+    transfer: (signal: AbortSignal, progress: (bytesDone: number) => void) => Promise<T>,
+  ): Promise<T> {
+    return this.watched(
+      (signal, alive) =>
+        new Promise<T>((resolve, reject) => {
+          transfer(signal, bytesDone => (bytesDone > mostBytes ? reject(tooLarge()) : alive()))
+            .catch(lost)
+            .then(resolve, reject);
         }),
     );
   }

@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+import {useStore} from 'zustand';
+import {Button} from '../../components/base/Button';
+import {Notice} from '../../components/base/Notice';
+import type {Commander} from '../../services/instruments/commander';
+import type {Subject} from '../../services/instruments/commands';
+import {describeCommand} from './commandWords';
+
+type Props = {of: Commander; subject: Subject};
+
+/** The command that is on its way, or why it failed. */
+export function CommandNotice({of, subject}: Props): ReactElement | null {
+  const open = useStore(of.state, all => all[subject]);
+  if (!open) return null;
+  const failed = open.phase === 'failed';
+  return (
+    <Notice tone={failed ? 'fail' : 'accent'} text={describeCommand(open)}>
+      {/* The other commands have a dialog, and end when it closes. */}
+      {subject === 'run' && (
+        <Button
+          kind="quiet"
+          label={failed ? 'Dismiss' : 'Cancel'}
+          onPress={() => of.cancel(subject)}
+        />
+      )}
+    </Notice>
+  );
+}
