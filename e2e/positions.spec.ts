@@ -52,9 +52,9 @@ test.describe('on a small phone', () => {
     const mark = page.getByTestId('probe-mark');
     const warning = page.getByRole('alert');
     await expect(mark).toHaveText('Probe mark 189 mm');
-    await expect(mark).toHaveCSS('font-size', '44px');
+    await expect(mark.getByText('189')).toHaveCSS('font-size', '44px');
     await expect(page.getByTestId('depth')).toHaveText('Depth 39 mm');
-    await expect(warning).toHaveText('Only 39 mm from the port wall, where 50 mm is needed.');
+    await expect(warning).toHaveText('Too near: 39 mm from the port wall, needs 50 mm.');
     await expect(status(page)).toHaveText('Draft');
     for (const part of [mark, diagram(page), warning, status(page), button(page, 'Next')]) {
       await expect(part).toBeInViewport({ratio: 1});

@@ -1,36 +1,44 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {probeMarkMm, type ProbePoint, type Section} from '../../services/sampling';
 import {figure, mm} from '../../services/text/numbers';
 import {Text} from '../base/Text';
+import {space} from '../theme';
 
 type Props = {section: Section; point: ProbePoint; number: number; count: number};
+type BigLengthProps = {name: string; valueMm: number; testID: string};
 
-function Biggest(props: {name: string; valueMm: number; testID: string}): ReactElement {
+function BigLength({name, valueMm, testID}: BigLengthProps): ReactElement {
   return (
-    <Text face="hero" testID={props.testID}>
-      <Text face="heading">{`${props.name} `}</Text>
-      {figure(props.valueMm)}
+    <View testID={testID} style={styles.row}>
+      <Text face="heading">{`${name} `}</Text>
+      <Text face="hero">{figure(valueMm)}</Text>
       <Text face="heading">{' mm'}</Text>
-    </Text>
+    </View>
   );
 }
 
 /** Where the probe goes for one point. The figure to act on is the biggest. */
 export function PointReadout({section, point, number, count}: Props): ReactElement {
+  const {line, depthMm, offsetMm} = point;
   const markMm = probeMarkMm(section, point);
-  const offset = point.offsetMm === undefined ? '' : ` · offset ${mm(point.offsetMm)}`;
   return (
     <View accessible aria-live="polite">
-      <Text face="strong">{`Point ${number} of ${count} · line ${point.line}${offset}`}</Text>
+      <Text face="strong">{`Point ${number} of ${count} · line ${line}`}</Text>
       {markMm === undefined ? (
-        <Biggest name="Depth" valueMm={point.depthMm} testID="depth" />
+        <BigLength name="Depth" valueMm={depthMm} testID="depth" />
       ) : (
-        <>
-          <Biggest name="Probe mark" valueMm={markMm} testID="probe-mark" />
-          <Text testID="depth">{`Depth ${mm(point.depthMm)}`}</Text>
-        </>
+        <BigLength name="Probe mark" valueMm={markMm} testID="probe-mark" />
       )}
+      <View style={[styles.row, styles.apart]}>
+        {markMm !== undefined && <Text testID="depth">{`Depth ${mm(depthMm)}`}</Text>}
+        {offsetMm !== undefined && <Text>{`Offset ${mm(offsetMm)}`}</Text>}
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline'},
+  apart: {columnGap: space.l},
+});

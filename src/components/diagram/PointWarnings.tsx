@@ -16,13 +16,12 @@ type Props = {size: Size; plan: Plan; point: ProbePoint};
 
 export function PointWarnings({size, plan, point}: Props): ReactElement {
   const breaches = wallBreaches(size, point).map(
-    ({wall, gapMm, neededMm}) =>
-      `Only ${mm(gapMm)} from ${WALLS[wall]}, where ${mm(neededMm)} is needed.`,
+    ({wall, gapMm, neededMm}) => `${mm(gapMm)} from ${WALLS[wall]}, needs ${mm(neededMm)}`,
   );
   const onSpot = positionsOnSpot(plan, point).map(position => position + 1);
   return (
     <>
-      {breaches.length > 0 && <Notice tone="fail" text={breaches.join(' ')} />}
+      {breaches.length > 0 && <Notice tone="fail" text={`Too near: ${breaches.join('; ')}.`} />}
       {onSpot.length > 1 && (
         <Notice
           text={`${capitalised(numbered('point', onSpot))} share this spot. Sample each for its full time.`}

@@ -11,6 +11,8 @@ export const STRETCHED_CAPTION = 'Not to scale: the short side is drawn larger.'
 
 /** A duct whose sides differ by more than this may be stretched. */
 const FLAT_RATIO = 3;
+/** The edge of a margin this narrow is not drawn, since it would blur the wall. */
+const NARROW_MARGIN = 5;
 
 /**
  * Fits a duct into the top of `room`, centred. The short side of a flat duct is stretched to give
@@ -73,10 +75,10 @@ export function pitchOf(view: CrossSection, plan: Plan): Spot {
 
 /** The largest radius, up to `most`, at which the dots of an evenly spaced plan stay apart. */
 export function dotRadius({size, box}: CrossSection, plan: Plan, most: number): number {
-  // On a diameter, the points nearest the wall are about two thirds of the average apart.
+  // On a diameter, the points nearest the wall are about three quarters of the average apart.
   const pitch =
     size.shape === 'circular'
-      ? (box.height / plan.pointsPerLine) * (2 / 3)
+      ? (box.height / plan.pointsPerLine) * 0.75
       : Math.min(box.width / plan.lines, box.height / plan.pointsPerLine);
   return clamp(pitch * 0.28, 1, most);
 }
@@ -117,7 +119,7 @@ export function ductLayers(
       id: 'clear',
       path: showMargin ? outlinePath(size, clear) : '',
       fill: 'surface',
-      stroke: 'outline',
+      stroke: clear.y - box.y > NARROW_MARGIN ? 'outline' : undefined,
       strokeWidth: 0.5,
       dashed: true,
     },
