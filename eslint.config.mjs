@@ -5,6 +5,19 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.*', '**/testing/**', 'e2e/**'];
 
+const UNGUARDED_PRESSES = {
+  name: 'react-native',
+  importNames: [
+    'Pressable',
+    'Button',
+    'TouchableOpacity',
+    'TouchableHighlight',
+    'TouchableNativeFeedback',
+    'TouchableWithoutFeedback',
+  ],
+  message: 'Use Button or Tappable from components/base, which drop double taps.',
+};
+
 export default typescript.config(
   {ignores: ['dist', 'build', 'android', 'ios', 'test-results']},
   js.configs.recommended,
@@ -17,6 +30,11 @@ export default typescript.config(
     },
   },
   {files: ['App.tsx', 'src/**'], ...reactHooks.configs.flat.recommended},
+  {
+    files: ['App.tsx', 'src/**'],
+    ignores: TESTS,
+    rules: {'no-restricted-imports': ['error', {paths: [UNGUARDED_PRESSES]}]},
+  },
   {
     files: ['**/*.{ts,tsx,mts}'],
     ignores: TESTS,

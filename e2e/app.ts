@@ -2,7 +2,7 @@ import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {readFileSync} from 'node:fs';
 import {expect, test as base} from '@playwright/test';
-import {button, field, row} from './locators';
+import {button, field, row, spaceOutClicks} from './locators';
 
 /** Starts a command that serves the app and a simulator, on free ports. */
 export async function serve(command = 'dist/serve.mjs') {
@@ -21,6 +21,10 @@ export async function serve(command = 'dist/serve.mjs') {
 }
 
 export const test = base.extend({
+  context: async ({context}, run) => {
+    await spaceOutClicks(context);
+    await run(context);
+  },
   // eslint-disable-next-line no-empty-pattern
   served: async ({}, run) => {
     const served = await serve();

@@ -25,6 +25,7 @@ import {ReportsScreen} from '../screens/reports/ReportsScreen';
 import {useServices} from '../screens/shared/services';
 import {hasEditor, stateResuming} from './openEditor';
 import type {Routes} from './routes';
+import {TabButton} from './TabButton';
 
 const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator();
@@ -52,6 +53,7 @@ const tab = (icon: IconName): BottomTabNavigationOptions => ({
   tabBarLabelStyle: {fontSize: 12, lineHeight: 14},
   tabBarAllowFontScaling: false,
   tabBarInactiveTintColor: colours.muted,
+  tabBarButton: props => <TabButton {...props} />,
   tabBarIcon: ({focused}) => <Icon name={icon} colour={focused ? colours.accent : colours.muted} />,
 });
 

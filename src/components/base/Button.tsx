@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
-import {Pressable, StyleSheet, View, type ViewProps} from 'react-native';
+import {StyleSheet, View, type ViewProps} from 'react-native';
 import {colours, hasLargeText, RADIUS, space, TARGET} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {steady} from './steady';
+import {Tappable} from './Tappable';
 import {Text} from './Text';
 
 const INKS = {primary: 'inverse', secondary: 'accent', quiet: 'accent', danger: 'fail'} as const;
@@ -17,6 +18,8 @@ export type ButtonProps = {
   disabled?: boolean;
   /** Shares the width of a `ButtonRow`. */
   grow?: boolean;
+  /** A quick second tap counts too. For steps such as Next. */
+  repeats?: boolean;
 };
 
 export const Button = steady(function Button({
@@ -27,13 +30,15 @@ export const Button = steady(function Button({
   iconOnly,
   disabled,
   grow,
+  repeats,
 }: ButtonProps): ReactElement {
   const tone = disabled ? 'muted' : INKS[kind];
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       disabled={disabled}
+      repeats={repeats}
       onPress={onPress}
       style={({pressed}) => [
         styles.button,
@@ -52,7 +57,7 @@ export const Button = steady(function Button({
           {label}
         </Text>
       )}
-    </Pressable>
+    </Tappable>
   );
 });
 

@@ -1,8 +1,9 @@
 import type {ReactElement, ReactNode, Ref} from 'react';
-import {Pressable, StyleSheet, View, type ViewInstance} from 'react-native';
+import {StyleSheet, View, type ViewInstance} from 'react-native';
 import {colours, space, TARGET} from '../theme';
 import {Icon} from './Icon';
 import {steady} from './steady';
+import {Tappable} from './Tappable';
 import {Heading, Text} from './Text';
 
 type Props = {title?: string; ref?: Ref<ViewInstance>; testID?: string; children?: ReactNode};
@@ -32,7 +33,7 @@ const Fold = steady(function Fold({
   onToggle,
 }: Omit<FoldingProps, 'children'>): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-expanded={open}
       onPress={onToggle}
@@ -45,7 +46,7 @@ const Fold = steady(function Fold({
         </Text>
       </View>
       <Icon name={open ? 'collapse' : 'expand'} colour={colours.accent} />
-    </Pressable>
+    </Tappable>
   );
 });
 

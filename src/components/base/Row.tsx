@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {colours, space, TARGET} from '../theme';
+import {Tappable} from './Tappable';
 import {Text} from './Text';
 
 type Props = {
@@ -31,13 +32,13 @@ export function Row({title, detail, onPress, trailing, below, children}: Props):
     <View style={styles.entry}>
       <View style={styles.row}>
         {onPress ? (
-          <Pressable
+          <Tappable
             role="button"
             onPress={onPress}
             style={({pressed}) => [styles.main, pressed && styles.pressed]}
           >
             {content}
-          </Pressable>
+          </Tappable>
         ) : (
           <View style={styles.main}>{content}</View>
         )}

@@ -1,7 +1,9 @@
 import {useRef, type ReactElement} from 'react';
-import {Pressable, type GestureResponderEvent, type ViewInstance} from 'react-native';
+import type {ViewInstance} from 'react-native';
 import {positionAt, probeScene} from '../../services/drawing';
 import type {Plan, Size} from '../../services/sampling';
+import type {Touch} from '../base/doubleTap';
+import {Tappable} from '../base/Tappable';
 import {SceneView} from './SceneView';
 
 type Props = {size: Size; plan: Plan; selected: number; onSelect: (position: number) => void};
@@ -10,7 +12,9 @@ type Props = {size: Size; plan: Plan; selected: number; onSelect: (position: num
 export function ProbeDiagram({size, plan, selected, onSelect}: Props): ReactElement {
   const picture = useRef<ViewInstance>(null);
   const scene = probeScene(size, plan, selected);
-  const pick = ({nativeEvent: {pageX, pageY}}: GestureResponderEvent): void => {
+  const pick = (touch?: Touch): void => {
+    if (!touch) return;
+    const {pageX, pageY} = touch;
     picture.current?.measure((_x, _y, width, _height, left, top) => {
       const zoom = width / scene.width;
       onSelect(
@@ -19,8 +23,8 @@ export function ProbeDiagram({size, plan, selected, onSelect}: Props): ReactElem
     });
   };
   return (
-    <Pressable testID="probe-diagram" accessible={false} tabIndex={-1} onPress={pick}>
+    <Tappable testID="probe-diagram" accessible={false} tabIndex={-1} repeats onPress={pick}>
       <SceneView ref={picture} scene={scene} />
-    </Pressable>
+    </Tappable>
   );
 }

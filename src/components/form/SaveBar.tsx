@@ -1,8 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {FieldProblem} from '../../services/records/form';
 import {Button} from '../base/Button';
 import {Failure} from '../base/Notice';
+import {Tappable} from '../base/Tappable';
 import {Text} from '../base/Text';
 import {space, TARGET} from '../theme';
 
@@ -42,7 +43,7 @@ export function SaveBar({
       <Failure text={failure} />
       <View style={styles.bar}>
         {(problem || children) && (
-          <Pressable
+          <Tappable
             role="button"
             testID="save-bar"
             aria-live="polite"
@@ -55,7 +56,7 @@ export function SaveBar({
                 {problem.reason}
               </Text>
             )}
-          </Pressable>
+          </Tappable>
         )}
         {save}
       </View>

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {steady} from '../base/steady';
+import {Tappable} from '../base/Tappable';
 import {Text} from '../base/Text';
 import {colours, hasLargeText, RADIUS, space, TARGET} from '../theme';
 
@@ -32,7 +33,7 @@ function AnySegments<T extends string>({
         {options.map(option => {
           const chosen = option.value === value;
           return (
-            <Pressable
+            <Tappable
               key={option.value}
               role="radio"
               aria-checked={chosen}
@@ -46,7 +47,7 @@ function AnySegments<T extends string>({
               <Text face="smallStrong" tone={chosen ? 'inverse' : 'accent'} style={styles.label}>
                 {option.label}
               </Text>
-            </Pressable>
+            </Tappable>
           );
         })}
       </View>

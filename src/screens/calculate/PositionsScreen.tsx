@@ -26,8 +26,15 @@ export function PositionsScreen({route}: StackProps<'Positions'>): ReactElement 
   const step = (by: number): void => select(old => (old + count + by) % count);
   const footer = (
     <ButtonRow>
-      <Button grow icon="previous" label="Previous" disabled={count < 2} onPress={() => step(-1)} />
-      <Button grow icon="next" label="Next" disabled={count < 2} onPress={() => step(1)} />
+      <Button
+        grow
+        icon="previous"
+        label="Previous"
+        repeats
+        disabled={count < 2}
+        onPress={() => step(-1)}
+      />
+      <Button grow icon="next" label="Next" repeats disabled={count < 2} onPress={() => step(1)} />
     </ButtonRow>
   );
   return (

@@ -61,12 +61,14 @@ export function Readings({
             <Button
               grow
               label="Previous line"
+              repeats
               disabled={line === 0}
               onPress={() => showLine(line - 1)}
             />
             <Button
               grow
               label="Next line"
+              repeats
               disabled={line === lines - 1}
               onPress={() => showLine(line + 1)}
             />

@@ -1,0 +1,9 @@
+import type {GestureResponderEvent} from 'react-native';
+import type {Touch} from './doubleTap';
+
+/** A press by keyboard or screen reader has no touch. The time is the finger's, however busy the app is. */
+export function touchOf(event: GestureResponderEvent | undefined): Touch | undefined {
+  const {pageX, pageY, timestamp} = event?.nativeEvent ?? {};
+  if (pageX === undefined || pageY === undefined || timestamp === undefined) return undefined;
+  return {pageX, pageY, atMs: timestamp};
+}
