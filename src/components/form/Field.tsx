@@ -13,6 +13,7 @@ import {PageContext} from '../base/pageController';
 import {steady} from '../base/steady';
 import {Text} from '../base/Text';
 import {colours, faces, hasLargeText, RADIUS, space, TARGET, textScale} from '../theme';
+import {keepLineBreaks} from './keepLineBreaks';
 
 export type FieldProps<Id extends string> = {
   field: Id;
@@ -30,6 +31,10 @@ export type FieldProps<Id extends string> = {
   onBlur?: () => void;
   /** Makes it a short figure beside its label, even when empty. Without it, a full line of text. */
   unit?: string;
+  /** Leaves the unit out of the box, for text that states one itself. */
+  hideUnit?: boolean;
+  /** What the text was read as. It goes under the box. */
+  echo?: string;
 } & Pick<
   TextInputProps,
   'keyboardType' | 'autoFocus' | 'autoCapitalize' | 'placeholder' | 'secureTextEntry'
@@ -48,20 +53,25 @@ function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
     onDone,
     onBlur,
     unit,
+    hideUnit,
+    echo,
     ...input
   } = props;
+  const isFigure = unit !== undefined;
   const page = useContext(PageContext);
   const whole = useRef<ViewInstance>(null);
   const [focused, setFocused] = useState(false);
   const [touched, setTouched] = useState(false);
   const register = useCallback(
-    (instance: TextInputInstance | null) => page?.register(field, instance),
-    [page, field],
+    (instance: TextInputInstance | null) => {
+      if (instance && isFigure) keepLineBreaks(instance);
+      page?.register(field, instance);
+    },
+    [page, field, isFigure],
   );
 
   const shown = touched || value !== '' ? problem : undefined;
   const isWrong = shown !== undefined && !(shown.unfinished && focused);
-  const isFigure = unit !== undefined;
   const beside = isFigure && !hasLargeText;
   return (
     <View ref={whole} collapsable={false} style={styles.field}>
@@ -88,7 +98,7 @@ function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
               ref={register}
               aria-label={unit ? `${label}, ${unit}` : label}
               aria-invalid={isWrong}
-              accessibilityHint={shown?.message ?? hint}
+              accessibilityHint={shown?.message ?? echo ?? hint}
               value={value}
               autoCorrect={false}
               autoComplete="off"
@@ -112,13 +122,18 @@ function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
               }}
             />
           </View>
-          {unit ? (
+          {unit && !hideUnit ? (
             <Text face="small" tone="muted" style={styles.unit} aria-hidden>
               {unit}
             </Text>
           ) : null}
         </View>
       </View>
+      {echo && !shown ? (
+        <Text face="smallStrong" tone="muted" style={styles.echo}>
+          {echo}
+        </Text>
+      ) : null}
       {shown && (
         <Text face="small" tone={isWrong ? 'fail' : 'muted'} role={isWrong ? 'alert' : undefined}>
           {shown.message}
@@ -179,5 +194,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   figure: {...figureFace, textAlign: 'right'},
+  echo: {textAlign: 'right'},
   unit: {paddingRight: space.s},
 });

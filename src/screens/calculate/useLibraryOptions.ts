@@ -1,13 +1,14 @@
 import {useMemo} from 'react';
 import type {Option} from '../../components/form/Segments';
 import {describeOrigin, type Origin} from '../../services/records/duct';
-import {indexByName} from '../../services/records/library';
+import type {LibraryItem} from '../../services/records/library';
+import {distinctLabels} from '../../services/records/libraryIndex';
 
 export const NONE = 'none';
 const COPY = 'copy';
 
 /** A picker's options: none, the calculation's copy if it has left the library, and the library. */
-export function useLibraryOptions<T extends {id: string}>(
+export function useLibraryOptions<T extends LibraryItem>(
   items: readonly T[],
   nameOf: (item: T) => string,
   none: string,
@@ -16,10 +17,7 @@ export function useLibraryOptions<T extends {id: string}>(
   const heldName = held?.name;
   const heldId = held?.libraryId;
   return useMemo(() => {
-    const library = indexByName(
-      items,
-      nameOf,
-    )('').map(item => ({value: item.id, label: nameOf(item)}));
+    const library = distinctLabels(items, nameOf).map(({item, label}) => ({value: item.id, label}));
     const linked = library.find(option => option.value === heldId);
     const copy =
       heldName !== undefined && !linked

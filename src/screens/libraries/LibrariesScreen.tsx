@@ -7,7 +7,8 @@ import {Panel} from '../../components/base/Panel';
 import {Field} from '../../components/form/Field';
 import {Segments} from '../../components/form/Segments';
 import type {TabProps} from '../../navigation/routes';
-import {describeNozzle, describePitot, indexByName} from '../../services/records/library';
+import {describeNozzle, describePitot, type LibraryItem} from '../../services/records/library';
+import {indexByName} from '../../services/records/libraryIndex';
 import {describeSize} from '../../services/sampling';
 import type {Collection} from '../../services/storage/collection';
 import {useServices} from '../shared/services';
@@ -22,7 +23,7 @@ const KINDS = [
   {value: 'Nozzle', label: 'Nozzles'},
 ] as const;
 
-type Props<T extends {id: string}> = {
+type Props<T extends LibraryItem> = {
   collection: Collection<T>;
   noun: string;
   nameOf: (item: T) => string;
@@ -33,7 +34,7 @@ type Props<T extends {id: string}> = {
 
 const byName = (item: {name: string}): string => item.name;
 
-function Library<T extends {id: string}>({
+function Library<T extends LibraryItem>({
   collection,
   noun,
   nameOf,
@@ -44,6 +45,14 @@ function Library<T extends {id: string}>({
   const items = useRecords(collection);
   const search = useMemo(() => indexByName(items, nameOf), [items, nameOf]);
   const [query, setQuery] = useState('');
+  const found = search(query);
+  const [known, setKnown] = useState(items);
+  if (known !== items) {
+    // A search from before must not hide an item that has just been added or renamed.
+    const accountedFor = new Set([...known, ...found]);
+    if (items.some(item => !accountedFor.has(item))) setQuery('');
+    setKnown(items);
+  }
   const [doomed, setDoomed] = useState<T>();
   const row = ({item}: {item: T}): ReactElement => (
     <LibraryRow
@@ -69,7 +78,7 @@ function Library<T extends {id: string}>({
       footer={<Button kind="primary" icon="add" label={`Add ${noun}`} onPress={() => onOpen()} />}
     >
       <List
-        data={search(query)}
+        data={found}
         // By place, so that a search rewrites the rows on screen and does not build new ones.
         keyExtractor={(_, place) => String(place)}
         renderItem={row}

@@ -1,8 +1,9 @@
 import {z} from 'zod';
 import {describeSize, type Section, type Size} from '../sampling';
-import {settle} from '../text/numbers';
+import {mm, settle} from '../text/numbers';
 import {nameSchema, textsOf, type FormReader} from './form';
 import {numberSchema, QUANTITIES} from './quantities';
+import {choiceOf, confirmed, isConfirmed, otherMeanings} from './typedNumber';
 
 const MOST_SIDE_RATIO = 20;
 
@@ -73,12 +74,20 @@ export const sectionFormSchema = z.object({
 });
 export type SectionForm = z.infer<typeof sectionFormSchema>;
 
+/** A straight run cannot go on past the outlet. */
+function outletIsTooNear({
+  distanceToOutletMm = Infinity,
+  downstreamStraightMm = 0,
+}: SectionNumbers): boolean {
+  return distanceToOutletMm < downstreamStraightMm;
+}
+
+/** The form for a stored section, which is not questioned again, or an empty one. */
 export function sectionForm(section?: Section): SectionForm {
-  return {
-    shape: section?.shape ?? 'circular',
-    texts: textsOf(SECTION_FIELDS, section ?? {}),
-    endsAtOutlet: section?.endsAtOutlet,
-  };
+  const texts = textsOf(SECTION_FIELDS, section ?? {});
+  if (section && outletIsTooNear(section))
+    texts.distanceToOutletMm = confirmed(texts.distanceToOutletMm);
+  return {shape: section?.shape ?? 'circular', texts, endsAtOutlet: section?.endsAtOutlet};
 }
 
 /** Yes makes the downstream length the outlet distance; taking it back clears that distance. */
@@ -112,6 +121,28 @@ function readSize(reader: FormReader, {shape, texts}: SectionForm): Size | undef
   });
 }
 
+function readOutlet(
+  reader: FormReader,
+  text: string,
+  downstreamStraightMm = 0,
+): number | undefined {
+  const distanceToOutletMm = reader.optional('distanceToOutletMm', text);
+  if (distanceToOutletMm === undefined) return undefined;
+  if (isConfirmed(text) || !outletIsTooNear({distanceToOutletMm, downstreamStraightMm}))
+    return distanceToOutletMm;
+
+  const quantity = QUANTITIES.distanceToOutletMm;
+  const asTyped = choiceOf(distanceToOutletMm, quantity);
+  const inOtherUnits = otherMeanings(distanceToOutletMm, quantity)
+    .filter(({value}) => value >= downstreamStraightMm)
+    .map(({value}) => choiceOf(value, quantity));
+  return reader.refuse('distanceToOutletMm', quantity.label, {
+    message: `The outlet, at ${mm(distanceToOutletMm)}, is nearer than the downstream straight length of ${mm(downstreamStraightMm)}. Both are measured from the ports. Is that right?`,
+    choices: [...inOtherUnits, {...asTyped, text: confirmed(asTyped.text)}],
+    unfinished: distanceToOutletMm * 10 <= quantity.max,
+  });
+}
+
 export function readSection(reader: FormReader, form: SectionForm): Section | undefined {
   const {texts, endsAtOutlet} = form;
   const problemsBefore = reader.problems.size;
@@ -121,7 +152,7 @@ export function readSection(reader: FormReader, form: SectionForm): Section | un
   const optional = {
     distanceToOutletMm: endsAtOutlet
       ? downstreamStraightMm
-      : reader.optional('distanceToOutletMm', texts.distanceToOutletMm),
+      : readOutlet(reader, texts.distanceToOutletMm, downstreamStraightMm),
     portCount: reader.optional('portCount', texts.portCount),
     portLengthMm: reader.optional('portLengthMm', texts.portLengthMm),
   };

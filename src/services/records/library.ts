@@ -1,7 +1,6 @@
 import {z} from 'zod';
 import type {Section} from '../sampling';
 import {figure, mm} from '../text/numbers';
-import {folded} from '../text/words';
 import {readSection, sectionSchema, type SectionForm} from './duct';
 import {FormReader, nameSchema, type FormResult} from './form';
 import {numberSchema} from './quantities';
@@ -37,6 +36,8 @@ export type Duct = z.infer<typeof ductSchema>;
 export type Pitot = z.infer<typeof pitotSchema>;
 export type Nozzle = z.infer<typeof nozzleSchema>;
 
+export type LibraryItem = Duct | Pitot | Nozzle;
+
 export type DuctForm = {name: string; section: SectionForm};
 export type PitotForm = {
   name: string;
@@ -71,26 +72,14 @@ export function readNozzle(form: NozzleForm): FormResult<NozzleValues> {
   return reader.result(diameterMm ? {diameterMm, label: label ?? mm(diameterMm)} : undefined);
 }
 
-export function describePitot({type, coefficientKp, serial}: PitotValues): string {
-  return `Type ${type} · Kp ${figure(coefficientKp)}${serial ? ` · serial ${serial}` : ''}`;
+export function pitotFacts({type, coefficientKp, serial}: PitotValues): string[] {
+  return [`Type ${type}`, `Kp ${figure(coefficientKp)}`, ...(serial ? [`serial ${serial}`] : [])];
+}
+
+export function describePitot(pitot: PitotValues): string {
+  return pitotFacts(pitot).join(' · ');
 }
 
 export function describeNozzle({label, diameterMm}: NozzleValues): string {
   return label === mm(diameterMm) ? label : `${mm(diameterMm)} (${label})`;
-}
-
-/** Sorts once by name, and gives a search that ignores case and accents and takes words in any order. */
-export function indexByName<T>(
-  items: readonly T[],
-  nameOf: (item: T) => string,
-): (query: string) => T[] {
-  const padded = (key: string): string => key.replace(/\d+/g, digits => digits.padStart(12, '0'));
-  const entries = items
-    .map(item => ({item, key: folded(nameOf(item))}))
-    .map(entry => ({...entry, order: padded(entry.key)}))
-    .sort((a, b) => Number(a.order > b.order) - Number(a.order < b.order));
-  return query => {
-    const words = folded(query).split(/\s+/);
-    return entries.filter(({key}) => words.every(word => key.includes(word))).map(({item}) => item);
-  };
 }

@@ -1,33 +1,36 @@
 import {z} from 'zod';
 import {MOST_DIVISIONS, MOST_POINTS_ON_A_DIAMETER} from '../sampling';
-
-/** A unit that people type by mistake, and how many of the field's unit one of it is. */
-export type OtherUnit = {name: string; factor: number};
+import type {UnitId} from './units';
 
 /** The rules of one numeric input. The form, the stored record and the messages all come from it. */
 export type Quantity = {
   label: string;
-  unit: string;
-  /** Other ways to write the unit, in lower case. */
-  spellings?: readonly string[];
+  unit: UnitId;
+  /** Stands under the label, unless the screen has a hint of its own. */
+  hint?: string;
   min: number;
   max: number;
-  /** Zero is accepted although it is under `min`. */
-  orZero?: boolean;
   whole?: boolean;
-  mistakenFor?: readonly OtherUnit[];
-  /** Beyond this size the first of `mistakenFor` is as likely, so the unit has to be stated. */
-  askBeyond?: number;
+  /** What is counted, which may follow the number. */
+  nouns?: readonly string[];
+  /** Three decimals are normal, so `6.350` need not be asked about. */
+  threeDecimals?: boolean;
+  /** Units that people type by mistake, the likeliest first. */
+  mistakenFor?: readonly UnitId[];
+  /** Under or beyond these sizes one of `mistakenFor` is as likely, so the user is asked. */
+  doubtUnder?: number;
+  doubtBeyond?: number;
+  /** A second unit that the field always shows the value in. */
+  echoIn?: UnitId;
+  /** A value between `max` and this is offered as `max`. */
+  offerMaxUpTo?: number;
 };
 
-const METRES = [{name: 'metres', factor: 1000}];
-const PASCALS = {name: 'Pa', factor: 0.01};
-
-const SIDE = {unit: 'mm', min: 50, max: 10_000, mistakenFor: METRES};
-const LENGTH = {unit: 'mm', min: 50, max: 1_000_000, orZero: true, mistakenFor: METRES};
-const TEMPERATURE = {unit: '°C', spellings: ['c', '°', '° c', 'ºc', 'degc'], min: -40, max: 1200};
-const HECTOPASCALS = {unit: 'hPa', spellings: ['mbar']};
-const COUNT = {unit: '', min: 1, whole: true};
+const MILLIMETRES = {unit: 'mm', mistakenFor: ['m']} as const;
+const SIDE = {...MILLIMETRES, min: 50, max: 10_000};
+const LENGTH = {...MILLIMETRES, min: 0, max: 1_000_000, doubtUnder: 50};
+const TEMPERATURE = {unit: '°C', min: -40, max: 1200} as const;
+const COUNT = {unit: '', min: 1, whole: true} as const;
 
 const TABLE = {
   diameterMm: {label: 'Diameter', ...SIDE},
@@ -36,64 +39,76 @@ const TABLE = {
   upstreamStraightMm: {label: 'Upstream straight length', ...LENGTH},
   downstreamStraightMm: {label: 'Downstream straight length', ...LENGTH},
   distanceToOutletMm: {label: 'Distance to the outlet', ...LENGTH},
-  portCount: {label: 'Usable ports', ...COUNT, spellings: ['port', 'ports'], min: 0, max: 30},
-  portLengthMm: {label: 'Port length', unit: 'mm', min: 0, max: 3000},
+  portCount: {label: 'Usable ports', ...COUNT, nouns: ['port', 'ports'], min: 0, max: 30},
+  portLengthMm: {label: 'Port length', ...MILLIMETRES, min: 0, max: 3000, doubtUnder: 10},
   points: {
     label: 'Points',
     ...COUNT,
-    spellings: ['point', 'points'],
+    nouns: ['point', 'points'],
     max: 2 * MOST_POINTS_ON_A_DIAMETER,
   },
-  lines: {label: 'Lines', ...COUNT, spellings: ['line', 'lines'], max: MOST_DIVISIONS},
+  lines: {label: 'Lines', ...COUNT, nouns: ['line', 'lines'], max: MOST_DIVISIONS},
   pointsPerLine: {
     label: 'Points per line',
     ...COUNT,
-    spellings: ['point', 'points'],
+    nouns: ['point', 'points'],
     max: MOST_DIVISIONS,
   },
   deltaPPa: {label: 'Δp', unit: 'Pa', min: 0, max: 10_000},
   swirlDeg: {
     label: 'Largest flow angle',
     unit: '°',
-    spellings: ['º', 'deg', 'degrees'],
-    min: 0,
+    hint: 'From the duct’s axis',
+    min: -90,
     max: 90,
   },
-  coefficientKp: {label: 'Coefficient Kp', unit: '', min: 0.5, max: 1},
+  coefficientKp: {
+    label: 'Coefficient Kp',
+    unit: '',
+    min: 0.5,
+    max: 1,
+    threeDecimals: true,
+    offerMaxUpTo: 1.05,
+  },
   tempC: {label: 'Gas temperature', ...TEMPERATURE},
   staticHPa: {
     label: 'Static pressure',
-    ...HECTOPASCALS,
+    unit: 'hPa',
+    hint: 'Against the air outside',
     min: -500,
     max: 500,
-    mistakenFor: [PASCALS],
-    askBeyond: 20,
+    mistakenFor: ['Pa'],
+    doubtBeyond: 5,
+    echoIn: 'Pa',
   },
   baroHPa: {
     label: 'Barometric pressure',
-    ...HECTOPASCALS,
+    unit: 'hPa',
+    hint: 'At the site, not at sea level',
     min: 500,
     max: 1200,
-    mistakenFor: [{name: 'kPa', factor: 10}, PASCALS],
+    mistakenFor: ['kPa', 'Pa', 'mmHg', 'inHg'],
+    doubtUnder: 800,
   },
-  molarMass: {
-    label: 'Molar mass, dry',
-    unit: 'g/mol',
-    spellings: ['kg/kmol'],
-    min: 2,
-    max: 100,
-    mistakenFor: [{name: 'kg/mol', factor: 1000}],
-  },
+  molarMass: {label: 'Molar mass, dry', unit: 'g/mol', min: 2, max: 100, mistakenFor: ['kg/mol']},
   moisturePct: {
     label: 'Moisture',
     unit: '% vol',
-    spellings: ['%', '%vol', 'vol%', 'vol %'],
     min: 0,
     max: 60,
+    mistakenFor: ['fraction'],
+    doubtUnder: 0.6,
   },
-  targetFlowLmin: {label: 'Target flow', unit: 'L/min', spellings: ['lpm'], min: 0.1, max: 2000},
+  targetFlowLmin: {label: 'Target flow', unit: 'L/min', min: 0.1, max: 2000},
   meterTempC: {label: 'Meter temperature', ...TEMPERATURE},
-  nozzleMm: {label: 'Diameter', unit: 'mm', min: 1, max: 50},
+  nozzleMm: {
+    label: 'Diameter',
+    unit: 'mm',
+    min: 1,
+    max: 50,
+    threeDecimals: true,
+    mistakenFor: ['in'],
+  },
 } satisfies Record<string, Quantity>;
 
 export type QuantityId = keyof typeof TABLE;
@@ -101,19 +116,23 @@ export type QuantityId = keyof typeof TABLE;
 export const QUANTITIES: Record<QuantityId, Quantity> = TABLE;
 
 export function accepts(quantity: Quantity, value: number): boolean {
-  if (value === 0 && quantity.orZero) return true;
   return (
     value >= quantity.min && value <= quantity.max && (!quantity.whole || Number.isInteger(value))
   );
 }
 
+/** Likely to be in another unit. Zero is the same in all of them. */
+export function isDoubtful(
+  {doubtUnder = 0, doubtBeyond = Infinity}: Quantity,
+  value: number,
+): boolean {
+  const size = Math.abs(value);
+  return size > 0 && (size < doubtUnder || size > doubtBeyond);
+}
+
 /** The same range, as a guard on stored data. */
 export function numberSchema(id: QuantityId): z.ZodNumber {
-  const {min, max, orZero, whole} = QUANTITIES[id];
-  const range = z
-    .number()
-    .min(orZero ? 0 : min)
-    .max(max);
-  if (orZero) return range.refine(value => accepts(QUANTITIES[id], value));
+  const {min, max, whole} = QUANTITIES[id];
+  const range = z.number().min(min).max(max);
   return whole ? range.int() : range;
 }

@@ -26,12 +26,29 @@ export function numbered(noun: string, numbers: readonly number[]): string {
   return `${noun}${numbers.length === 1 ? '' : 's'} ${listedFirst(numbers, named)}`;
 }
 
-/** Text without case or accents, for searching and sorting. */
+/** Letters that Unicode does not split into a plain letter and an accent. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ø: 'o',
+  æ: 'ae',
+  œ: 'oe',
+  ß: 'ss',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ł: 'l',
+  þ: 'th',
+  ς: 'σ',
+};
+
+/** Text without case or accents, and with a point for a comma, for searching and sorting. */
 export function folded(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[^ -~]/g, letter => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/,/g, '.');
 }
 
 export function messageOf(error: unknown): string {
