@@ -89,7 +89,7 @@ test('a refusal is shown in the instrument’s words, and another serial is turn
   await addInstrument(page, served.host);
   await served.control('fault', {fault: 'refuse'});
   await button(page, 'Start').click();
-  await shows(page, 'The instrument is locked at its keypad.');
+  await shows(page, 'Start was refused. The instrument is locked at its keypad.');
 
   await served.control('build', {model: 'isoEvo', firmware: '2024.2.0'});
   await shows(page, /Another instrument answers.*SIM-1002/);
@@ -148,4 +148,101 @@ test('the control page sets a fault and replaces the instrument', async ({page, 
   await page.getByLabel('Model').selectOption('flow2');
   await button(page, 'Replace the instrument').click();
   await shows(page, 'Serial SIM-1007');
+});
+
+/** Fails the app's requests to a resource until the result is called. The live status goes on. */
+async function blocking(page, resource) {
+  const url = new RegExp(`/${resource}(\\?|$)`);
+  await page.route(url, route => route.abort());
+  return () => page.unroute(url);
+}
+
+test('a plan or a time whose dialog was closed is never sent', async ({page, served}) => {
+  await addNozzles(page, '5,5');
+  await traverse(page, 'At duct conditions');
+  await button(page, 'Back').click();
+  await addInstrument(page, served.host);
+  const cancelPending = async (send, pending) => {
+    const restore = await blocking(page, 'identity');
+    await button(page, send).click();
+    await shows(page, `${pending} Retry 1 of 3`);
+    await button(page, 'Cancel').click();
+    await restore();
+  };
+  await button(page, 'Set clock').click();
+  expect(await minutesBehind(page)).toBe(7);
+  await cancelPending('Set to the phone’s time', 'Setting the clock…');
+  await button(page, 'Send nozzle/plan').click();
+  await row(page, 'Calculation').click();
+  await cancelPending('Send', 'Sending…');
+  await button(page, 'Back').click();
+
+  // Longer than the next retry would have waited.
+  await page.waitForTimeout(4500);
+  await shows(page, 'None sent');
+  await button(page, 'Set clock').click();
+  expect(await minutesBehind(page)).toBe(7);
+});
+
+test('a Stop that fails after Back is reported, and can be given again', async ({page, served}) => {
+  await startRun(page, served.host);
+  const restore = await blocking(page, 'stop');
+  await button(page, 'Stop').click();
+  await button(page, 'Stop sampling').click();
+  await shows(page, 'Stopping…');
+  await button(page, 'Back').click();
+  await shows(page, 'Stop was not confirmed after 3 retries.', AFTER_RETRIES);
+  await expect(page.getByRole('tab', {name: 'Instruments'})).toContainText('!');
+
+  await restore();
+  await row(page, 'Isokinetic sampler').click();
+  await button(page, 'Stop').click();
+  await button(page, 'Stop sampling').click();
+  await expect(state(page)).toHaveText('Idle');
+  await expect(page.getByText('not confirmed')).toHaveCount(0);
+});
+
+test('an error says that Stop clears it, and the Stop dialog goes with its run', async ({
+  page,
+  served,
+}) => {
+  await startRun(page, served.host);
+  await served.control('alarm');
+  await shows(page, 'Stop ends the run and clears the error.');
+  await button(page, 'Stop').click();
+  await expect(button(page, 'Stop sampling')).toBeEnabled();
+  for (const command of ['stop', 'start'])
+    await fetch(`${served.simulator}/v2/${command}?serial=SIM-1001`, {method: 'POST'});
+  await expect(state(page)).toHaveText('Sampling');
+  await expect(button(page, 'Stop sampling')).toHaveCount(0);
+});
+
+test('odd values, a bad listing entry and a failed download leave Stop usable', async ({
+  page,
+  served,
+}) => {
+  await page.routeWebSocket(/\/live\?/, socket =>
+    socket
+      .connectToServer()
+      .onMessage(text =>
+        socket.send(JSON.stringify({...JSON.parse(text), batteryPct: 101, tempsC: [null, 20]})),
+      ),
+  );
+  await page.route(/\/reports\?/, async route => {
+    const response = await route.fetch();
+    const [morning, midday] = await response.json();
+    await route.fulfill({response, json: [morning, {...midday, startedAt: null}]});
+  });
+  await page.reload();
+  await startRun(page, served.host);
+  await expect(page.getByText('–', {exact: true})).toHaveCount(2);
+  await shows(page, '20.0 °C');
+
+  await served.control('fault', {fault: 'truncate'});
+  await button(page, 'Reports').click();
+  await shows(page, 'Left out: 1 report');
+  await row(page, 'Morning run').click();
+  await shows(page, 'Download failed', AFTER_RETRIES);
+  await button(page, 'Back').click();
+  await expect(button(page, 'Stop')).toBeEnabled();
 });
