@@ -74,8 +74,9 @@ export function probeScene(size: Size, plan: Plan, selected?: number): ProbeScen
     paint: position === selected ? 'surface' : 'text',
     strong: position === selected || numbers.onPoints,
   });
-  const padding = numbers.onPoints ? paddingOf(numbers.size) : 2;
-  const plate = (place: NumberPlace): string => pill(grown(boxOf(labelOf(place)), padding));
+  const padding = paddingOf(numbers.size);
+  const [sides, ends] = numbers.onPoints ? [padding, padding] : [3.5, 2.5];
+  const plate = (place: NumberPlace): string => pill(grown(boxOf(labelOf(place)), sides, ends));
   const radius = dotRadius(view, plan, 4.5);
   const pathOf = <T>(items: T[], shape: (item: T) => string): string => items.map(shape).join('');
   const chosenPaint = chosen.some(marker => marker.tooNear) ? 'fail' : 'accent';
