@@ -87,7 +87,7 @@ function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
         <View
           style={[
             styles.box,
-            beside && styles.short,
+            beside && (hideUnit ? styles.roomForUnit : styles.short),
             focused && styles.focused,
             isWrong && styles.wrong,
           ]}
@@ -178,6 +178,8 @@ const styles = StyleSheet.create({
     backgroundColor: colours.surface,
   },
   short: {width: 140},
+  // Enough for “-126.6 mmH2O”, whose minus must not be cut off.
+  roomForUnit: {width: 172},
   focused: {borderColor: colours.accent, backgroundColor: colours.accentTint},
   wrong: {borderColor: colours.fail},
   // The input takes its size from the slot, so typing in it does not lay the page out again.

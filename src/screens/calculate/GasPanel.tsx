@@ -7,9 +7,6 @@ import {Select} from '../../components/form/Select';
 import type {PitotCopy} from '../../services/records/calculation';
 import {copyOfPitot} from '../../services/records/edits';
 import {describePitot, KP_FORMULA, type Pitot} from '../../services/records/library';
-import {QUANTITIES} from '../../services/records/quantities';
-import {readNumber} from '../../services/records/typedNumber';
-import {figure} from '../../services/text/numbers';
 import {useServices} from '../shared/services';
 import {useRecord, useRecords} from '../shared/useRecord';
 import {ConditionInput, type ConditionProps} from './ConditionInput';
@@ -36,7 +33,6 @@ export const GasPanel = steady(function GasPanel({
     const picked = pitots.find(id);
     if (picked || id === NONE) take(picked);
   };
-  const staticHPa = readNumber(inputs.conditions.staticHPa, QUANTITIES.staticHPa).value;
   return (
     <Panel title="Pitot and gas">
       <Select label="Pitot" {...choice} onChange={pick} />
@@ -54,12 +50,7 @@ export const GasPanel = steady(function GasPanel({
         onPress={() => onAddPitot(newPitotId())}
       />
       <ConditionInput {...inputs} field="tempC" next="staticHPa" />
-      <ConditionInput
-        {...inputs}
-        field="staticHPa"
-        next="baroHPa"
-        hint={staticHPa === undefined ? 'Against the air outside' : `${figure(staticHPa * 100)} Pa`}
-      />
+      <ConditionInput {...inputs} field="staticHPa" next="baroHPa" />
       <ConditionInput {...inputs} field="baroHPa" next="molarMass" />
       <ConditionInput {...inputs} field="molarMass" next="moisturePct" />
       <ConditionInput {...inputs} field="moisturePct" next="targetFlowLmin" />
