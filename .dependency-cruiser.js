@@ -20,7 +20,7 @@ module.exports = {
       'components-are-pure',
       {path: '^src/components'},
       {
-        path: '^src/services/(?!sampling/|en15259/|drawing/|records/|text/)',
+        path: '^src/services/(?!sampling/|en15259/|drawing/|records/|runs/|text/)',
         dependencyTypesNot: ['type-only'],
       },
     ),

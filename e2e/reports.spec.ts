@@ -45,10 +45,15 @@ test('acceptance 11: a report opens offline, without its instrument, and shares 
   await row(page, 'Midday run').click();
   await expect(seen(page, 'table-row')).toHaveCount(8);
   await expect(seen(page, 'verdict')).toHaveText('Isokinetic: fail');
+  // 106.80 / 105.54 m/s
+  await expect(seen(page, 'whole-run')).toHaveText('Whole run 101.2 %');
   await shows(page, 'Outside 95 to 115 %: points 3 and 6.');
-  await expect(page.getByRole('group', {name: /fails$/})).toHaveText([/^3.*90\.0$/, /^6.*120\.0$/]);
+  await expect(page.getByRole('group', {name: /fails$/})).toHaveText([
+    /^3.*90\.020\.07$/,
+    /^6.*120\.025\.89$/,
+  ]);
   const csv = await shared(page, 'CSV, decimal point');
-  expect(csv.name).toBe('simulated-report-Midday-run.csv');
+  expect(csv.name).toMatch(/^simulated-report-Midday-run-\d{4}-\d\d-\d\d-decimal-point\.csv$/);
   // 11.83 / 13.14 = 90.03 %
   expect(csv.text).toMatch(/^3,300,13\.14,11\.83,90,[\d.]+,Fail/m);
   expect((await shared(page, 'Plain text')).text).toMatch(/^SIMULATED REPORT\nSimulated: /);

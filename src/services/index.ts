@@ -4,6 +4,7 @@ import {httpDial} from './instruments/protocol/httpClient';
 import type {Device} from './platform/types';
 import {Archive} from './reports/archive';
 import {Downloads} from './reports/downloads';
+import {reverifyMarkedReports} from './reports/reverify';
 import {openDatabase, type Database} from './storage/database';
 import {EditorKeeper} from './storage/editorKeeper';
 
@@ -25,6 +26,7 @@ export async function startServices(
   const database = await openDatabase(device.store);
   const fleet = new Fleet(database.instruments, dial, device.wifi);
   const archive = new Archive(database.reports, device.files);
+  reverifyMarkedReports(archive);
   device.onForeground(() => fleet.resume());
   return {
     device,

@@ -1,6 +1,6 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {colours, hasLargeText, space} from '../theme';
+import {colours, hasLargeText, space, textScale} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {useFirstFew} from './useFirstFew';
@@ -22,8 +22,21 @@ export function TableHeader({columns}: {columns: readonly Column[]}): ReactEleme
   );
 }
 
-/** Read out with its column names, and laid out that way too when text is large. */
-export const TableRow = memo(function TableRow({columns, cells, failing}: RowProps): ReactElement {
+/** How many characters fit across a 360 dp screen, and how many of them the failure mark covers. */
+const ROW_CHARACTERS = 36 / textScale;
+const MARK_CHARACTERS = 3;
+
+function fitsInColumns({cells, failing}: RowProps): boolean {
+  const room = ROW_CHARACTERS / cells.length;
+  return cells.every(
+    (cell, column) => cell.length + (failing && column === 0 ? MARK_CHARACTERS : 0) <= room,
+  );
+}
+
+/** Read out with its column names, and laid out that way too where a figure would otherwise wrap. */
+export const TableRow = memo(function TableRow(props: RowProps): ReactElement {
+  const {columns, cells, failing} = props;
+  const stacked = hasLargeText || !fitsInColumns(props);
   const named = columns.map(({name, unit = ''}, column) =>
     `${name}: ${cells[column]} ${unit}`.trim(),
   );
@@ -33,19 +46,19 @@ export const TableRow = memo(function TableRow({columns, cells, failing}: RowPro
       accessible
       role="group"
       aria-label={[...named, ...(failing ? ['fails'] : [])].join(', ')}
-      style={[styles.row, hasLargeText && styles.stacked, failing && styles.failing]}
+      style={[styles.row, stacked && styles.stacked, failing && styles.failing]}
     >
       {failing && (
-        <View style={styles.mark}>
+        <View style={!stacked && styles.mark}>
           <Icon name="fail" colour={colours.fail} size={18} />
         </View>
       )}
-      {(hasLargeText ? named : cells).map((cell, column) => (
+      {(stacked ? named : cells).map((cell, column) => (
         <Text
           key={column}
           face="cell"
           tone={failing ? 'fail' : 'text'}
-          style={!hasLargeText && styles.cell}
+          style={!stacked && styles.cell}
         >
           {cell}
         </Text>
@@ -88,6 +101,6 @@ const styles = StyleSheet.create({
   header: {borderColor: colours.outline},
   stacked: {flexDirection: 'column', paddingLeft: space.l},
   failing: {backgroundColor: colours.failTint},
-  mark: hasLargeText ? {} : {position: 'absolute', left: space.s, top: space.s},
+  mark: {position: 'absolute', left: space.s, top: space.s},
   cell: {flex: 1, textAlign: 'right'},
 });

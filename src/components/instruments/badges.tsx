@@ -1,8 +1,11 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import type {Phase} from '../../services/instruments/connection';
 import type {State} from '../../services/instruments/values';
-import type {ReportVerdict} from '../../services/reports/report';
+import type {Verdict} from '../../services/runs/verdict';
+import {describeRatio, VERDICT_WORDS} from '../../services/runs/verdictWords';
 import {Badge, type BadgeProps} from '../base/Badge';
+import {Text} from '../base/Text';
 
 const PHASES: Record<Phase, BadgeProps> = {
   disconnected: {label: 'Disconnected', tone: 'muted', icon: 'disconnected'},
@@ -18,9 +21,11 @@ const STATES: Record<State, BadgeProps> = {
   error: {label: 'Instrument error', tone: 'fail', icon: 'warning'},
 };
 
-const VERDICTS: Record<ReportVerdict, BadgeProps> = {
-  pass: {label: 'Isokinetic: pass', tone: 'pass', icon: 'pass'},
-  fail: {label: 'Isokinetic: fail', tone: 'fail', icon: 'fail'},
+const VERDICTS: Record<Verdict, Omit<BadgeProps, 'label'>> = {
+  pass: {tone: 'pass', icon: 'pass'},
+  'pass-whole-run': {tone: 'pass', icon: 'pass'},
+  incomplete: {tone: 'caution', icon: 'warning'},
+  fail: {tone: 'fail', icon: 'fail'},
 };
 
 export function ConnectionBadge({phase}: {phase: Phase}): ReactElement {
@@ -38,6 +43,18 @@ export function StateBadge({state, stale}: {state: State; stale: boolean}): Reac
   );
 }
 
-export function VerdictBadge({verdict}: {verdict: ReportVerdict}): ReactElement {
-  return <Badge testID="verdict" {...VERDICTS[verdict]} />;
+export function VerdictBadge({verdict}: {verdict: Verdict}): ReactElement {
+  const label = `Isokinetic: ${VERDICT_WORDS[verdict].toLowerCase()}`;
+  return <Badge testID="verdict" label={label} {...VERDICTS[verdict]} />;
 }
+
+/** Stands beside the verdict in a row of badges. */
+export function WholeRunRatio({ratioPct}: {ratioPct: number}): ReactElement {
+  return (
+    <Text face="smallStrong" testID="whole-run" style={styles.amongBadges}>
+      {`Whole run ${describeRatio(ratioPct)}`}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({amongBadges: {alignSelf: 'center'}});

@@ -3,14 +3,15 @@ import {Figure, FigureGrid} from '../../components/base/Figure';
 import {Notice} from '../../components/base/Notice';
 import {Panel} from '../../components/base/Panel';
 import {Text} from '../../components/base/Text';
-import {VerdictBadge} from '../../components/instruments/badges';
+import {VerdictBadge, WholeRunRatio} from '../../components/instruments/badges';
 import {describeUnit} from '../../services/instruments/instrument';
 import {modelOf} from '../../services/instruments/models';
-import type {Identity, ReportContent} from '../../services/instruments/values';
+import type {Identity} from '../../services/instruments/values';
+import type {StoredReport} from '../../services/reports/file';
 import {titleOf} from '../../services/reports/report';
 import {samplingTimeS} from '../../services/reports/sheet';
-import {shortfallOf, verify} from '../../services/reports/verification';
-import {ratioDecimals} from '../../services/sampling';
+import {gapsOf, verify} from '../../services/reports/verification';
+import {describeGap, describeJudgement, describeRatio} from '../../services/runs/verdictWords';
 import {dateTime, duration} from '../../services/text/dates';
 import {figure, mm} from '../../services/text/numbers';
 import {InstrumentMarks} from '../shared/InstrumentMarks';
@@ -20,27 +21,28 @@ export function ReportHeader({
   content,
 }: {
   instrument: Identity;
-  content: ReportContent;
+  content: StoredReport;
 }): ReactElement {
   const {name, isokinetic} = modelOf(instrument);
-  const {verdict, reason, meanPct} = isokinetic ? verify(content.points) : {};
-  const shortfall = shortfallOf(content);
+  const verification = isokinetic ? verify(content) : undefined;
+  const {verdict, wholePct, meanPct} = verification ?? {};
+  const gapsWithoutVerdict = verification ? [] : gapsOf(content);
   return (
     <Panel title={titleOf(content)}>
       <InstrumentMarks of={instrument}>
         {verdict && <VerdictBadge verdict={verdict} />}
+        {wholePct !== undefined && <WholeRunRatio ratioPct={wholePct} />}
       </InstrumentMarks>
-      {reason !== undefined && <Text>{reason}</Text>}
-      {shortfall !== undefined && <Notice tone="caution" text={shortfall} />}
+      {verification && <Text>{describeJudgement(verification)}</Text>}
+      {gapsWithoutVerdict.length > 0 && (
+        <Notice tone="caution" text={gapsWithoutVerdict.map(describeGap).join(' ')} />
+      )}
       <Text face="small" tone="muted">
         {`${name}\n${describeUnit(instrument)}\n${dateTime(content.startedAt)} to ${dateTime(content.endedAt)}`}
       </Text>
       <FigureGrid>
         {meanPct !== undefined && (
-          <Figure
-            label="Mean of the ratios"
-            value={`${figure(meanPct, ratioDecimals(meanPct))} %`}
-          />
+          <Figure label="Mean of the ratios" value={describeRatio(meanPct)} />
         )}
         <Figure label="Sampling time" value={duration(samplingTimeS(content))} />
         <Figure label="Points" value={figure(content.points.length)} />

@@ -6,7 +6,7 @@ import {Failure, Notice} from '../../components/base/Notice';
 import {ProgressBar} from '../../components/base/ProgressBar';
 import {Row} from '../../components/base/Row';
 import {Text} from '../../components/base/Text';
-import {VerdictBadge} from '../../components/instruments/badges';
+import {VerdictBadge, WholeRunRatio} from '../../components/instruments/badges';
 import {describeRetry} from '../../services/instruments/retry';
 import {transferKey, type Transfer} from '../../services/reports/downloads';
 import {titleOf, type RemoteReport, type Report} from '../../services/reports/report';
@@ -50,6 +50,7 @@ export function ReportRow({remote, report, highSpeed, onOpen}: Props): ReactElem
   const transfer = useStore(downloads.state, all => all[transferKey(remote)]);
   const {failure, run} = useAction();
   const title = titleOf(remote);
+  const copy = report?.copy;
   const download = (): void =>
     run('Not downloaded.', async () => {
       const paired = fleet.matching(remote.instrument);
@@ -66,7 +67,7 @@ export function ReportRow({remote, report, highSpeed, onOpen}: Props): ReactElem
     <Notice
       tone="fail"
       title="Download failed"
-      text={report.copy ? `${failed} The earlier copy is kept.` : failed}
+      text={copy ? `${failed} The earlier copy is kept.` : failed}
     >
       <ButtonRow>
         <Button grow label="Retry" onPress={download} />
@@ -74,7 +75,7 @@ export function ReportRow({remote, report, highSpeed, onOpen}: Props): ReactElem
           grow
           kind="quiet"
           label="Dismiss"
-          onPress={() => run('Not dismissed.', () => archive.forgetFailure(remote))}
+          onPress={() => run('Not dismissed.', () => archive.setFailure(report.id, undefined))}
         />
       </ButtonRow>
     </Notice>
@@ -85,7 +86,7 @@ export function ReportRow({remote, report, highSpeed, onOpen}: Props): ReactElem
       detail={`${dateTime(remote.startedAt)} · serial ${remote.instrument.serial}`}
       onPress={report?.copy ? () => onOpen(report.id) : download}
       trailing={
-        report?.copy &&
+        copy &&
         highSpeed !== undefined &&
         !below && (
           <Button
@@ -107,8 +108,10 @@ export function ReportRow({remote, report, highSpeed, onOpen}: Props): ReactElem
       }
     >
       <InstrumentMarks of={remote.instrument}>
-        {report?.copy?.verdict && <VerdictBadge verdict={report.copy.verdict} />}
-        {report?.copy && highSpeed !== undefined && (
+        {copy?.verdict && <VerdictBadge verdict={copy.verdict} />}
+        {copy?.wholePct !== undefined && <WholeRunRatio ratioPct={copy.wholePct} />}
+        {copy?.unverified && <Badge label="Not yet verified" tone="muted" icon="retry" />}
+        {copy && highSpeed !== undefined && (
           <Badge label="Downloaded" tone="muted" icon="reports" />
         )}
         {!report && !transfer && <Badge label="Tap to download" tone="accent" icon="download" />}

@@ -9,9 +9,12 @@ import {Text} from '../../components/base/Text';
 import {hasLargeText} from '../../components/theme';
 import type {StackProps} from '../../navigation/routes';
 import {reportParts} from '../../services/export/report';
-import type {Identity, ReportContent, ReportPoint} from '../../services/instruments/values';
+import {modelOf} from '../../services/instruments/models';
+import type {Identity} from '../../services/instruments/values';
+import type {StoredPoint, StoredReport} from '../../services/reports/file';
 import {titleOf} from '../../services/reports/report';
-import {columnsOf, fails} from '../../services/reports/sheet';
+import {columnsOf} from '../../services/reports/sheet';
+import {pointVerdict} from '../../services/reports/verification';
 import {figure} from '../../services/text/numbers';
 import {ConfirmDialog} from '../shared/ConfirmDialog';
 import {useServices} from '../shared/services';
@@ -20,16 +23,17 @@ import {useAnswer} from '../shared/useAnswer';
 import {useRecord} from '../shared/useRecord';
 import {ReportHeader} from './ReportHeader';
 
-function Sheet(props: {instrument: Identity; content: ReportContent}): ReactElement {
+function Sheet(props: {instrument: Identity; content: StoredReport}): ReactElement {
   const {instrument, content} = props;
   const columns = columnsOf(instrument);
-  const row = ({item}: {item: ReportPoint | null}): ReactElement => {
+  const row = ({item}: {item: StoredPoint | null}): ReactElement => {
     if (!item) return <TableHeader columns={columns} />;
     const cells = columns.map(({of, decimals}) => {
       const value = of(item);
       return value === undefined ? '–' : figure(value, decimals?.(value));
     });
-    return <TableRow columns={columns} cells={cells} failing={fails(instrument, item)} />;
+    const failing = modelOf(instrument).isokinetic && pointVerdict(item) === 'fail';
+    return <TableRow columns={columns} cells={cells} failing={failing} />;
   };
   return (
     <List

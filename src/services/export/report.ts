@@ -1,32 +1,36 @@
 import {modelOf} from '../instruments/models';
-import type {Identity, ReportContent, ReportPoint} from '../instruments/values';
+import type {Identity} from '../instruments/values';
+import type {StoredPoint, StoredReport} from '../reports/file';
 import {titleOf} from '../reports/report';
-import {columnsOf, fails, FLOW, samplingTimeS, SIMULATED_NOTE, type Column} from '../reports/sheet';
-import {shortfallOf, VERDICT_WORDS, verify} from '../reports/verification';
+import {columnsOf, samplingTimeS, SIMULATED_NOTE, type Column} from '../reports/sheet';
+import {gapsOf, pointVerdict, verify} from '../reports/verification';
+import {describeGap, describeJudgement, VERDICT_WORDS} from '../runs/verdictWords';
 import {ratioDecimals} from '../sampling';
 import {dateTime} from '../text/dates';
 import {columnTitle, type Cell, type Part} from './document';
 
-function cellOf({of, decimals}: Column, point: ReportPoint): Cell {
+function cellOf({of, decimals, derived}: Column, point: StoredPoint): Cell {
   const value = of(point);
   if (value === undefined) return '–';
-  return decimals ? Number(value.toFixed(decimals(value))) : value;
+  return derived ? Number(value.toFixed(decimals?.(value))) : value;
 }
 
-function verificationRows(content: ReportContent): Cell[][] {
-  const {verdict, reason, meanPct} = verify(content.points);
+function ratioRows(label: string, pct: number | undefined): Cell[][] {
+  return pct === undefined ? [] : [[label, Number(pct.toFixed(ratioDecimals(pct))), '%']];
+}
+
+function verificationRows(content: StoredReport): Cell[][] {
+  const verification = verify(content);
   return [
-    ['Verdict', VERDICT_WORDS[verdict], reason],
-    ...(meanPct === undefined
-      ? []
-      : [['Mean of the ratios', Number(meanPct.toFixed(ratioDecimals(meanPct))), '%']]),
+    ['Verdict', VERDICT_WORDS[verification.verdict], describeJudgement(verification)],
+    ...ratioRows('Whole-run ratio', verification.wholePct),
+    ...ratioRows('Mean of the ratios', verification.meanPct),
   ];
 }
 
-export function reportParts(instrument: Identity, content: ReportContent): Part[] {
+export function reportParts(instrument: Identity, content: StoredReport): Part[] {
   const {name, isokinetic, preliminary} = modelOf(instrument);
-  const columns = [...new Set([...columnsOf(instrument), FLOW])];
-  const shortfall = shortfallOf(content);
+  const columns = columnsOf(instrument);
   return [
     {
       title: instrument.simulated ? 'Simulated report' : 'Report',
@@ -41,7 +45,7 @@ export function reportParts(instrument: Identity, content: ReportContent): Part[
         ['Ended', dateTime(content.endedAt), content.endedAt],
         ['Sampling time', samplingTimeS(content), 's'],
         ...(content.nozzleMm === undefined ? [] : [['Nozzle', content.nozzleMm, 'mm']]),
-        ...(shortfall ? [[shortfall]] : []),
+        ...(isokinetic ? [] : gapsOf(content).map(gap => [describeGap(gap)])),
       ],
     },
     ...(isokinetic ? [{title: 'Isokinetic verification', rows: verificationRows(content)}] : []),
@@ -51,7 +55,7 @@ export function reportParts(instrument: Identity, content: ReportContent): Part[
         [...columns.map(columnTitle), ...(isokinetic ? ['Result'] : [])],
         ...content.points.map(point => [
           ...columns.map(column => cellOf(column, point)),
-          ...(isokinetic ? [VERDICT_WORDS[fails(instrument, point) ? 'fail' : 'pass']] : []),
+          ...(isokinetic ? [VERDICT_WORDS[pointVerdict(point)]] : []),
         ]),
       ],
     },

@@ -82,7 +82,7 @@ describe.each([
         expect(report).toEqual({...instrument.report(listed.remoteId, false), ...listed});
         expect(steps[0].bytesDone).toBeLessThan(steps[0].bytesTotal);
         expect(steps.at(-1).bytesDone).toBe(steps[0].bytesTotal);
-        verdicts.push(verify(report.points).verdict);
+        verdicts.push(verify(report).verdict);
       }
       if (isokinetic) expect(verdicts).toEqual(['pass', 'fail']);
       await refusal(client.downloadReport('../1', build, jest.fn()), 'no such report');

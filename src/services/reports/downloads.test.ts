@@ -2,6 +2,7 @@ import {startServices} from '..';
 import {BadReply} from '../instruments/errors';
 import {memoryDevice} from '../testing/device';
 import {paired, pass} from '../testing/standIn';
+import {entriesOf} from './report';
 
 beforeEach(() => jest.useFakeTimers({now: 1e12}));
 afterEach(() => jest.clearAllTimers());
@@ -145,6 +146,78 @@ test('an id that an instrument uses again never replaces the older report', asyn
   remotes[0].startedAt = startedAt;
   await get();
   expect(records().filter(({copy}) => copy)).toHaveLength(2);
+});
+
+describe('another run under the same id and start time', () => {
+  const copies = ({archive, records}) =>
+    Promise.all(
+      records().map(async ({copy}) => (await archive.open(copy.file)).points[0].flowLmin),
+    );
+
+  test('is kept beside the first, once', async () => {
+    const made = await ready();
+    const {get, standIn, records, remotes, instrument, fileCount} = made;
+    const [point] = standIn.instrument.report('1', false).points;
+    for (const flowLmin of [21, 22, 22, 21]) {
+      point.flowLmin = flowLmin;
+      await get();
+    }
+    expect([await copies(made), fileCount()]).toEqual([[21, 22], 2]);
+    expect(records().filter(({failure}) => failure)).toEqual([]);
+    expect(new Set(entriesOf(instrument, remotes, records()).map(({key}) => key)).size).toBe(3);
+  });
+
+  test('is offered for download when its title differs', async () => {
+    const {get, remotes, instrument, records} = await ready();
+    await get();
+    const entries = entriesOf(instrument, [{...remotes[0], title: 'Other'}], records());
+    expect(entries.map(({remote, report}) => [remote.title, Boolean(report)])).toEqual([
+      ['Morning run', true],
+      ['Other', false],
+    ]);
+  });
+
+  test('does not replace a copy that cannot be read just now', async () => {
+    const made = await ready();
+    await made.get();
+    made.standIn.instrument.report('1', false).points.pop();
+    jest.spyOn(made.device.files, 'read').mockRejectedValueOnce(new Error('disk'));
+    await made.get();
+    expect(await copies(made)).toHaveLength(2);
+  });
+});
+
+test('downloading again mends a damaged file', async () => {
+  const {get, records, device, archive, fileCount} = await ready();
+  await get();
+  const [{id, copy}] = records();
+  device.texts[copy.file] = '{';
+  await get();
+  expect([records().map(each => each.id), fileCount()]).toEqual([[id], 1]);
+  expect((await archive.open(records()[0].copy.file)).points).toHaveLength(8);
+});
+
+test.each(['fetched', 'written'])(
+  'a report deleted while it is %s again stays deleted',
+  async when => {
+    const {get, standIn, device, archive, records, fileCount, transfers} = await ready();
+    await get();
+    const remove = () => archive.remove(records()[0]);
+    const {write} = device.files;
+    if (when === 'fetched') standIn.midDownload = () => remove().then(hang);
+    else device.files.write = (...args) => remove().then(() => write(...args));
+    await get();
+    expect([records(), fileCount(), transfers()]).toEqual([[], 0, []]);
+  },
+);
+
+test('a cancelled retry goes back to the failure before it', async () => {
+  const {get, standIn, downloads, remotes, records} = await ready();
+  standIn.midDownload = () => Promise.reject(new BadReply('Garbled.'));
+  await get();
+  standIn.midDownload = () => downloads.cancel(remotes[0]);
+  await get();
+  expect(records().map(({failure}) => failure)).toEqual(['Garbled.']);
 });
 
 describe.each(['once', 'from then on'])('with storage failing %s', how => {

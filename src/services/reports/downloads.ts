@@ -3,14 +3,12 @@ import type {Progress} from '../instruments/client';
 import type {Connection} from '../instruments/connection';
 import {BadReply, LinkError} from '../instruments/errors';
 import {RETRIES, retrying} from '../instruments/retry';
-import type {ReportContent} from '../instruments/values';
+import type {Identity, ReportContent} from '../instruments/values';
 import {createQueue} from '../storage/queue';
 import {messageOf} from '../text/words';
 import {scoped} from '../timing/deadline';
 import type {Archive} from './archive';
-import {listingKey, type RemoteReport} from './report';
-
-const INTERRUPTED = 'The app was closed during the download.';
+import {isListedAlike, listingKey, type RemoteReport, type Report} from './report';
 
 export type Transfer = {
   state: 'pending' | 'downloading';
@@ -23,6 +21,11 @@ export type Transfer = {
 
 export function transferKey(remote: RemoteReport): string {
   return JSON.stringify([remote.instrument.model, remote.instrument.serial, listingKey(remote)]);
+}
+
+function describeFailure(error: unknown): string {
+  const tried = error instanceof LinkError ? ` Gave up after ${RETRIES} retries.` : '';
+  return messageOf(error) + tried;
 }
 
 /** Fetches reports into the archive, one at a time, since they share the Wi-Fi. */
@@ -43,19 +46,21 @@ export class Downloads {
     this.controllers.set(key, controller);
     this.show(key, {state: 'pending', highSpeed});
     connection.connect();
+    const stopWatching = this.onDeleted(remote, () => controller.abort());
     try {
-      // Written first, so that a restart finds the download failed.
-      await this.archive.noteFailure(remote, INTERRUPTED);
-      const fetched = await scoped(signal, () =>
-        this.queue(() => this.fetch(connection, remote, highSpeed, signal)),
-      );
-      await this.archive.store(fetched.remote, fetched.content);
-    } catch (error) {
-      connection.noteFailure(error);
-      const tried = error instanceof LinkError ? ` Gave up after ${RETRIES} retries.` : '';
-      if (signal.aborted) await this.archive.forgetFailure(remote);
-      else await this.archive.noteFailure(remote, messageOf(error) + tried);
+      const attempt = await this.archive.begin(remote);
+      try {
+        const {instrument, content} = await scoped(signal, () =>
+          this.queue(() => this.fetch(connection, remote, highSpeed, signal)),
+        );
+        await this.archive.store(attempt.id, instrument, content);
+      } catch (error) {
+        connection.noteFailure(error);
+        const failure = signal.aborted ? attempt.earlierFailure : describeFailure(error);
+        await this.archive.setFailure(attempt.id, failure);
+      }
     } finally {
+      stopWatching();
       this.controllers.delete(key);
       this.state.setState(({[key]: _ended, ...others}) => others, true);
     }
@@ -63,6 +68,14 @@ export class Downloads {
 
   cancel(remote: RemoteReport): void {
     this.controllers.get(transferKey(remote))?.abort();
+  }
+
+  private onDeleted(remote: RemoteReport, then: () => void): () => void {
+    const count = (items: readonly Report[]): number =>
+      items.filter(item => isListedAlike(item, remote)).length;
+    return this.archive.reports.state.subscribe((now, before) => {
+      if (count(now.items) < count(before.items)) then();
+    });
   }
 
   private show(key: string, change: Partial<Transfer>): void {
@@ -76,7 +89,7 @@ export class Downloads {
     remote: RemoteReport,
     wantsHighSpeed: boolean,
     signal: AbortSignal,
-  ): Promise<{remote: RemoteReport; content: ReportContent}> {
+  ): Promise<{instrument: Identity; content: ReportContent}> {
     const key = transferKey(remote);
     let fast = wantsHighSpeed;
     return retrying(
@@ -89,9 +102,10 @@ export class Downloads {
             {highSpeed: fast},
             progress => this.show(key, {progress}),
           );
-          if (listingKey(content) !== listingKey(remote))
+          // A listing may shorten the title.
+          if (listingKey({...content, title: remote.title}) !== listingKey(remote))
             throw new Error('The instrument now holds another report under this number.');
-          return {remote: {...remote, instrument: client.identity}, content};
+          return {instrument: client.identity, content};
         }, signal),
       {
         signal,

@@ -1,36 +1,40 @@
 import {z} from 'zod';
-import {
-  identitySchema,
-  isSameInstrument,
-  listedReportSchema,
-  type Identity,
-  type ListedReport,
-} from '../instruments/values';
+import {identitySchema, isSameInstrument, type Identity} from '../instruments/values';
 import {stampsShape} from '../records/library';
+import {VERDICTS} from '../runs/verdict';
+import {headingSchema, type Heading} from './file';
 
-export const verdictSchema = z.enum(['pass', 'fail']);
-export type ReportVerdict = z.infer<typeof verdictSchema>;
+const copySchema = z.object({
+  file: z.uuid(),
+  /** What lists show. A model that does not sample isokinetically has neither. */
+  verdict: z.enum(VERDICTS).optional(),
+  wholePct: z.number().optional(),
+  /** Set by a migration: the verdict has to be worked out again from the file. */
+  unverified: z.literal(true).optional(),
+});
+export type Copy = z.infer<typeof copySchema>;
 
 /** What is known of a report without opening its file. It outlives its instrument's pairing. */
-export const reportSchema = listedReportSchema.extend({
+export const reportSchema = headingSchema.extend({
   ...stampsShape,
   instrument: identitySchema,
   /** Present once a download has been checked and stored. */
-  copy: z.object({file: z.uuid(), verdict: verdictSchema.optional()}).optional(),
+  copy: copySchema.optional(),
   /** Why the last download did not finish. */
   failure: z.string().optional(),
 });
 export type Report = z.infer<typeof reportSchema>;
 
 /** A report on an instrument, whether or not it has been downloaded. */
-export type RemoteReport = ListedReport & {instrument: Identity};
+export type RemoteReport = Heading & {instrument: Identity};
 
-/** An instrument that was reset uses its ids again, so the start time is part of what a report is. */
-export function listingKey({remoteId, startedAt}: ListedReport): string {
-  return `${Date.parse(startedAt)} ${remoteId}`;
+/** An instrument that was reset uses its ids again, so an id alone does not tell its runs apart. */
+export function listingKey({remoteId, startedAt, title}: Heading): string {
+  return JSON.stringify([remoteId, Date.parse(startedAt), title]);
 }
 
-export function isSameReport(a: RemoteReport, b: RemoteReport): boolean {
+/** Two runs can still be listed alike, if the clock was reset too. Only their contents tell then. */
+export function isListedAlike(a: RemoteReport, b: RemoteReport): boolean {
   return (
     a.remoteId === b.remoteId &&
     listingKey(a) === listingKey(b) &&
@@ -38,11 +42,11 @@ export function isSameReport(a: RemoteReport, b: RemoteReport): boolean {
   );
 }
 
-export function titleOf({title, remoteId}: ListedReport): string {
+export function titleOf({title, remoteId}: Heading): string {
   return title.trim() || `Report ${remoteId}`;
 }
 
-export function latestFirst<T extends ListedReport>(reports: readonly T[]): T[] {
+export function latestFirst<T extends Heading>(reports: readonly T[]): T[] {
   return reports
     .map(report => ({report, time: Date.parse(report.startedAt)}))
     .sort((a, b) => b.time - a.time)
@@ -54,20 +58,22 @@ export type Entry = {key: string; remote: RemoteReport; report?: Report};
 /** What an instrument lists together with what this phone has of it, so that a failed download shows offline too. */
 export function entriesOf(
   instrument: Identity,
-  listing: readonly ListedReport[],
+  listing: readonly Heading[],
   reports: readonly Report[],
 ): Entry[] {
-  const own = new Map(
-    reports
-      .filter(report => isSameInstrument(report.instrument, instrument))
-      .map(report => [listingKey(report), report]),
-  );
-  const all = new Map<string, ListedReport>([
-    ...listing.map(listed => [listingKey(listed), listed] as const),
-    ...own,
-  ]);
-  return latestFirst([...all.values()]).map(listed => {
-    const key = listingKey(listed);
-    return {key, remote: {...listed, instrument}, report: own.get(key)};
+  const own = reports.filter(report => isSameInstrument(report.instrument, instrument));
+  const others = new Map(listing.map(listed => [listingKey(listed), listed]));
+  for (const report of own) others.delete(listingKey(report));
+  const seen = new Map<string, number>();
+  return latestFirst<Heading | Report>([...own, ...others.values()]).map(each => {
+    // A row keeps its key when its download begins. Runs that are listed alike are counted off.
+    const key = listingKey(each);
+    const twins = seen.get(key) ?? 0;
+    seen.set(key, twins + 1);
+    return {
+      key: `${key}${twins}`,
+      remote: {...each, instrument},
+      report: 'id' in each ? each : undefined,
+    };
   });
 }

@@ -1,7 +1,8 @@
 import {modelOf} from '../instruments/models';
-import type {Identity, ReportContent, ReportPoint} from '../instruments/values';
-import {isIsokinetic, ratioDecimals} from '../sampling';
+import type {Identity} from '../instruments/values';
+import {ratioDecimals} from '../sampling';
 import {plain} from '../text/numbers';
+import type {StoredPoint, StoredReport} from './file';
 import {ratioOf} from './verification';
 
 export const SIMULATED_NOTE =
@@ -10,36 +11,43 @@ export const SIMULATED_NOTE =
 export type Column = {
   name: string;
   unit?: string;
-  of: (point: ReportPoint) => number | undefined;
+  of: (point: StoredPoint) => number | undefined;
+  /** On screen. Exports keep an instrument's own figures in full. */
   decimals?: (value: number) => number;
+  /** Worked out by the app, so exports round it too. */
+  derived?: boolean;
 };
 
-/** An instrument's own figures are never rounded, only padded so that they line up. */
-const inFull = (value: number): number => Math.max(2, plain(value).split('.')[1]?.length ?? 0);
+/** Two decimals, or three where the instrument gave more and they fit the column. */
+function fittingDecimals(value: number): number {
+  const given = plain(value).split('.')[1]?.length ?? 0;
+  return given > 2 && Math.abs(value) < 100 ? 3 : 2;
+}
 
-const POINT: Column = {name: 'Point', of: point => point.index};
-const TIME: Column = {name: 'Time', unit: 's', of: point => point.durationS};
-export const FLOW: Column = {
+const POINT_AND_TIME: Column[] = [
+  {name: 'Point', of: point => point.index},
+  {name: 'Time', unit: 's', of: point => point.durationS},
+];
+const FLOW: Column = {
   name: 'Flow',
   unit: 'L/min',
   of: point => point.flowLmin,
-  decimals: inFull,
+  decimals: fittingDecimals,
 };
-const VELOCITIES: Column[] = [
-  {name: 'Duct', unit: 'm/s', of: point => point.ductVelMs, decimals: inFull},
-  {name: 'Nozzle', unit: 'm/s', of: point => point.nozzleVelMs, decimals: inFull},
-  {name: 'Ratio', unit: '%', of: ratioOf, decimals: ratioDecimals},
+const FLOW_COLUMNS = [...POINT_AND_TIME, FLOW];
+const ISOKINETIC_COLUMNS: Column[] = [
+  ...POINT_AND_TIME,
+  {name: 'Duct', unit: 'm/s', of: point => point.ductVelMs, decimals: fittingDecimals},
+  {name: 'Nozzle', unit: 'm/s', of: point => point.nozzleVelMs, decimals: fittingDecimals},
+  {name: 'Ratio', unit: '%', of: ratioOf, decimals: ratioDecimals, derived: true},
+  FLOW,
 ];
 
 /** The per-point table, on screen and in exports. */
 export function columnsOf(instrument: Identity): Column[] {
-  return [POINT, TIME, ...(modelOf(instrument).isokinetic ? VELOCITIES : [FLOW])];
+  return modelOf(instrument).isokinetic ? ISOKINETIC_COLUMNS : FLOW_COLUMNS;
 }
 
-export function fails(instrument: Identity, point: ReportPoint): boolean {
-  return modelOf(instrument).isokinetic && !isIsokinetic(ratioOf(point));
-}
-
-export function samplingTimeS({points}: ReportContent): number {
+export function samplingTimeS({points}: StoredReport): number {
   return points.reduce((sum, point) => sum + point.durationS, 0);
 }

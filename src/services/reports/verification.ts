@@ -1,52 +1,73 @@
-import type {ReportContent, ReportPoint} from '../instruments/values';
-import {isIsokinetic, ISOKINETIC_PCT, isokineticPct} from '../sampling';
-import {counted, numbered} from '../text/words';
-import type {ReportVerdict} from './report';
+import {isOutside, judgeRun} from '../runs/verdict';
+import type {Gap, Judgement, PointGapId, Verdict} from '../runs/verdict';
+import {isokineticPct, wholeRunPct} from '../sampling';
+import type {StoredPoint, StoredReport} from './file';
 
-const {least, most} = ISOKINETIC_PCT;
-const RANGE = `${least} to ${most} %`;
-
-export const VERDICT_WORDS: Record<ReportVerdict, string> = {pass: 'Pass', fail: 'Fail'};
-
-export type Verification = {
-  verdict: ReportVerdict;
-  reason: string;
-  /** Only when every point has a ratio. */ meanPct?: number;
-};
-
-export function ratioOf({nozzleVelMs, ductVelMs}: ReportPoint): number | undefined {
+export function ratioOf({nozzleVelMs, ductVelMs}: StoredPoint): number | undefined {
   return nozzleVelMs === undefined || ductVelMs === undefined
     ? undefined
     : isokineticPct(nozzleVelMs, ductVelMs);
 }
 
-/** Works from the velocities: an instrument's own ratio or verdict is never taken. */
-export function verify(points: readonly ReportPoint[]): Verification {
-  if (points.length === 0) return {verdict: 'fail', reason: 'The report has no points.'};
-  const outside: number[] = [];
-  const unknown: number[] = [];
-  let sum = 0;
-  for (const point of points) {
-    const ratio = ratioOf(point);
-    if (ratio === undefined) unknown.push(point.index);
-    else if (!isIsokinetic(ratio)) outside.push(point.index);
-    sum += ratio ?? 0;
-  }
-  const faults = [
-    outside.length > 0 && `Outside ${RANGE}: ${numbered('point', outside)}.`,
-    unknown.length > 0 &&
-      `No ratio at ${numbered('point', unknown)}: a velocity is missing, or the duct’s is not above zero.`,
-  ].filter(Boolean);
-  return {
-    verdict: faults.length > 0 ? 'fail' : 'pass',
-    reason: faults.join(' ') || `Every point is within ${RANGE}.`,
-    meanPct: unknown.length > 0 ? undefined : sum / points.length,
-  };
+function hasRatio(point: StoredPoint): point is Required<StoredPoint> {
+  return ratioOf(point) !== undefined;
 }
 
-/** Says so when a run ended before its plan did. */
-export function shortfallOf({points, plannedPoints = 0}: ReportContent): string | undefined {
-  return points.length < plannedPoints
-    ? `The run ended after ${points.length} of ${counted(plannedPoints, 'planned point')}.`
-    : undefined;
+const hasNoDuration = (point: StoredPoint): boolean => point.durationS <= 0;
+const hasNoFlow = (point: StoredPoint): boolean => point.flowLmin <= 0;
+
+function gapAt(id: PointGapId, numbers: readonly number[]): Gap[] {
+  return numbers.length > 0 ? [{id, points: [...new Set(numbers)]}] : [];
+}
+
+const numbersOf = (points: readonly StoredPoint[]): number[] => points.map(({index}) => index);
+
+/** What a report of any model lacks, or holds that cannot be true. */
+export function gapsOf(report: StoredReport): Gap[] {
+  const {points, plannedPoints: planned = 0} = report;
+  const numbers = numbersOf(points).sort((a, b) => a - b);
+  const done = new Set(numbers).size;
+  const stepAfter = (at: number): number => (numbers[at + 1] ?? NaN) - (numbers[at] ?? NaN);
+  const ofTheRun: (Gap | false | undefined)[] = [
+    report.endedByAlarm && {id: 'alarm'},
+    done < planned ? {id: 'planned-points', done, planned} : done === 0 && {id: 'no-points'},
+    Date.parse(report.endedAt) < Date.parse(report.startedAt) && {id: 'ends-before-start'},
+  ];
+  return [
+    ...ofTheRun.flatMap(gap => gap || []),
+    ...gapAt(
+      'repeated',
+      numbers.filter((_, at) => stepAfter(at) === 0),
+    ),
+    ...gapAt(
+      'skipped-after',
+      numbers.filter((_, at) => stepAfter(at) > 1),
+    ),
+    ...gapAt('no-duration', numbersOf(points.filter(hasNoDuration))),
+    ...gapAt('no-flow', numbersOf(points.filter(hasNoFlow))),
+  ];
+}
+
+export function pointVerdict(point: StoredPoint): Verdict {
+  if (isOutside(ratioOf(point))) return 'fail';
+  return !hasRatio(point) || hasNoDuration(point) || hasNoFlow(point) ? 'incomplete' : 'pass';
+}
+
+/** The plain mean of the ratios, like the whole-run ratio, is given only when every point has one. */
+export type Verification = Judgement & {meanPct?: number};
+
+/** Works from the velocities: an instrument's own ratio or verdict is never taken. */
+export function verify(report: StoredReport): Verification {
+  const rated = report.points.map(point => ({index: point.index, ratioPct: ratioOf(point)}));
+  const unrated = numbersOf(report.points.filter(point => !hasRatio(point)));
+  const allRated = rated.length > 0 && unrated.length === 0;
+  const sumPct = rated.reduce((sum, {ratioPct = 0}) => sum + ratioPct, 0);
+  const judgement = judgeRun({
+    points: rated,
+    wholePct: allRated ? wholeRunPct(report.points.filter(hasRatio)) : undefined,
+    gaps: [...gapsOf(report), ...gapAt('no-ratio', unrated)],
+    // An instrument writes a report only once the run is over.
+    finished: true,
+  });
+  return {...judgement, meanPct: allRated ? sumPct / rated.length : undefined};
 }

@@ -18,3 +18,13 @@ export function isIsokinetic(ratioPct: number | undefined): boolean {
 export function ratioDecimals(ratioPct: number): number {
   return decimalsApart(ratioPct, Object.values(ISOKINETIC_PCT), 1);
 }
+
+/** Σ v_nozzle·t / Σ v_duct·t · 100. 9 against 10 m/s for 60 s, then 22 against 20 m/s for 120 s, is 106 %. */
+export function wholeRunPct(
+  points: readonly {nozzleVelMs: number; ductVelMs: number; durationS: number}[],
+): number | undefined {
+  return isokineticPct(
+    points.reduce((sum, point) => sum + point.nozzleVelMs * point.durationS, 0),
+    points.reduce((sum, point) => sum + point.ductVelMs * point.durationS, 0),
+  );
+}

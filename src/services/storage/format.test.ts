@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import {startServices} from '..';
 import {calculations} from '../../../bench/data';
 import {assess} from '../records/assessment';
 import {readDraft} from '../records/readDraft';
@@ -18,7 +17,7 @@ const depths = ({plan}) => plan.points.filter(({line}) => line === 1).map(({dept
 describe('format 1', () => {
   test('opens whole, and is left as it was', async () => {
     const stored = device();
-    const {database} = await startServices(stored);
+    const database = await openDatabase(stored.store);
     expect(Object.keys(fixture.values).sort()).toEqual([
       'calculations',
       'ducts',
@@ -31,6 +30,8 @@ describe('format 1', () => {
     ]);
     for (const [key, {items}] of Object.entries(fixture.values)) {
       expect(items.length).toBeGreaterThan(0);
+      // Reports are migrated, and reports/format.test.ts follows them.
+      if (key === 'reports') continue;
       expect(database[key].state.getState()).toEqual({items, setAside: []});
     }
     expect(stored.values).toEqual(asTexts(fixture.values));

@@ -1,4 +1,5 @@
 import type {Migration} from './migration';
+import {reportsToReverify} from './reportsToReverify';
 
 /**
  * Each collection's steps, oldest first: the first turns a record of version 1 into one of version 2.
@@ -12,5 +13,5 @@ export const MIGRATIONS = {
   nozzles: [],
   preferences: [],
   instruments: [],
-  reports: [],
+  reports: [reportsToReverify],
 } satisfies Record<string, readonly Migration[]>;
