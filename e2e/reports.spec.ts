@@ -1,5 +1,7 @@
 import {expect} from '@playwright/test';
+import fixture from '../src/services/storage/testing/format-1.json';
 import {addInstrument, button, radio, row, seen, shared, shows, tab, test} from './app';
+import {putReportFile, putStored} from './storage';
 
 async function openStored(page, served) {
   await addInstrument(page, served.host);
@@ -89,4 +91,29 @@ test('a download that a restart cuts off is found failed', async ({page, served}
   await shows(page, 'The app was closed during the download.');
   await button(page, 'Retry').click();
   await expect(seen(page, 'verdict')).toHaveText('Isokinetic: pass');
+});
+
+test('a run stopped after its first point is Incomplete, also when 1.0.0 stored it as a pass', async ({
+  page,
+}) => {
+  const stored = fixture.values.reports.items[1];
+  const {file} = stored.copy;
+  const {report} = fixture.files[file];
+  const point = {...report.points[0], flowLmin: 23.5100002289, ductVelMs: 13.8400001526};
+  const cutShort = {...report, plannedPoints: 20, points: [point]};
+  const items = [{...stored, copy: {file, verdict: 'pass'}}];
+  await tab(page, 'Reports');
+  await putStored(page, 'reports', JSON.stringify({version: 1, items}));
+  await putReportFile(page, file, JSON.stringify({version: 1, report: cutShort}));
+  await page.reload();
+  await tab(page, 'Reports');
+  // 13.86 / 13.84
+  await expect(row(page, 'Midday run')).toContainText('Isokinetic: incompleteWhole run 100.1 %');
+
+  await row(page, 'Midday run').click();
+  await shows(page, 'The run has 1 of 20 planned points.');
+  await expect(seen(page, 'table-row')).toHaveAccessibleName(/Duct: 13.84 m.*Flow: 23.51 L/);
+  const csv = await shared(page, 'CSV, decimal comma');
+  expect(csv.name).toMatch(/-decimal-comma\.csv$/);
+  expect(csv.text).toContain('Verdict;Incomplete;');
 });

@@ -48,7 +48,7 @@ test('acceptance 3: density and velocity, shown and shared', async ({page}) => {
   await traverse(page);
   for (const text of ['0.834 kg/m³', '13.01 m/s', '5.71 mm', '7.11 mm']) await shows(page, text);
   expect((await shared(page, 'CSV, decimal comma')).text).toContain(
-    'Mean velocity in the duct;13,01;m/s',
+    'Mean velocity in the duct;"13,01";m/s',
   );
   expect((await shared(page, 'Plain text')).text).toContain(
     'Mean velocity in the duct | 13.01 | m/s',

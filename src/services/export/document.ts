@@ -46,8 +46,8 @@ export function toCsv(document: Document, form: CsvForm): string {
   const parts = form === 'comma' ? document() : withDecimalComma(document);
   const rows = parts.flatMap(part => [[part.title], ...part.rows, ['']]);
   const cells = rows.map(row => row.map(cell => csvCell(cell, form)));
-  // LibreOffice offers to split at commas, semicolons and tabs all at once.
-  const quotes = (cell: string): boolean => /[,;\t=]/.test(cell) && !/^-?\d+,\d+$/.test(cell);
+  // LibreOffice offers to split at commas, semicolons and tabs all at once, which would make two numbers of 13,14.
+  const quotes = (cell: string): boolean => /[,;\t=]/.test(cell);
   return BOM + Papa.unparse(cells, {delimiter: form === 'comma' ? ',' : ';', quotes});
 }
 

@@ -15,9 +15,9 @@ test('a failing ratio is never rounded up to the limit, and an instrument’s fi
   const csv = lines('isoStd', reportOf(pairs, {title: 'Kiln 1.5'}));
   expect(csv).toEqual(
     expect.arrayContaining([
-      '1;60;10;9,496;94,96;20;Fail',
+      '1;60;10;"9,496";"94,96";20;Fail',
       '2;60;0;1;–;20;Incomplete',
-      '3;60;10;10;100;20,123456;Pass',
+      '3;60;10;10;100;"20,123456";Pass',
       'Title;Kiln 1.5',
       'Serial;"=""0012"""',
       'Firmware;"=""2024.10"""',

@@ -1,7 +1,6 @@
 import {modelOf} from '../instruments/models';
 import type {Identity} from '../instruments/values';
 import {ratioDecimals} from '../sampling';
-import {plain} from '../text/numbers';
 import type {StoredPoint, StoredReport} from './file';
 import {ratioOf} from './verification';
 
@@ -18,10 +17,9 @@ export type Column = {
   derived?: boolean;
 };
 
-/** Two decimals, or three where the instrument gave more and they fit the column. */
+/** Two decimals, or three where the third says something and fits the column. */
 function fittingDecimals(value: number): number {
-  const given = plain(value).split('.')[1]?.length ?? 0;
-  return given > 2 && Math.abs(value) < 100 ? 3 : 2;
+  return Math.abs(value) < 100 && !value.toFixed(3).endsWith('0') ? 3 : 2;
 }
 
 const POINT_AND_TIME: Column[] = [
