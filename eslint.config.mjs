@@ -3,7 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/*.test.*', '**/testing/**', 'e2e/**'];
+const TESTS = ['**/*.test.*', '**/testing/**', 'e2e/**', 'integration/**'];
 
 const UNGUARDED_PRESSES = {
   name: 'react-native',
@@ -17,6 +17,24 @@ const UNGUARDED_PRESSES = {
   ],
   message: 'Use Button or Tappable from components/base, which drop double taps.',
 };
+
+// Browsers and Node have these, so no other check notices them.
+const NOT_ON_HERMES = 'Hermes, the JavaScript engine on phones, cannot be counted on for this.';
+const LACKING_GLOBALS = [
+  'crypto',
+  'Intl',
+  'Iterator',
+  'Temporal',
+  'FinalizationRegistry',
+  'Buffer',
+];
+const LACKING_PROPERTIES = [
+  {object: 'Array', property: 'fromAsync'},
+  ...LACKING_GLOBALS.map(property => ({object: 'globalThis', property})),
+  ...['toSorted', 'toLocaleString', 'toLocaleDateString', 'toLocaleTimeString'].map(property => ({
+    property,
+  })),
+];
 
 export default typescript.config(
   {ignores: ['dist', 'build', 'android', 'ios', 'test-results']},
@@ -34,6 +52,20 @@ export default typescript.config(
     files: ['App.tsx', 'src/**'],
     ignores: TESTS,
     rules: {'no-restricted-imports': ['error', {paths: [UNGUARDED_PRESSES]}]},
+  },
+  {
+    files: ['App.tsx', 'index.js', 'src/**'],
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...LACKING_GLOBALS.map(name => ({name, message: NOT_ON_HERMES})),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...LACKING_PROPERTIES.map(lacking => ({...lacking, message: NOT_ON_HERMES})),
+      ],
+    },
   },
   {
     files: ['**/*.{ts,tsx,mts}'],

@@ -5,6 +5,7 @@ import {
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useState, type ReactElement} from 'react';
+import {Platform} from 'react-native';
 import {useStore} from 'zustand';
 import {Button} from '../components/base/Button';
 import {Icon, type IconName} from '../components/base/Icon';
@@ -30,7 +31,11 @@ import {TabButton} from './TabButton';
 const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator();
 
-const strong = {fontFamily: fonts.strong, fontWeight: 'normal'} as const;
+// iOS picks a family's face by the weight. Elsewhere a weight would embolden the face once more.
+const strong = {
+  fontFamily: fonts.strong,
+  fontWeight: Platform.OS === 'ios' ? '600' : 'normal',
+} as const;
 const THEME = {
   dark: false,
   colors: {
@@ -41,7 +46,7 @@ const THEME = {
     border: colours.rule,
   },
   fonts: {
-    regular: {...strong, fontFamily: fonts.regular},
+    regular: {fontFamily: fonts.regular, fontWeight: 'normal'} as const,
     medium: strong,
     bold: strong,
     heavy: strong,

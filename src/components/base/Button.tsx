@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
-import {colours, hasLargeText, RADIUS, space, TARGET} from '../theme';
+import {colours, RADIUS, space, TARGET, useLargeText} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {steady} from './steady';
 import {Tappable} from './Tappable';
@@ -10,6 +10,8 @@ const INKS = {primary: 'inverse', secondary: 'accent', quiet: 'accent', danger: 
 
 export type ButtonProps = {
   label: string;
+  /** What a screen reader says, where the label alone is not enough. */
+  name?: string;
   onPress: () => void;
   kind?: keyof typeof INKS;
   icon?: IconName;
@@ -24,6 +26,7 @@ export type ButtonProps = {
 
 export const Button = steady(function Button({
   label,
+  name = label,
   onPress,
   kind = 'secondary',
   icon,
@@ -32,17 +35,19 @@ export const Button = steady(function Button({
   grow,
   repeats,
 }: ButtonProps): ReactElement {
+  const hasLargeText = useLargeText();
   const tone = disabled ? 'muted' : INKS[kind];
   return (
     <Tappable
       role="button"
-      aria-label={label}
+      aria-label={name}
       disabled={disabled}
       repeats={repeats}
       onPress={onPress}
       style={({pressed}) => [
         styles.button,
         styles[kind],
+        hasLargeText && styles.tight,
         iconOnly && styles.iconOnly,
         grow && styles.grow,
         disabled && kind !== 'quiet' && styles.disabled,
@@ -71,7 +76,7 @@ const styles = StyleSheet.create({
     minHeight: TARGET,
     minWidth: TARGET,
     maxWidth: '100%',
-    paddingHorizontal: hasLargeText ? space.s : space.l,
+    paddingHorizontal: space.l,
     paddingVertical: space.xs,
     borderRadius: RADIUS,
     borderWidth: 1.5,
@@ -85,6 +90,7 @@ const styles = StyleSheet.create({
   quiet: {borderColor: 'transparent'},
   danger: {backgroundColor: colours.surface, borderColor: colours.fail},
   disabled: {backgroundColor: colours.page, borderColor: colours.rule},
+  tight: {paddingHorizontal: space.s},
   iconOnly: {paddingHorizontal: 0},
   grow: {flexGrow: 1},
   pressed: {opacity: 0.65},

@@ -5,6 +5,7 @@ import {colours, RADIUS, space} from '../theme';
 import {Button, type ButtonProps} from './Button';
 import {Failure} from './Notice';
 import {Heading, Text} from './Text';
+import {useModalTurn} from './useModalTurn';
 
 type Props = {
   title: string;
@@ -25,11 +26,15 @@ export function Dialog({
   closeLabel = 'Cancel',
   onClose,
   children,
-}: Props): ReactElement {
+}: Props): ReactElement | null {
   const insets = useSafeAreaInsets();
+  if (!useModalTurn()) return null;
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, {paddingLeft: insets.left, paddingRight: insets.right}]}
+      >
         <View
           style={[
             styles.sheet,

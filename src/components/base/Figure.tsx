@@ -1,14 +1,17 @@
 import {memo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {space, textScale, type Tone} from '../theme';
+import {space, useTextScale, type Tone} from '../theme';
 import {Text} from './Text';
+
+const LEAST_WIDTH = 140;
 
 type Props = {label: string; value: string; tone?: Tone; testID?: string};
 
 /** A value under its label. */
 export const Figure = memo(function Figure({label, value, tone, testID}: Props): ReactElement {
+  const minWidth = LEAST_WIDTH * useTextScale();
   return (
-    <View accessible style={styles.figure}>
+    <View accessible style={[styles.figure, {minWidth}]}>
       <Text face="small" tone="muted">
         {label}
       </Text>
@@ -26,5 +29,5 @@ export function FigureGrid({children}: {children: ReactNode}): ReactElement {
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: space.m},
-  figure: {minWidth: 140 * textScale, maxWidth: '100%'},
+  figure: {maxWidth: '100%'},
 });

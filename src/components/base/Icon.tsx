@@ -31,7 +31,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import Wrench from 'lucide-react-native/icons/wrench';
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {textScale} from '../theme';
+import {useTextScale} from '../theme';
 
 const ICONS = {
   add: Plus,
@@ -70,14 +70,15 @@ export type IconName = keyof typeof ICONS;
 
 type Props = {name: IconName; colour: string; size?: number};
 
-const GROWTH = Math.min(textScale, 1.4);
+const MOST_GROWTH = 1.4;
 
 /** Decoration only: the words beside it carry the meaning. */
 export const Icon = memo(function Icon({name, colour, size = 22}: Props): ReactElement {
+  const growth = Math.min(useTextScale(), MOST_GROWTH);
   const Shape = ICONS[name];
   return (
     <View aria-hidden>
-      <Shape color={colour} size={size * GROWTH} />
+      <Shape color={colour} size={size * growth} />
     </View>
   );
 });

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {colours, hasLargeText, RADIUS, space, tints} from '../theme';
+import {colours, RADIUS, space, tints, useLargeText} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 
@@ -21,6 +21,7 @@ export function Notice({
   text,
   children,
 }: Props): ReactElement {
+  const hasLargeText = useLargeText();
   return (
     <View
       role={tone === 'fail' ? 'alert' : undefined}

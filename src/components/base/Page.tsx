@@ -2,7 +2,7 @@ import {HeaderHeightContext} from '@react-navigation/elements';
 import {useContext, useState, type ReactElement, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {colours, hasLargeText, space} from '../theme';
+import {colours, space, useLargeText} from '../theme';
 import {PageContext, PageController} from './pageController';
 
 type FrameProps = {
@@ -15,18 +15,21 @@ type FrameProps = {
 
 /** A screen whose content scrolls by itself, such as a list. */
 export function Frame({footer, inTab, children}: FrameProps): ReactElement {
-  const {bottom} = useSafeAreaInsets();
+  const hasLargeText = useLargeText();
+  const {bottom, left, right} = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
   const inset = inTab ? 0 : bottom;
   return (
-    <View style={[styles.frame, {paddingBottom: inset}]}>
+    <View style={[styles.frame, {paddingBottom: inset, paddingLeft: left, paddingRight: right}]}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={headerHeight}
         style={styles.fill}
       >
         <View style={styles.content}>{children}</View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, hasLargeText && styles.tight]}>{footer}</View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -69,8 +72,9 @@ const styles = StyleSheet.create({
   frame: {flex: 1, backgroundColor: colours.surface},
   fill: {flex: 1},
   content: {flex: 1, backgroundColor: colours.page},
+  tight: {paddingHorizontal: space.s},
   footer: {
-    paddingHorizontal: hasLargeText ? space.s : space.l,
+    paddingHorizontal: space.l,
     paddingVertical: space.s,
     gap: space.s,
     borderTopWidth: 1,

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {steady} from '../base/steady';
 import {Tappable} from '../base/Tappable';
 import {Text} from '../base/Text';
-import {colours, hasLargeText, RADIUS, space, TARGET} from '../theme';
+import {colours, RADIUS, space, TARGET, useLargeText} from '../theme';
 
 export type Option<T extends string> = {value: T; label: string};
 
@@ -25,6 +25,7 @@ function AnySegments<T extends string>({
   options,
   onChange,
 }: Props<T>): ReactElement {
+  const hasLargeText = useLargeText();
   const inColumn = stacked ?? (hasLargeText && !hideLabel);
   return (
     <View style={styles.segments}>

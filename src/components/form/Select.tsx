@@ -37,6 +37,7 @@ function OptionPicker<T extends string>({label, value, options, onChange}: Props
 function WheelPicker<T extends string>(props: Props<T>): ReactElement {
   const {label, value, options, onChange} = props;
   const [turnedTo, setTurnedTo] = useState<T>();
+  const chosen = options.find(option => option.value === value)?.label ?? 'Choose';
   const close = (): void => setTurnedTo(undefined);
   const choose = (): void => {
     close();
@@ -45,8 +46,9 @@ function WheelPicker<T extends string>(props: Props<T>): ReactElement {
   return (
     <>
       <Button
+        name={`${label}: ${chosen}`}
         icon="expand"
-        label={options.find(option => option.value === value)?.label ?? label}
+        label={chosen}
         onPress={() => setTurnedTo(value)}
       />
       {turnedTo !== undefined && (
@@ -62,6 +64,21 @@ function WheelPicker<T extends string>(props: Props<T>): ReactElement {
   );
 }
 
+/** Android's picker goes on showing a choice that was not taken, so it is then replaced by a new one. */
+function SpinnerPicker<T extends string>(props: Props<T>): ReactElement {
+  const [picked, setPicked] = useState<T>();
+  const [refusals, setRefusals] = useState(0);
+  if (picked !== undefined) {
+    setPicked(undefined);
+    if (picked !== props.value) setRefusals(refusals + 1);
+  }
+  const pick = (value: T): void => {
+    setPicked(value);
+    props.onChange(value);
+  };
+  return <OptionPicker key={refusals} {...props} onChange={pick} />;
+}
+
 function AnySelect<T extends string>(props: Props<T>): ReactElement {
   return (
     <View style={styles.select}>
@@ -70,7 +87,7 @@ function AnySelect<T extends string>(props: Props<T>): ReactElement {
         <WheelPicker {...props} />
       ) : (
         <View style={styles.box}>
-          <OptionPicker {...props} />
+          {Platform.OS === 'android' ? <SpinnerPicker {...props} /> : <OptionPicker {...props} />}
         </View>
       )}
     </View>

@@ -2,6 +2,7 @@ import {PixelRatio, type TextStyle} from 'react-native';
 import {browserTextScale} from './browserTextScale';
 
 export * from './colours';
+export * from './textSize';
 
 export const fonts = {regular: 'Inter-Regular', strong: 'Inter-SemiBold'} as const;
 export const space = {xs: 4, s: 8, m: 12, l: 16, xl: 24} as const;
