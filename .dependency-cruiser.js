@@ -32,7 +32,7 @@ module.exports = {
     forbid(
       'maths-runs-under-plain-node',
       {path: '^src/services/(sampling|en15259|text)/'},
-      {pathNot: '^src/services/(sampling|en15259|text)/'},
+      {pathNot: '^src/services/(sampling|en15259|text)/|node_modules/zod/'},
     ),
     forbid(
       'drawings-are-pure',

@@ -16,7 +16,7 @@ test('acceptance 5: 4 points become 8, and the change survives a restart', async
   await expect(button(page, 'View positions')).toBeVisible();
   await page.reload();
   await page.getByRole('button', {name: /Ø 1200 mm/}).click();
-  await expect(status(page)).toHaveText('Corrected');
+  await expect(status(page)).toHaveText('Corrected, geometry only');
   await expect(page.getByTestId('change')).toContainText('4 → 8');
 });
 

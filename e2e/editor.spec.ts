@@ -50,7 +50,7 @@ test('Save asks about an open proposal, and then about the outlet', async ({page
   await button(page, 'Apply them').click();
   await page.getByRole('dialog').getByRole('button', {name: 'No', exact: true}).click();
   await expect(button(page, 'View positions')).toBeVisible();
-  await expect(status(page)).toHaveText('Corrected');
+  await expect(status(page)).toHaveText('Corrected, geometry only');
 });
 
 test('a duct added from the editor is linked, and values that drift from it are pointed out', async ({

@@ -20,6 +20,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Ruler from 'lucide-react-native/icons/ruler';
 import Search from 'lucide-react-native/icons/search';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Square from 'lucide-react-native/icons/square';
@@ -46,6 +47,7 @@ const ICONS = {
   draft: PencilLine,
   expand: ChevronDown,
   fail: CircleX,
+  geometry: Ruler,
   info: Info,
   instruments: Gauge,
   libraries: LibraryBig,

@@ -1,28 +1,34 @@
-import {memo, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {describeChange, ruleTitle, sharedSpotNote, type Correction} from '../../services/en15259';
+import {
+  changeWords,
+  portsNeededNote,
+  sharedSpotNote,
+  spacingTables,
+  type ChangeWords,
+  type Correction,
+} from '../../services/en15259';
 import type {Plan, Section} from '../../services/sampling';
+import {Box} from '../base/Box';
 import {Notice} from '../base/Notice';
-import {Heading, Text} from '../base/Text';
-import {useFirstFew} from '../base/useFirstFew';
+import {Text} from '../base/Text';
 import {BeforeAfter} from '../diagram/BeforeAfter';
-import {colours, RADIUS, space} from '../theme';
+import {colours, space} from '../theme';
+import {SpacingTable} from './SpacingTable';
 
-type ChangeProps = {field: string; change: string; rule: string; reason: string};
-
-const Change = memo(function Change({field, change, rule, reason}: ChangeProps): ReactElement {
+function Change({subject, change, rule, reason}: ChangeWords): ReactElement {
   return (
     <View testID="change" style={styles.change}>
       <View style={styles.line}>
-        <Text face="strong">{field}</Text>
+        <Text face="strong">{subject}</Text>
         <Text face="figure" tone="accent">
           {change}
         </Text>
       </View>
-      <Text face="small" tone="muted">{`${rule}. ${reason}`}</Text>
+      <Text face="small" tone="muted">{`${rule}: ${reason}`}</Text>
     </View>
   );
-});
+}
 
 type Props = {
   title: string;
@@ -34,7 +40,7 @@ type Props = {
   children?: ReactNode;
 };
 
-/** Every change as old → new with its rule and reason, and the drawing of both plans. */
+/** Every change as old → new with its rule and reason, then both plans as a drawing and a table. */
 export function ChangeList({
   title,
   section,
@@ -43,38 +49,30 @@ export function ChangeList({
   corrections,
   children,
 }: Props): ReactElement {
-  const {shown, more} = useFirstFew(corrections, 'changes');
-  const note = sharedSpotNote(after);
+  const portsNote = portsNeededNote(section, after);
+  const spotNote = sharedSpotNote(after);
   return (
-    <View testID="change-list" style={styles.list}>
-      <Heading face="strong">{title}</Heading>
-      <BeforeAfter size={section} before={before} after={after} />
+    <Box accented title={title} testID="change-list">
+      {portsNote && <Notice tone="caution" text={portsNote} />}
       <View>
-        {shown.map(correction => (
+        {corrections.map(correction => (
           <Change
-            key={correction.field}
-            field={correction.field}
-            change={describeChange(correction)}
-            rule={ruleTitle(correction.rule)}
-            reason={correction.reason}
+            key={`${correction.field} ${correction.oldValue}`}
+            {...changeWords(correction, section)}
           />
         ))}
       </View>
-      {more}
-      {note && <Notice text={note} />}
+      <BeforeAfter size={section} before={before} after={after} />
+      {spacingTables(before, after).map(table => (
+        <SpacingTable key={table.title} {...table} />
+      ))}
+      {spotNote && <Notice text={spotNote} />}
       {children}
-    </View>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
-  list: {
-    padding: space.m,
-    gap: space.s,
-    borderRadius: RADIUS,
-    borderWidth: 2,
-    borderColor: colours.accent,
-  },
   change: {paddingVertical: 6, borderTopWidth: 1, borderColor: colours.rule},
   line: {
     flexDirection: 'row',

@@ -1,54 +1,54 @@
-import {useDeferredValue, type ReactElement, type ReactNode} from 'react';
-import {SCOPE_NOTE, type Finding, type Verdict} from '../../services/en15259';
-import {describeGrid, type Section} from '../../services/sampling';
+import type {ReactElement, ReactNode} from 'react';
+import {
+  isCorrectable,
+  isFailure,
+  portAdvice,
+  RULES,
+  SCOPE_NOTE,
+  type Finding,
+  type Verdict,
+} from '../../services/en15259';
+import type {Grid, Section} from '../../services/sampling';
 import {Text} from '../base/Text';
 import {FindingRow} from './FindingRow';
-import {Remedies, type RemedyActions} from './Remedies';
+import {LengthAdvice, type AdviceActions} from './LengthAdvice';
+import {VerdictLines} from './VerdictLines';
 
-type Props = RemedyActions & {
+type Props = AdviceActions & {
   section: Section;
+  grid: Grid;
   verdict: Verdict;
   onTakeOffer?: () => void;
-  /** Corrections, between the failures and the other rules. */
+  /** Corrections and the statement, between the failures and the other rules. */
   children?: ReactNode;
 };
+
+const isLength = ({rule}: Finding): boolean => RULES[rule].group === 'length';
 
 /** Every rule's outcome, failures first, with what can be done about them. */
 export function CompliancePanel({
   section,
+  grid,
   verdict,
-  onShareStatement,
   onAnswer,
+  onTakeDenser,
   onTakeOffer,
   children,
 }: Props): ReactElement {
-  const {findings} = verdict;
-  // The drawing and the long texts follow just after the outcomes, so that they never hold those up.
-  const {advice, statement} = useDeferredValue(verdict);
-  const laterSection = useDeferredValue(section);
-  const row = (finding: Finding): ReactElement => {
-    const offer = finding.outcome === 'not-checked' ? undefined : finding.offer;
-    return (
-      <FindingRow
-        key={finding.rule}
-        finding={finding}
-        offer={offer && describeGrid(section.shape, offer)}
-        onTakeOffer={onTakeOffer}
-      />
-    );
-  };
+  const advice = portAdvice(section, grid, verdict);
+  const failures = verdict.findings.filter(isFailure);
+  const rows = (findings: Finding[]): ReactElement[] =>
+    findings.map(finding => <FindingRow key={finding.rule} {...{finding, section, onTakeOffer}} />);
   return (
     <>
-      {findings.filter(finding => finding.outcome === 'fail').map(row)}
-      <Remedies
-        section={laterSection}
-        advice={advice}
-        statement={statement}
-        onShareStatement={onShareStatement}
-        onAnswer={onAnswer}
-      />
+      <VerdictLines standing={verdict} />
+      {rows(failures.filter(isLength))}
+      {advice && <LengthAdvice {...{section, advice, onAnswer, onTakeDenser}} />}
+      {rows(failures.filter(finding => !isLength(finding) && !isCorrectable(finding)))}
+      {rows(failures.filter(isCorrectable))}
       {children}
-      {findings.filter(finding => finding.outcome !== 'fail').map(row)}
+      {rows(verdict.findings.filter(({outcome}) => outcome === 'pass'))}
+      {rows(verdict.findings.filter(({outcome}) => outcome === 'not-checked'))}
       <Text face="small" tone="muted">
         {SCOPE_NOTE}
       </Text>

@@ -1,108 +1,71 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   describeFinding,
-  EXPLANATION_PARTS,
-  OUTCOME_WORDS,
+  outcomeWord,
+  RULES,
+  wordsOf,
+  type Explanation,
   type Finding,
 } from '../../services/en15259';
+import {describeGrid, type Section} from '../../services/sampling';
 import {Button} from '../base/Button';
-import {Icon} from '../base/Icon';
-import {steady} from '../base/steady';
+import {Disclosure} from '../base/Disclosure';
 import {Text} from '../base/Text';
-import {colours, hasLargeText, space} from '../theme';
+import {OUTCOME_INDENT, OutcomeLine} from './OutcomeLine';
 
-const LOOKS = {
-  pass: {tone: 'pass', icon: 'pass'},
-  fail: {tone: 'fail', icon: 'fail'},
-  'not-checked': {tone: 'muted', icon: 'notChecked'},
-} as const;
-
-const Title = memo(function Title({
-  title,
-  outcome,
-}: Pick<Finding, 'title' | 'outcome'>): ReactElement {
-  const {tone, icon} = LOOKS[outcome];
-  return (
-    <View style={styles.title}>
-      <Icon name={icon} colour={colours[tone]} />
-      <Text face="strong" style={styles.name}>
-        {title}
-      </Text>
-      <Text face="smallStrong" tone={tone}>
-        {OUTCOME_WORDS[outcome]}
-      </Text>
-    </View>
-  );
-});
-
-const Paragraph = memo(function Paragraph({
-  lead,
-  text,
-}: {
-  lead: string;
-  text: string;
-}): ReactElement {
+function Paragraph({lead, text}: {lead: string; text: string}): ReactElement {
   return (
     <Text face="small">
       <Text face="smallStrong">{lead}. </Text>
       {text}
     </Text>
   );
-});
+}
 
-/** One rule's outcome, measured against required, and its explanation if it cannot be corrected. */
-export const FindingRow = steady(function FindingRow({
-  finding,
-  offer,
-  onTakeOffer,
-}: {
-  finding: Finding;
-  /** A grid that would do better, in words. */
-  offer?: string;
-  onTakeOffer?: () => void;
-}): ReactElement {
-  const explanation =
-    finding.outcome === 'fail' && !finding.correctable ? finding.explanation : undefined;
-  const note = finding.outcome === 'not-checked' ? undefined : finding.note;
+function Reasons({matters, whyUncorrectable}: Explanation): ReactElement {
   return (
-    <View testID={`finding-${finding.rule}`} style={styles.finding}>
-      <Title title={finding.title} outcome={finding.outcome} />
+    <Disclosure label="Why this matters">
+      <Text face="small">{matters}</Text>
+      <Paragraph lead="Why the points cannot mend it" text={whyUncorrectable} />
+    </Disclosure>
+  );
+}
+
+type Props = {finding: Finding; section: Section; onTakeOffer?: () => void};
+
+/** One rule's outcome. A failure that stands leads with its shortfall and what to do. */
+export function FindingRow({finding, section, onTakeOffer}: Props): ReactElement {
+  const {rule, outcome, offer} = finding;
+  const {note, explanation} = wordsOf(finding, section);
+  return (
+    <View testID={`finding-${rule}`} style={styles.finding}>
+      <OutcomeLine title={RULES[rule].title} outcome={outcome} word={outcomeWord(finding)} />
       <View style={styles.body}>
-        <Text face="small" tone={finding.outcome === 'fail' ? 'text' : 'muted'}>
-          {describeFinding(finding)}
+        {explanation && (
+          <Text face="strong" tone="fail">
+            {explanation.shortfall}
+          </Text>
+        )}
+        <Text face="small" tone={outcome === 'fail' ? 'text' : 'muted'}>
+          {describeFinding(finding, section)}
         </Text>
         {note ? (
           <Text face="small" tone="caution">
             {note}
           </Text>
         ) : null}
-        {explanation && (
-          <>
-            <Text face="strong" tone="fail">
-              {explanation.shortfall}
-            </Text>
-            {EXPLANATION_PARTS.map(({part, lead}) => (
-              <Paragraph key={part} lead={lead} text={explanation[part]} />
-            ))}
-          </>
+        {explanation?.remedy ? <Paragraph lead="What to do" text={explanation.remedy} /> : null}
+        {offer && onTakeOffer && (
+          <Button label={`Use ${describeGrid(section.shape, offer)}`} onPress={onTakeOffer} />
         )}
-        {offer !== undefined && onTakeOffer && (
-          <Button label={`Use ${offer}`} onPress={onTakeOffer} />
-        )}
+        {explanation && <Reasons {...explanation} />}
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   finding: {gap: 2},
-  title: {
-    flexDirection: 'row',
-    flexWrap: hasLargeText ? 'wrap' : 'nowrap',
-    alignItems: 'center',
-    columnGap: space.s,
-  },
-  name: hasLargeText ? {width: '85%'} : {flex: 1},
-  body: {paddingLeft: hasLargeText ? 0 : 30, gap: 6},
+  body: {paddingLeft: OUTCOME_INDENT, gap: 6},
 });

@@ -1,28 +1,29 @@
-import {memo, type ReactElement, type ReactNode} from 'react';
-import {describeChange, sharedSpotNote} from '../../services/en15259';
+import type {ReactElement, ReactNode} from 'react';
+import {changeWords, sharedSpotNote} from '../../services/en15259';
 import type {Assessment} from '../../services/records/assessment';
-import type {TraverseGrid} from '../../services/records/calculation';
+import type {TraverseGrid} from '../../services/records/traverse';
 import {describeGrid} from '../../services/sampling';
 import {Notice} from '../base/Notice';
 
 /** The wall moves that a suggested plan comes with. */
-export const SuggestedMoves = memo(function SuggestedMoves({
-  assessment: {suggestedMoves, plan},
+export function SuggestedMoves({
+  assessment: {section, suggestedMoves, plan},
 }: {
   assessment: Assessment;
 }): ReactElement | null {
   if (suggestedMoves.length === 0) return null;
-  const moves = suggestedMoves
-    .map(move => `${move.field.toLowerCase()}, ${describeChange(move)}`)
-    .join('; ');
-  return (
-    <Notice text={`Already held clear of the wall: ${moves}. ${sharedSpotNote(plan) ?? ''}`} />
-  );
-});
+  const moves = suggestedMoves.map(move => {
+    const {subject, change} = changeWords(move, section);
+    return `${subject}: ${change}`;
+  });
+  const text = [...moves, sharedSpotNote(plan)].filter(Boolean).join('\n');
+  return <Notice title="Held clear of the wall" text={text} />;
+}
 
 type TraverseProps = {
   grid: TraverseGrid;
-  readings: readonly (string | number | null)[];
+  /** As text, blank where none was taken. */
+  readings: readonly string[];
   children?: ReactNode;
 };
 
@@ -30,7 +31,7 @@ export function EarlierTraverse({grid, readings, children}: TraverseProps): Reac
   return (
     <Notice
       title={`Earlier traverse, ${describeGrid(grid.shape, grid)}`}
-      text={`${readings.map(reading => String(reading ?? '') || '–').join('; ')} Pa`}
+      text={`Δp in Pa: ${readings.map(reading => reading.trim() || '–').join('; ')}`}
     >
       {children}
     </Notice>

@@ -1,28 +1,32 @@
 import type {ReactElement} from 'react';
-import {STATUS_WORDS, type Status, type Verdict} from '../../services/en15259';
+import {
+  isGeometryOnly,
+  statusLabel,
+  summaryOf,
+  type Standing,
+  type Status,
+} from '../../services/en15259';
 import {Badge, type BadgeProps} from '../base/Badge';
 import {Text} from '../base/Text';
 
-const LOOKS: Record<Status, Pick<BadgeProps, 'tone' | 'icon'>> = {
+type Look = Pick<BadgeProps, 'tone' | 'icon'>;
+
+const LOOKS: Record<Status, Look> = {
   draft: {tone: 'caution', icon: 'draft'},
   compliant: {tone: 'pass', icon: 'pass'},
-  corrected: {tone: 'accent', icon: 'corrected'},
+  corrected: {tone: 'pass', icon: 'corrected'},
   noncompliant: {tone: 'fail', icon: 'fail'},
 };
+const GEOMETRY_ONLY: Look = {tone: 'accent', icon: 'geometry'};
 
 /** The status, and under it what fails and what was not checked, cut to `lines` if given. */
-export function StatusBadge({
-  verdict: {status, summary},
-  lines,
-}: {
-  verdict: Verdict;
-  lines?: number;
-}): ReactElement {
+export function StatusBadge({verdict, lines}: {verdict: Standing; lines?: number}): ReactElement {
+  const look = isGeometryOnly(verdict) ? GEOMETRY_ONLY : LOOKS[verdict.status];
   return (
     <>
-      <Badge testID="status" label={STATUS_WORDS[status]} {...LOOKS[status]} />
+      <Badge testID="status" label={statusLabel(verdict)} {...look} />
       <Text face="small" tone="muted" numberOfLines={lines}>
-        {summary}
+        {summaryOf(verdict)}
       </Text>
     </>
   );

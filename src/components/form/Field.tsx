@@ -28,7 +28,6 @@ export type FieldProps<Id extends string> = {
   next?: string;
   /** What the Done key does in a field without a next one. */
   onDone?: () => void;
-  onBlur?: () => void;
   /** Makes it a short figure beside its label, even when empty. Without it, a full line of text. */
   unit?: string;
   /** Leaves the unit out of the box, for text that states one itself. */
@@ -37,7 +36,7 @@ export type FieldProps<Id extends string> = {
   echo?: string;
 } & Pick<
   TextInputProps,
-  'keyboardType' | 'autoFocus' | 'autoCapitalize' | 'placeholder' | 'secureTextEntry'
+  'keyboardType' | 'autoFocus' | 'autoCapitalize' | 'placeholder' | 'secureTextEntry' | 'multiline'
 >;
 
 function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
@@ -51,7 +50,6 @@ function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
     hint,
     next,
     onDone,
-    onBlur,
     unit,
     hideUnit,
     echo,
@@ -92,7 +90,7 @@ function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
             isWrong && styles.wrong,
           ]}
         >
-          <View style={styles.slot}>
+          <View style={[styles.slot, input.multiline && styles.tall]}>
             <TextInput
               {...input}
               ref={register}
@@ -105,7 +103,7 @@ function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
               placeholderTextColor={colours.muted}
               returnKeyType={next ? 'next' : 'done'}
               submitBehavior={next ? 'submit' : 'blurAndSubmit'}
-              style={[styles.input, isFigure && styles.figure]}
+              style={[styles.input, isFigure && styles.figure, input.multiline && styles.lines]}
               onChangeText={text => {
                 setTouched(true);
                 onChange(text);
@@ -118,7 +116,6 @@ function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
               onBlur={() => {
                 setFocused(false);
                 page?.keepInView(null);
-                onBlur?.();
               }}
             />
           </View>
@@ -184,6 +181,8 @@ const styles = StyleSheet.create({
   wrong: {borderColor: colours.fail},
   // The input takes its size from the slot, so typing in it does not lay the page out again.
   slot: {flex: 1, height: Math.max(TARGET, LINE * textScale)},
+  tall: {height: 4 * LINE * textScale},
+  lines: {paddingVertical: space.s, textAlignVertical: 'top'},
   input: {
     ...bodyFace,
     position: 'absolute',

@@ -22,21 +22,13 @@ type Props = {
   form: SectionForm;
   problems: Problems;
   onEdit: (edit: (form: SectionForm) => SectionForm) => void;
-  onBlur?: () => void;
   autoFocus?: boolean;
   /** Goes under the downstream length. */
   question?: ReactNode;
 };
 
 /** The duct's shape, size, straight run and ports. */
-export function SectionFields({
-  form,
-  problems,
-  onEdit,
-  onBlur,
-  autoFocus,
-  question,
-}: Props): ReactElement {
+export function SectionFields({form, problems, onEdit, autoFocus, question}: Props): ReactElement {
   const field = (id: SectionField, hint: string, next?: SectionField): ReactElement => (
     <NumberField<SectionField>
       key={id}
@@ -47,7 +39,6 @@ export function SectionFields({
       problem={form.endsAtOutlet && id === 'distanceToOutletMm' ? undefined : problems.get(id)}
       autoFocus={autoFocus && id === 'diameterMm'}
       onChange={text => onEdit(old => typeInSection(old, id, text))}
-      onBlur={onBlur}
     />
   );
   const isAnswered =

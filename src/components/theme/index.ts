@@ -29,6 +29,7 @@ export const faces = {
   smallStrong: face(14, 20, fonts.strong),
   figure: {...face(18, 24, fonts.strong), fontVariant: ['tabular-nums']},
   cell: {...face(15, 22, fonts.regular), fontVariant: ['tabular-nums']},
+  cellStrong: {...face(15, 22, fonts.strong), fontVariant: ['tabular-nums']},
   display: {...face(26, 32, fonts.strong), fontVariant: ['tabular-nums']},
   hero: {...face(44, 50, fonts.strong), fontVariant: ['tabular-nums']},
 } satisfies Record<string, TextStyle>;

@@ -3,26 +3,24 @@ import {NumberField} from '../../components/form/NumberField';
 import type {ConditionField} from '../../services/records/calculation';
 import type {Draft} from '../../services/records/draft';
 import type {Problems} from '../../services/records/form';
-import type {Edit} from './useDraft';
+import type {Dispatch} from './useDraft';
 
-export type ConditionProps = {conditions: Draft['conditions']; problems: Problems; edit: Edit};
+export type ConditionProps = {
+  conditions: Draft['conditions'];
+  problems: Problems;
+  dispatch: Dispatch;
+};
 
 type Props = ConditionProps & {field: ConditionField; next?: ConditionField; hint?: string};
 
-export function ConditionInput({
-  conditions,
-  problems,
-  edit,
-  field,
-  next,
-  hint,
-}: Props): ReactElement {
+export function ConditionInput({conditions, problems, dispatch, ...input}: Props): ReactElement {
+  const {field} = input;
   return (
     <NumberField<ConditionField>
-      {...{field, next, hint}}
+      {...input}
       value={conditions[field]}
       problem={problems.get(field)}
-      onChange={text => edit(old => ({...old, conditions: {...old.conditions, [field]: text}}))}
+      onChange={text => dispatch({type: 'typeCondition', field, text})}
     />
   );
 }

@@ -3,22 +3,35 @@ import {Button, ButtonRow} from '../../components/base/Button';
 import {Notice} from '../../components/base/Notice';
 import {Text} from '../../components/base/Text';
 import {ChangeList} from '../../components/check/ChangeList';
-import {withCorrectionUndone, withProposalAccepted} from '../../services/records/edits';
-import {sameGrid} from '../../services/sampling';
-import type {DraftProps} from './useDraft';
+import {correct, isCorrectable, portsNeededNote, type Proposal} from '../../services/en15259';
+import type {Assessment} from '../../services/records/assessment';
+import {readingsAfter} from '../../services/records/readingNotices';
+import type {Dispatch} from './useDraft';
+
+type Props = {assessment: Assessment; proposal?: Proposal; dispatch: Dispatch};
+
+const STAYS_NONCOMPLIANT = 'The section stays noncompliant whatever is done to the points.';
+
+function Offer({assessment: {section, plan, verdict}, dispatch}: Props): ReactElement {
+  const propose = (): void => dispatch({type: 'propose'});
+  if (verdict.status !== 'noncompliant')
+    return (
+      <Button kind="primary" icon="corrected" label="Correct automatically" onPress={propose} />
+    );
+  const portsNote = portsNeededNote(section, correct(section, plan).plan);
+  return (
+    <>
+      <Text face="small">{[portsNote, STAYS_NONCOMPLIANT].filter(Boolean).join(' ')}</Text>
+      <Button label="Correct the points only" onPress={propose} />
+    </>
+  );
+}
 
 /** The offer to correct, the proposal, or the accepted changes. */
-export function Corrections({
-  state: {assessment, proposal},
-  edit,
-}: Omit<DraftProps, 'draft'>): ReactElement | null {
-  if (!assessment) return null;
-  const {section, plan, before, corrections, readings, verdict} = assessment;
-  const propose = (proposing: boolean) => () => edit(old => ({...old, proposing}));
-  const caveat = verdict.mendable === 'some' && (
-    <Text face="small">The section stays noncompliant when the points are corrected.</Text>
-  );
+export function Corrections({assessment, proposal, dispatch}: Props): ReactElement | null {
+  const {section, plan, before, corrections, verdict} = assessment;
   if (proposal) {
+    const readings = readingsAfter(assessment, proposal);
     return (
       <ChangeList
         title="Proposed changes"
@@ -27,49 +40,25 @@ export function Corrections({
         after={proposal.plan}
         corrections={proposal.corrections}
       >
-        {readings.length > 0 && (
-          <Notice
-            text={
-              sameGrid(plan, proposal.plan)
-                ? 'Moved points keep their readings.'
-                : 'The new points start blank. Your readings are kept as an earlier traverse.'
-            }
-          />
-        )}
-        {caveat}
+        {readings && <Notice text={readings} />}
+        {verdict.status === 'noncompliant' && <Text face="small">{STAYS_NONCOMPLIANT}</Text>}
         <ButtonRow>
-          <Button grow kind="primary" label="Accept" onPress={() => edit(withProposalAccepted)} />
-          <Button grow label="Discard" onPress={propose(false)} />
+          <Button
+            grow
+            kind="primary"
+            label="Accept"
+            onPress={() => dispatch({type: 'acceptProposal'})}
+          />
+          <Button grow label="Discard" onPress={() => dispatch({type: 'discardProposal'})} />
         </ButtonRow>
       </ChangeList>
     );
   }
-  if (verdict.mendable === 'all')
-    return (
-      <Button
-        kind="primary"
-        icon="corrected"
-        label="Correct automatically"
-        onPress={propose(true)}
-      />
-    );
-  if (caveat)
-    return (
-      <>
-        {caveat}
-        <Button label="Correct the points only" onPress={propose(true)} />
-      </>
-    );
+  if (verdict.findings.some(isCorrectable)) return <Offer {...{assessment, dispatch}} />;
   if (corrections.length === 0) return null;
   return (
-    <ChangeList
-      title="Corrections applied"
-      section={section}
-      before={before}
-      after={plan}
-      corrections={corrections}
-    >
-      <Button icon="undo" label="Undo" onPress={() => edit(withCorrectionUndone)} />
+    <ChangeList title="Corrections applied" after={plan} {...{section, before, corrections}}>
+      <Button icon="undo" label="Undo" onPress={() => dispatch({type: 'undoCorrection'})} />
     </ChangeList>
   );
 }

@@ -3,9 +3,8 @@ import {Button} from '../../components/base/Button';
 import {Panel} from '../../components/base/Panel';
 import {OutletQuestion} from '../../components/check/OutletQuestion';
 import {SectionFields} from '../../components/form/SectionFields';
-import {OUTLET_QUESTION_REASON, verdictAwaitsRunEnd} from '../../services/en15259';
+import {OUTLET_QUESTION_REASON, relocation, verdictAwaitsRunEnd} from '../../services/en15259';
 import {isSameSection} from '../../services/records/duct';
-import {settled, withAnswer, withLibraryDuct, withSection} from '../../services/records/edits';
 import type {Section} from '../../services/sampling';
 import {useServices} from '../shared/services';
 import {useRecord} from '../shared/useRecord';
@@ -18,32 +17,31 @@ type Props = DraftProps & {autoFocus: boolean; onAddDuct: (id: string, section?:
 
 export function DuctPanel({
   draft,
-  state: {section, assessment, problems},
-  edit,
+  state: {section, problems},
+  dispatch,
   autoFocus,
   onAddDuct,
 }: Props): ReactElement {
   const {ducts} = useServices().database;
   const inLibrary = useRecord(ducts, draft.duct?.libraryId);
   const newDuctId = useNewItem(ducts, ({id, name}) =>
-    edit(old => ({...old, duct: {libraryId: id, name}})),
+    dispatch({type: 'set', values: {duct: {libraryId: id, name}}}),
   );
-  const asksHere =
-    assessment && !assessment.verdict.advice && verdictAwaitsRunEnd(assessment.section);
+  // Where a length fails, the question is asked with the advice that it would change.
+  const asksHere = section && !relocation(section) && verdictAwaitsRunEnd(section);
   return (
     <Panel title="Duct">
-      <DuctPicker draft={draft} edit={edit} />
+      <DuctPicker draft={draft} dispatch={dispatch} />
       <SectionFields
         form={draft.section}
         problems={problems}
-        onEdit={change => edit(old => withSection(old, change(old.section)))}
-        onBlur={() => edit(settled)}
+        onEdit={change => dispatch({type: 'changeSection', change})}
         autoFocus={autoFocus}
         question={
           asksHere && (
             <OutletQuestion
               reason={OUTLET_QUESTION_REASON}
-              onAnswer={answer => edit(old => withAnswer(old, answer))}
+              onAnswer={endsAtOutlet => dispatch({type: 'answerOutlet', endsAtOutlet})}
             />
           )
         }
@@ -51,7 +49,7 @@ export function DuctPanel({
       {inLibrary && section && !isSameSection(section, inLibrary.section) && (
         <LibraryDiffers
           text={`These values differ from “${inLibrary.name}” in the library.`}
-          onTake={() => edit(old => withLibraryDuct(old, inLibrary))}
+          onTake={() => dispatch({type: 'takeDuct', duct: inLibrary})}
         />
       )}
       {!draft.duct && (

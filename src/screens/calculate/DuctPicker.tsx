@@ -1,8 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {Dialog} from '../../components/base/Dialog';
 import {Select} from '../../components/form/Select';
-import {hasMeasurements, withLibraryDuct, withoutMeasurements} from '../../services/records/edits';
 import type {Duct} from '../../services/records/library';
+import {hasMeasurements} from '../../services/records/measurements';
 import {useServices} from '../shared/services';
 import {useRecords} from '../shared/useRecord';
 import {NONE, useLibraryOptions} from './useLibraryOptions';
@@ -10,19 +10,19 @@ import type {DraftProps} from './useDraft';
 
 const nameOf = (duct: Duct): string => duct.name;
 
-export function DuctPicker({draft, edit}: Omit<DraftProps, 'state'>): ReactElement | null {
+export function DuctPicker({draft, dispatch}: Omit<DraftProps, 'state'>): ReactElement | null {
   const {ducts} = useServices().database;
   const items = useRecords(ducts);
   const {options, value} = useLibraryOptions(items, nameOf, 'Entered here', draft.duct);
   const [asked, setAsked] = useState<Duct>();
   if (options.length === 1) return null;
-  const take = (duct: Duct, clear: boolean): void => {
+  const take = (duct: Duct, clearMeasurements: boolean): void => {
     setAsked(undefined);
-    edit(old => withLibraryDuct(clear ? withoutMeasurements(old) : old, duct));
+    dispatch({type: 'takeDuct', duct, clearMeasurements});
   };
   const pick = (id: string): void => {
     const duct = ducts.find(id);
-    if (id === NONE) edit(old => ({...old, duct: undefined}));
+    if (id === NONE) dispatch({type: 'set', values: {duct: undefined}});
     else if (duct && hasMeasurements(draft)) setAsked(duct);
     else if (duct) take(duct, false);
   };

@@ -1,45 +1,40 @@
-import {useDeferredValue, useEffect, useRef, useState, type ReactElement} from 'react';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
 import type {ViewInstance} from 'react-native';
 import {Failure} from '../../components/base/Notice';
 import {Page, usePageController} from '../../components/base/Page';
 import {Panel} from '../../components/base/Panel';
-import {Text} from '../../components/base/Text';
-import {CompliancePanel} from '../../components/check/CompliancePanel';
 import {StatusBadge} from '../../components/check/StatusBadge';
 import {Field} from '../../components/form/Field';
 import {SaveBar} from '../../components/form/SaveBar';
 import {hasLargeText} from '../../components/theme';
 import type {StackProps} from '../../navigation/routes';
-import type {Draft} from '../../services/records/draft';
-import {hasFlowReadings, settled, withAnswer, withGridForm} from '../../services/records/edits';
+import {openQuestion} from '../../services/records/draftChanges';
+import {reduceDraft, type Edit} from '../../services/records/edits';
 import {readDraft} from '../../services/records/readDraft';
 import {stamp} from '../../services/records/stamps';
 import {useServices} from '../shared/services';
 import {useAction} from '../shared/useAction';
 import {useLeaveGuard} from '../shared/useLeaveGuard';
-import {Corrections} from './Corrections';
+import {CheckPanel} from './CheckPanel';
 import {DuctPanel} from './DuctPanel';
 import {GasPanel} from './GasPanel';
 import {NozzlePanel} from './NozzlePanel';
 import {PointsPanel} from './PointsPanel';
 import {ReadingsPanel} from './ReadingsPanel';
-import {SaveQuestion} from './SaveQuestion';
+import {SaveQuestions} from './SaveQuestions';
 import {useDraft} from './useDraft';
-import {useShareStatement} from './useShareStatement';
 
 const UNKEPT = 'This form could not be stored, so it would not survive a restart.';
 
 export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>): ReactElement {
   const {database, editorKeeper} = useServices();
-  const {changed, unkept, ...editing} = useDraft(params.opened, params.resumed);
-  const {draft, state, edit} = editing;
+  const {opened} = params;
+  const {changed, unkept, ...editing} = useDraft(opened, params.resumed);
+  const {draft, state, dispatch} = editing;
   const {assessment, problems} = state;
-  // The verdict is drawn first, and the figures at the foot of the page just after it.
-  const results = useDeferredValue(state.results);
   const page = usePageController();
   const checkPanel = useRef<ViewInstance>(null);
   const saving = useAction();
-  const statement = useShareStatement(draft.name);
   const [asking, setAsking] = useState(false);
   const [saved, setSaved] = useState(false);
   const guard = useLeaveGuard(changed && !saved);
@@ -48,28 +43,29 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
     if (saved) navigation.popTo('Result', {id: draft.id});
   }, [saved, navigation, draft.id]);
 
-  const save = (next: Draft, unanswered = false): void => {
-    const read = readDraft(next, database.nozzles.items);
-    const {calculation} = read;
-    const mustAsk =
-      Boolean(read.proposal) || (read.assessment?.verdict.heldForAnswer === true && !unanswered);
-    edit(() => ({...next, proposing: Boolean(read.proposal)}));
-    setAsking(mustAsk);
-    if (mustAsk || !calculation) return;
+  const save = (answers: Edit[]): void => {
+    setAsking(false);
+    answers.forEach(dispatch);
+    const {calculation} = readDraft(answers.reduce(reduceDraft, draft), database.nozzles.items);
+    if (!calculation) return;
     saving.run('Not saved.', async () => {
       await database.calculations.save({...calculation, ...stamp(calculation)});
+      const {basis} = calculation;
+      // The calculation is safe by now, and a basis that is not remembered is only asked for again.
+      if (basis && basis !== opened.basis)
+        await database.preferences.save({id: 'preferences', basis}).catch(() => undefined);
       await editorKeeper.forget();
       setSaved(true);
     });
   };
 
-  const inputs = {conditions: draft.conditions, problems, edit};
+  const inputs = {conditions: draft.conditions, problems, dispatch};
   const footer = (
     <SaveBar
       problem={[...problems.values()][0]}
-      failure={saving.failure ?? statement.failure}
+      failure={saving.failure}
       busy={saving.busy}
-      onSave={() => save(draft)}
+      onSave={() => (openQuestion(state) ? setAsking(true) : save([]))}
       onShowProblem={field => page.focus(field)}
       onPress={() => page.scrollTo(checkPanel.current)}
     >
@@ -84,31 +80,15 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
         onAddDuct={(id, section) => navigation.navigate('Duct', {id, section})}
       />
       <PointsPanel {...editing} />
-      <ReadingsPanel {...editing} startsOpen={hasFlowReadings(draft)} />
-      <Panel ref={checkPanel} title="EN 15259 check">
-        {assessment ? (
-          <CompliancePanel
-            section={assessment.section}
-            verdict={assessment.verdict}
-            onShareStatement={statement.share}
-            onAnswer={answer => edit(old => withAnswer(old, answer))}
-            onTakeOffer={() => edit(old => settled(withGridForm(old, undefined)))}
-          >
-            <Corrections state={state} edit={edit} />
-          </CompliancePanel>
-        ) : (
-          <Text tone="muted">
-            The verdict appears once the entries above are complete and valid.
-          </Text>
-        )}
-      </Panel>
+      <ReadingsPanel {...editing} />
+      <CheckPanel {...editing} ref={checkPanel} />
       <Panel>
         <Field
           field="name"
           label="Name"
           value={draft.name}
           problem={problems.get('name')}
-          onChange={name => edit(old => ({...old, name}))}
+          onChange={name => dispatch({type: 'typeName', name})}
         />
         <Failure text={unkept ? UNKEPT : undefined} />
       </Panel>
@@ -117,8 +97,14 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
         pitot={draft.pitot}
         onAddPitot={id => navigation.navigate('Pitot', {id})}
       />
-      <NozzlePanel {...inputs} basis={draft.basis} nozzle={draft.nozzle} results={results} />
-      {asking && <SaveQuestion draft={draft} onSave={save} onClose={() => setAsking(false)} />}
+      <NozzlePanel
+        {...inputs}
+        basis={draft.basis}
+        nozzle={draft.nozzle}
+        results={state.results}
+        onAddNozzle={() => navigation.navigate('Nozzle', {})}
+      />
+      {asking && <SaveQuestions draft={draft} onAnswered={save} onClose={() => setAsking(false)} />}
       {guard}
     </Page>
   );

@@ -5,8 +5,8 @@ import {steady} from '../../components/base/steady';
 import {Text} from '../../components/base/Text';
 import {Select} from '../../components/form/Select';
 import type {PitotCopy} from '../../services/records/calculation';
-import {copyOfPitot} from '../../services/records/edits';
 import {describePitot, KP_FORMULA, type Pitot} from '../../services/records/library';
+import {copyOfPitot, samePitot} from '../../services/records/libraryCopies';
 import {useServices} from '../shared/services';
 import {useRecord, useRecords} from '../shared/useRecord';
 import {ConditionInput, type ConditionProps} from './ConditionInput';
@@ -27,7 +27,7 @@ export const GasPanel = steady(function GasPanel({
   const choice = useLibraryOptions(useRecords(pitots), nameOf, 'Not chosen', pitot);
   const inLibrary = useRecord(pitots, pitot?.libraryId);
   const take = (taken?: Pitot): void =>
-    inputs.edit(old => ({...old, pitot: taken && copyOfPitot(taken)}));
+    inputs.dispatch({type: 'set', values: {pitot: taken && copyOfPitot(taken)}});
   const newPitotId = useNewItem(pitots, take);
   const pick = (id: string): void => {
     const picked = pitots.find(id);
@@ -37,7 +37,7 @@ export const GasPanel = steady(function GasPanel({
     <Panel title="Pitot and gas">
       <Select label="Pitot" {...choice} onChange={pick} />
       {pitot && <Text face="small" tone="muted">{`${describePitot(pitot)}. ${KP_FORMULA}`}</Text>}
-      {pitot && inLibrary && describePitot(inLibrary) !== describePitot(pitot) && (
+      {pitot && inLibrary && !samePitot(inLibrary, pitot) && (
         <LibraryDiffers
           text={`The library now has: ${describePitot(inLibrary)}.`}
           onTake={() => take(inLibrary)}

@@ -1,11 +1,13 @@
-import {useDeferredValue, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {Button} from '../../components/base/Button';
+import {Notice} from '../../components/base/Notice';
 import {Panel} from '../../components/base/Panel';
 import {SuggestedMoves} from '../../components/check/PlanNotices';
 import {NumberField} from '../../components/form/NumberField';
 import {Segments} from '../../components/form/Segments';
 import {gridForm, type GridForm} from '../../services/records/draft';
-import {settled, withGridForm} from '../../services/records/edits';
+import {correctionSetAside} from '../../services/records/readingNotices';
+import {ReadingNotices} from './ReadingNotices';
 import type {DraftProps} from './useDraft';
 
 const LINES = [
@@ -13,21 +15,16 @@ const LINES = [
   {value: '1', label: 'One line'},
 ];
 
-export function PointsPanel({
-  draft,
-  state: {grid, problems, assessment},
-  edit,
-}: DraftProps): ReactElement {
-  const later = useDeferredValue(assessment);
+export function PointsPanel({draft, state, dispatch}: DraftProps): ReactElement {
+  const {grid, problems, assessment} = state;
   const {shape} = draft.section;
   const byHand = draft.grids[shape];
   const shown = byHand ?? (grid ? gridForm(shape, grid) : {lines: '', points: ''});
   const form = shape === 'circular' && !byHand ? {...shown, lines: '2'} : shown;
-  const set = (part: Partial<GridForm>): void => edit(old => withGridForm(old, {...form, ...part}));
-  const setLines = (lines: string): void => {
-    const points = grid ? String(Number(lines) * Math.max(grid.pointsPerLine, 2)) : form.points;
-    edit(old => settled(withGridForm(old, {lines, points})));
-  };
+  const set = (part: Partial<GridForm>): void =>
+    dispatch({type: 'typeGrid', form: {...form, ...part}});
+  const setLines = (lines: string): void =>
+    set({lines, ...(grid && {points: String(Number(lines) * Math.max(grid.pointsPerLine, 2))})});
   const field = (id: 'points' | 'lines' | 'pointsPerLine', part: keyof GridForm): ReactElement => (
     <NumberField
       key={id}
@@ -36,9 +33,9 @@ export function PointsPanel({
       value={form[part]}
       problem={problems.get(id)}
       onChange={text => set({[part]: text})}
-      onBlur={() => edit(settled)}
     />
   );
+  const setAside = correctionSetAside(draft, state);
   return (
     <Panel title="Sampling plan">
       {shape === 'circular'
@@ -57,10 +54,12 @@ export function PointsPanel({
         <Button
           kind="quiet"
           label="Use the suggested points"
-          onPress={() => edit(old => settled(withGridForm(old, undefined)))}
+          onPress={() => dispatch({type: 'followSuggestion'})}
         />
       )}
-      {later && <SuggestedMoves assessment={later} />}
+      <ReadingNotices {...{draft, state, dispatch}} />
+      {setAside && <Notice text={setAside} />}
+      {assessment && <SuggestedMoves assessment={assessment} />}
     </Panel>
   );
 }

@@ -2,11 +2,11 @@ import {useContext, useEffect, useState, type ReactElement} from 'react';
 import {Button, ButtonRow} from '../../components/base/Button';
 import {PageContext} from '../../components/base/pageController';
 import {Text} from '../../components/base/Text';
-import {NumberField} from '../../components/form/NumberField';
-import type {TraverseGrid} from '../../services/records/calculation';
-import {readingTexts, withReading} from '../../services/records/edits';
+import {describePlace} from '../../services/records/positions';
+import {traverseOn, type TraverseGrid} from '../../services/records/traverse';
 import {readingField, readingPosition} from '../../services/records/readDraft';
 import {MOST_POINTS_ON_A_DIAMETER, pointCount} from '../../services/sampling';
+import {ReadingField} from './ReadingField';
 import type {DraftProps} from './useDraft';
 
 /** Every circular plan fits. A denser grid is shown a line at a time. */
@@ -15,8 +15,8 @@ const MOST_AT_ONCE = 2 * MOST_POINTS_ON_A_DIAMETER;
 /** The Δp fields. Next on a line's last point moves on to the following line. */
 export function Readings({
   draft,
-  state: {problems, assessment},
-  edit,
+  state: {problems, section, plan},
+  dispatch,
   grid,
 }: DraftProps & {grid: TraverseGrid}): ReactElement {
   const {lines, pointsPerLine} = grid;
@@ -26,29 +26,27 @@ export function Readings({
   useEffect(
     () =>
       page?.whenAbsent(field => {
-        const position = readingPosition(field);
+        const position = readingPosition(grid, field);
         if (position !== undefined) showLine(Math.floor(position / pointsPerLine));
       }),
-    [page, pointsPerLine],
+    [page, grid, pointsPerLine],
   );
   const isPaged = count > MOST_AT_ONCE;
   const line = isPaged ? Math.min(wantedLine, lines - 1) : 0;
-  const texts = readingTexts(draft, grid);
+  const texts = traverseOn(draft.traverses, grid)?.rows.map(row => row.deltaPPa);
   const reading = (_: unknown, place: number): ReactElement => {
     const position = line * pointsPerLine + place;
-    const field = readingField(position);
-    const point = assessment?.plan.points[position];
+    const field = readingField(grid, position);
+    const point = plan?.points[position];
     return (
-      <NumberField
-        key={field}
-        field={field}
-        quantity="deltaPPa"
+      <ReadingField
+        key={position}
+        {...{grid, position, dispatch}}
         label={`Δp ${position + 1}`}
-        hint={`Line ${Math.floor(position / pointsPerLine) + 1}${point ? `, ${point.depthMm} mm` : ''}`}
-        value={texts?.[position] ?? ''}
+        hint={section && point && describePlace(section, point)}
+        text={texts?.[position] ?? ''}
         problem={problems.get(field)}
-        next={position + 1 < count ? readingField(position + 1) : 'swirlDeg'}
-        onChange={text => edit(old => withReading(old, grid, position, text))}
+        next={position + 1 < count ? readingField(grid, position + 1) : 'swirlDeg'}
       />
     );
   };

@@ -1,12 +1,11 @@
 import {useState, type ReactElement} from 'react';
-import {Button} from '../../components/base/Button';
 import {FoldingPanel} from '../../components/base/Panel';
-import {EarlierTraverse} from '../../components/check/PlanNotices';
 import {NumberField} from '../../components/form/NumberField';
 import {Segments} from '../../components/form/Segments';
-import {sameTraverseGrid} from '../../services/records/assessment';
-import {settled, withGrid} from '../../services/records/edits';
-import {readingPosition} from '../../services/records/readDraft';
+import {hasFlowReadings} from '../../services/records/measurements';
+import {isReadingField, readingField} from '../../services/records/readDraft';
+import {sameTraverseGrid} from '../../services/records/traverse';
+import {EarlierReadings} from './EarlierReadings';
 import {Readings} from './Readings';
 import type {DraftProps} from './useDraft';
 
@@ -17,49 +16,40 @@ const REVERSE = [
 ];
 
 /** Above the check, so that the verdict growing and shrinking never moves the field being typed in. */
-export function ReadingsPanel({
-  draft,
-  state,
-  edit,
-  startsOpen,
-}: DraftProps & {startsOpen: boolean}): ReactElement {
+export function ReadingsPanel({draft, state, dispatch}: DraftProps): ReactElement {
   const {grid, problems} = state;
-  const [open, setOpen] = useState(startsOpen);
+  const [open, setOpen] = useState(hasFlowReadings(draft));
   const hasProblem = [...problems.keys()].some(
-    field => readingPosition(field) !== undefined || field === 'earlier' || field === 'swirlDeg',
+    field => isReadingField(field) || field === 'swirlDeg',
   );
+  if (hasProblem && !open) setOpen(true);
   return (
     <FoldingPanel
       title="Flow readings"
       hint="Optional: Δp, flow angle, reverse flow"
-      open={open || hasProblem}
+      open={open}
       onToggle={() => setOpen(!open)}
     >
-      {grid && <Readings {...{draft, state, edit, grid}} />}
+      {grid && <Readings {...{draft, state, dispatch, grid}} />}
       {draft.traverses
         .filter(traverse => !grid || !sameTraverseGrid(traverse, grid))
-        .map(({texts: earlier, ...other}) => (
-          <EarlierTraverse key={JSON.stringify(other)} grid={other} readings={earlier}>
-            <Button
-              label="Go back to this grid"
-              onPress={() => edit(old => settled(withGrid(old, other)))}
-            />
-          </EarlierTraverse>
+        .map(traverse => (
+          <EarlierReadings key={readingField(traverse, 0)} {...{traverse, problems, dispatch}} />
         ))}
       <NumberField
         field="swirlDeg"
-        hint="From the duct’s axis"
         value={draft.swirlDeg}
         problem={problems.get('swirlDeg')}
-        onChange={swirlDeg => edit(old => ({...old, swirlDeg}))}
+        onChange={swirlDeg => dispatch({type: 'set', values: {swirlDeg}})}
       />
       <Segments
         label="Reverse flow"
         value={String(draft.reverseFlow)}
         options={REVERSE}
-        onChange={value =>
-          edit(old => ({...old, reverseFlow: value === 'undefined' ? undefined : value === 'true'}))
-        }
+        onChange={value => {
+          const reverseFlow = value === 'undefined' ? undefined : value === 'true';
+          dispatch({type: 'set', values: {reverseFlow}});
+        }}
       />
     </FoldingPanel>
   );

@@ -10,12 +10,17 @@ import {CompliancePanel} from '../../components/check/CompliancePanel';
 import {EarlierTraverse, SuggestedMoves} from '../../components/check/PlanNotices';
 import {StatusBadge} from '../../components/check/StatusBadge';
 import type {StackProps} from '../../navigation/routes';
-import {assess} from '../../services/records/assessment';
-import {draftForNewVisit} from '../../services/records/copies';
-import {draftOf} from '../../services/records/draft';
+import {DeviationStatement} from '../../components/check/DeviationStatement';
+import {assess, statementOf} from '../../services/records/assessment';
+import type {Calculation} from '../../services/records/calculation';
+import {draftForNewVisit, draftOfExactCopy} from '../../services/records/copies';
+import {draftOf, type Draft} from '../../services/records/draft';
+import {hasMeasurements} from '../../services/records/measurements';
+import {readingsOf} from '../../services/records/traverse';
+import {figure} from '../../services/text/numbers';
+import {DuplicateDialog} from './DuplicateDialog';
 import {describeDuct, describeOrigin} from '../../services/records/duct';
 import {positionsKey, positionsOf} from '../../services/records/positions';
-import {stamp} from '../../services/records/stamps';
 import {describeGrid} from '../../services/sampling';
 import {useServices} from '../shared/services';
 import {ConfirmDialog} from '../shared/ConfirmDialog';
@@ -27,23 +32,35 @@ import {describePitot} from '../../services/records/library';
 import {resultsOf} from '../../services/records/results';
 import {ShareDialog} from '../shared/ShareDialog';
 
-export function ResultScreen({navigation, route}: StackProps<'Result'>): ReactElement | null {
+export function ResultScreen({navigation, route}: StackProps<'Result'>): ReactElement | undefined {
+  const calculation = useRecord(useServices().database.calculations, route.params.id);
+  return calculation && <Result {...{navigation, calculation}} />;
+}
+
+type Props = Pick<StackProps<'Result'>, 'navigation'> & {calculation: Calculation};
+
+function Result({navigation, calculation}: Props): ReactElement {
   const {calculations, pitots} = useServices().database;
-  const {id} = route.params;
-  const calculation = useRecord(calculations, id);
-  const statement = useShareStatement(calculation?.name ?? '');
+  const {id} = calculation;
+  const {share, failure} = useShareStatement(calculation);
+  const [duplicating, setDuplicating] = useState(false);
   const [deleting, setDeleting] = useState(false);
   const [sharing, setSharing] = useState(false);
-  if (!calculation) return null;
+  const edit = (opened: Draft): void => {
+    setDuplicating(false);
+    navigation.navigate('Editor', {opened});
+  };
+  const startNewVisit = (): void => edit(draftForNewVisit(calculation, pitots.items));
 
   const assessment = assess(calculation);
   const {section, plan, before, corrections, earlier, verdict} = assessment;
+  const statement = statementOf(calculation, assessment);
   const {columns, rows} = positionsOf(section, plan);
   return (
     <Page
       footer={
         <>
-          <Failure text={statement.failure} />
+          <Failure text={failure} />
           <ButtonRow>
             <Button
               grow
@@ -60,18 +77,12 @@ export function ResultScreen({navigation, route}: StackProps<'Result'>): ReactEl
         <Text>{`${describeDuct(section, calculation.duct)} · ${describeGrid(section.shape, plan)}`}</Text>
         <StatusBadge verdict={verdict} />
         <ButtonRow>
-          <Button
-            grow
-            label="Edit"
-            onPress={() => navigation.navigate('Editor', {opened: draftOf(calculation)})}
-          />
+          <Button grow label="Edit" onPress={() => edit(draftOf(calculation))} />
           <Button
             grow
             label="Duplicate"
             onPress={() =>
-              navigation.navigate('Editor', {
-                opened: draftForNewVisit(calculation, stamp(), pitots.items),
-              })
+              hasMeasurements(draftOf(calculation)) ? setDuplicating(true) : startNewVisit()
             }
           />
           <Button grow kind="danger" label="Delete" onPress={() => setDeleting(true)} />
@@ -87,7 +98,7 @@ export function ResultScreen({navigation, route}: StackProps<'Result'>): ReactEl
         <ResultFigures results={resultsOf(calculation, assessment)} />
       </Panel>
       <Panel title="EN 15259 check">
-        <CompliancePanel section={section} verdict={verdict} onShareStatement={statement.share}>
+        <CompliancePanel section={section} grid={plan} verdict={verdict}>
           {corrections.length > 0 && (
             <ChangeList
               title="Corrections applied"
@@ -97,9 +108,16 @@ export function ResultScreen({navigation, route}: StackProps<'Result'>): ReactEl
               corrections={corrections}
             />
           )}
+          {statement && <DeviationStatement statement={statement} onShare={share} />}
         </CompliancePanel>
         {earlier.map((traverse, position) => (
-          <EarlierTraverse key={position} grid={traverse} readings={traverse.deltaPPa} />
+          <EarlierTraverse
+            key={position}
+            grid={traverse}
+            readings={readingsOf(traverse).map(reading =>
+              reading === null ? '' : figure(reading),
+            )}
+          />
         ))}
       </Panel>
       <Panel title="Probe positions">
@@ -109,6 +127,13 @@ export function ResultScreen({navigation, route}: StackProps<'Result'>): ReactEl
         </Text>
         <SuggestedMoves assessment={assessment} />
       </Panel>
+      {duplicating && (
+        <DuplicateDialog
+          onNewVisit={startNewVisit}
+          onExactCopy={() => edit(draftOfExactCopy(calculation))}
+          onClose={() => setDuplicating(false)}
+        />
+      )}
       {sharing && (
         <ShareDialog
           kind="calculation"

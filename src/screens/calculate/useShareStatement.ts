@@ -2,7 +2,7 @@ import {fileName} from '../../services/export/fileName';
 import {useServices} from '../shared/services';
 import {useAction} from '../shared/useAction';
 
-export function useShareStatement(name: string): {
+export function useShareStatement({name, createdAt}: {name: string; createdAt: string}): {
   failure?: string;
   share: (statement: string) => void;
 } {
@@ -11,7 +11,7 @@ export function useShareStatement(name: string): {
   return {
     failure,
     share: statement => {
-      const file = fileName({kind: 'deviation', name, date: new Date().toISOString()}, 'txt');
+      const file = fileName({kind: 'deviation', name, date: createdAt}, 'txt');
       run('Not shared.', () => sharing.shareText(statement, file));
     },
   };

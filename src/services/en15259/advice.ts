@@ -1,57 +1,92 @@
-import type {Section} from '../sampling';
-import {figure, mm} from '../text/numbers';
-import {listed} from '../text/words';
-import {relocation, runEndIsUnknown, type Relocation} from './lengths';
-import type {Finding} from './types';
+import {describeGrid, type Grid, type Section} from '../sampling';
+import {figure, mm, settle} from '../text/numbers';
+import {denserGrid} from './grids';
+import {relocation, runEndIsUnknown, spareMm, type Relocation} from './lengths';
+import {isFlowRule} from './rules';
+import type {Standing} from './verdict';
+import {topicsOf} from './verdictWords';
 
 /** What can be done about the three lengths, which one move of the ports changes together. */
 export type PortAdvice = {
   place: Relocation;
+  canMove: boolean;
   where: string;
   /** Set while nobody has said how the run ends. */
   assumption?: string;
-  flowEvidence: string;
+  /** What can be done with the ports where they are. */
+  today: string[];
+  denser?: Grid;
 };
 
-function describePlace(place: Relocation): string {
-  if ('missingMm' in place) {
-    return `No place in this run would pass: ${mm(place.missingMm)} of straight duct is missing.`;
-  }
+type Missing = Extract<Relocation, {missingMm: number}>;
+
+/** Why the duct that is missing is less than a rule's shortfall: the other side has some to spare. */
+function describeSpare(section: Section, {missingMm, missingUpstreamMm}: Missing): string {
+  const upstreamSpareMm = spareMm(section, 'upstream', section.upstreamStraightMm);
+  const [shortMm, direction] =
+    missingUpstreamMm > 0
+      ? [-upstreamSpareMm, 'downstream']
+      : [missingMm + upstreamSpareMm, 'upstream'];
+  const gainMm = settle(shortMm - missingMm);
+  return gainMm > 0
+    ? ` Moving the ports ${mm(gainMm)} ${direction} would make up the rest of the ${mm(shortMm)} shortfall.`
+    : '';
+}
+
+function describeMissing(section: Section, place: Missing): string {
+  const {missingMm, missingUpstreamMm, missingDownstreamMm} = place;
+  const lead = `No place in this run would pass: ${mm(missingMm)} of straight duct is missing`;
+  if (missingUpstreamMm > 0 && missingDownstreamMm > 0)
+    return `${lead}, ${mm(missingUpstreamMm)} upstream and ${mm(missingDownstreamMm)} downstream.`;
+  return `${lead} ${missingUpstreamMm > 0 ? 'upstream' : 'downstream'}.${describeSpare(section, place)}`;
+}
+
+function describePlace(section: Section, place: Relocation): string {
+  if ('missingMm' in place) return describeMissing(section, place);
   const isDownstream = place.fromMm > 0;
   const [nearMm, farMm] = isDownstream ? [place.fromMm, place.toMm] : [-place.toMm, -place.fromMm];
   const range = nearMm === farMm ? `exactly ${mm(nearMm)}` : `${figure(nearMm)} to ${mm(farMm)}`;
   return `Ports ${range} further ${isDownstream ? 'downstream' : 'upstream'} would pass.`;
 }
 
-export function topicsOf(findings: readonly Finding[], outcome: Finding['outcome']): string[] {
-  return findings.filter(finding => finding.outcome === outcome).map(finding => finding.topic);
-}
-
-function describeFlow(findings: readonly Finding[]): string {
-  const flow = findings.filter(finding => finding.group === 'flow');
-  const failed = topicsOf(flow, 'fail');
-  const passed = topicsOf(flow, 'pass');
-  const open = topicsOf(flow, 'not-checked');
-  const toMeasure = open.length > 0 ? ` Still to be checked: ${listed(open)}.` : '';
-  if (failed.length > 0)
-    return `The flow measurements also fail, on ${listed(failed)}.${toMeasure}`;
-  if (open.length === 0) {
-    return 'The measured flow meets all the flow criteria, which shows an even flow despite the length. The section stays noncompliant.';
-  }
-  if (passed.length > 0) return `So far the flow passes on ${listed(passed)}.${toMeasure}`;
-  return 'The lengths are there to give an even flow. Measure Δp at every point, the flow angle and any reverse flow to show whether it is even here.';
+function describeFlow(standing: Standing): string {
+  const failed = standing.failed.filter(isFlowRule);
+  const open = standing.unchecked.filter(isFlowRule);
+  const toCheck = open.length > 0 ? ` Still to check: ${topicsOf(open)}.` : '';
+  if (failed.length > 0) return `The flow fails too, on ${topicsOf(failed)}.${toCheck}`;
+  return {
+    unmeasured:
+      'Measure the flow: Δp at every point, the flow angle and any reverse flow. They show whether the short run matters here.',
+    partial: `Finish measuring the flow.${toCheck}`,
+    checked: 'The flow criteria are met. The section stays noncompliant on its length.',
+  }[standing.flow];
 }
 
 /** Undefined when the lengths pass. */
-export function portAdvice(section: Section, findings: readonly Finding[]): PortAdvice | undefined {
+export function portAdvice(
+  section: Section,
+  grid: Grid,
+  standing: Standing,
+): PortAdvice | undefined {
   const place = relocation(section);
   if (!place) return undefined;
+  const denser = denserGrid(section, grid);
   return {
     place,
-    where: describePlace(place),
+    canMove: 'fromMm' in place,
+    where: describePlace(section, place),
     assumption: runEndIsUnknown(section)
       ? 'This is for a run that ends at a bend. An open outlet needs more length.'
       : undefined,
-    flowEvidence: describeFlow(findings),
+    today: [
+      describeFlow(standing),
+      ...(denser
+        ? [
+            `Sample at more points: ${describeGrid(section.shape, denser)} average an uneven flow better.`,
+          ]
+        : []),
+      'Report the deviation with the results.',
+    ],
+    denser,
   };
 }

@@ -1,87 +1,74 @@
+import {z} from 'zod';
 import {
   breadthMm,
-  describeGrid,
-  describeSize,
+  gridOf,
   layOut,
   lineLengthMm,
   pointCount,
   sameGrid,
+  spacingOf,
   type Plan,
   type Size,
 } from '../sampling';
-import {mm} from '../text/numbers';
-import {describeMinimum} from './rules/pointCount';
-import type {Correction} from './types';
+import {minimumFor, minimumSchema} from './grids';
+import {gridFactsSchema} from './types';
 import {clearanceMm} from './wall';
 
-const depthsOf = (plan: Plan): string =>
-  plan.points.flatMap(point => (point.line === 1 ? point.depthMm : [])).join(', ');
+const values = {oldValue: z.number(), newValue: z.number()};
 
-const offsetsOf = (plan: Plan): string =>
-  plan.points.flatMap(point => (point.index === 1 ? (point.offsetMm ?? []) : [])).join(', ');
+export const correctionSchema = z.discriminatedUnion('rule', [
+  z.object({
+    rule: z.literal('point-count'),
+    field: z.literal('points'),
+    ...values,
+    from: gridFactsSchema,
+    to: gridFactsSchema,
+    least: minimumSchema,
+  }),
+  z.object({
+    rule: z.literal('wall-distance'),
+    field: z.enum(['depthMm', 'offsetMm']),
+    ...values,
+    /** The running numbers of the points that move alike, or the number of the line that moves. */
+    numbers: z.array(z.int()),
+    clearanceMm: z.number(),
+    /** The old value is one that only the new grid's equal-area layout had. */
+    isOnNewGrid: z.boolean(),
+  }),
+]);
+export type Correction = z.infer<typeof correctionSchema>;
 
-function gridChange(size: Size, before: Plan, fresh: Plan): Correction {
-  const lines =
-    offsetsOf(fresh) && `, on lines at ${offsetsOf(fresh)} mm (were ${offsetsOf(before)})`;
-  return {
-    rule: 'point-count',
-    field: 'Points',
-    oldValue: String(pointCount(before)),
-    newValue: String(pointCount(fresh)),
-    unit: 'points',
-    reason:
-      `${describeSize(size)} needs ${describeMinimum(size)}; the plan had ${describeGrid(size.shape, before)}. ` +
-      `Laid out afresh at depths ${depthsOf(fresh)} mm (were ${depthsOf(before)})${lines}.`,
-  };
-}
-
-function move(
-  field: string,
-  fromMm: number,
-  toMm: number,
-  lengthMm: number,
-  wall: string,
-): Correction {
-  const gapMm = Math.min(fromMm, lengthMm - fromMm);
-  return {
-    rule: 'wall-distance',
-    field,
-    oldValue: String(fromMm),
-    newValue: String(toMm),
-    unit: 'mm',
-    reason: `Was ${mm(gapMm)} from the ${wall} wall, needs ${mm(clearanceMm(lengthMm))}.`,
-  };
-}
-
-/** Every difference between two plans: the grid, then each moved line, then each moved point. */
+/** Every difference between two plans: the grid, then each moved line, then the points that move alike. */
 export function listChanges(size: Size, before: Plan, after: Plan): Correction[] {
-  const regridded = !sameGrid(before, after);
-  const start = regridded ? layOut(size, after) : before;
-  const lineMoves: Correction[] = [];
-  const pointMoves: Correction[] = [];
-  start.points.forEach(({line, index, depthMm, offsetMm}, position) => {
-    const moved = after.points[position];
-    if (!moved) return;
-    if (
-      index === 1 &&
-      offsetMm !== undefined &&
-      moved.offsetMm !== undefined &&
-      moved.offsetMm !== offsetMm
-    ) {
-      const wall = moved.offsetMm > offsetMm ? 'left' : 'right';
-      lineMoves.push(move(`Line ${line}`, offsetMm, moved.offsetMm, breadthMm(size), wall));
-    }
-    if (moved.depthMm !== depthMm) {
-      const wall = moved.depthMm > depthMm ? 'near' : 'far';
-      pointMoves.push(
-        move(`Point ${position + 1}`, depthMm, moved.depthMm, lineLengthMm(size), wall),
-      );
-    }
-  });
-  return [...(regridded ? [gridChange(size, before, start)] : []), ...lineMoves, ...pointMoves];
-}
-
-/** "64 → 75 mm". */
-export function describeChange({oldValue, newValue, unit}: Correction): string {
-  return `${oldValue} → ${newValue} ${unit}`;
+  const isOnNewGrid = !sameGrid(before, after);
+  const start = spacingOf(isOnNewGrid ? layOut(size, after) : before);
+  const end = spacingOf(after);
+  const moves = (
+    field: 'depthMm' | 'offsetMm',
+    [oldMm, newMm]: [number[], number[]],
+    lengthMm: number,
+    numbersAt: (place: number) => number[],
+  ): Correction[] =>
+    oldMm.flatMap((oldValue, place) => {
+      const newValue = newMm[place] ?? oldValue;
+      if (newValue === oldValue) return [];
+      const move = {numbers: numbersAt(place), clearanceMm: clearanceMm(lengthMm), isOnNewGrid};
+      return {rule: 'wall-distance', field, oldValue, newValue, ...move};
+    });
+  const onEveryLine = (place: number): number[] =>
+    Array.from({length: after.lines}, (_, line) => line * after.pointsPerLine + place + 1);
+  const raised: Correction = {
+    rule: 'point-count',
+    field: 'points',
+    oldValue: pointCount(before),
+    newValue: pointCount(after),
+    from: gridOf(before),
+    to: gridOf(after),
+    least: minimumFor(size),
+  };
+  return [
+    ...(isOnNewGrid ? [raised] : []),
+    ...moves('offsetMm', [start.offsetsMm, end.offsetsMm], breadthMm(size), place => [place + 1]),
+    ...moves('depthMm', [start.depthsMm, end.depthsMm], lineLengthMm(size), onEveryLine),
+  ];
 }

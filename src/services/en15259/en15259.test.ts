@@ -1,12 +1,9 @@
 import {readFileSync} from 'node:fs';
 import fc from 'fast-check';
-import {check, correct, relocation, RULES, sharedSpotNote, statusOf, suggestGrid} from '.';
+import {check, correct, relocation, RULE_IDS, sharedSpotNote, statusOf, suggestGrid} from '.';
 import {ductFlow, layOut} from '../sampling';
+import {box, plan, round} from './testing/sections';
 
-const run = {upstreamStraightMm: 60000, downstreamStraightMm: 60000};
-const round = (diameterMm, more = {}) => ({shape: 'circular', diameterMm, ...run, ...more});
-const box = (widthMm, depthMm) => ({shape: 'rectangular', widthMm, depthMm, ...run});
-const plan = (section, lines, pointsPerLine) => layOut(section, {lines, pointsPerLine});
 const failures = (...input) =>
   check(...input)
     .filter(f => f.outcome === 'fail')
@@ -14,9 +11,9 @@ const failures = (...input) =>
 
 test.each([
   [round(1200), 2, 2, '4>8'],
-  [round(2500), 2, 6, '12>20 64>75 2436>2425 64>75 2436>2425'],
-  [round(400), 2, 4, '27>50 373>350 27>50 373>350'],
-  [round(540), 2, 4, '36>50 504>490 36>50 504>490'],
+  [round(2500), 2, 6, '12>20 64>75 2436>2425'],
+  [round(400), 2, 4, '27>50 373>350'],
+  [round(540), 2, 4, '36>50 504>490'],
   [box(2500, 1000), 3, 3, '9>12'],
   [box(180, 600), 2, 4, '45>50 135>130'],
 ])('corrects %j on %i × %i', (section, lines, each, changes) => {
@@ -127,10 +124,28 @@ test('a zero reading fails and counts in the mean: three quarters of 13.0 m/s', 
   expect(ductFlow(round(800), gas).velocityMs).toBeCloseTo(9.75, 1);
 });
 
-test('a failing length never looks like the limit', () => {
-  expect(check(round(1200, {upstreamStraightMm: 5999}), plan(round(1200), 2, 4))[0].measured).toBe(
-    '5999 mm (4.999 Dh)',
+test('findings are ids and numbers', () => {
+  const section = round(1200, {upstreamStraightMm: 2400, portCount: 1, endsAtOutlet: false});
+  const flow = {deltaPPa: [100, 4, 90, 80], swirlDeg: -20};
+  const found = Object.fromEntries(
+    check(section, plan(section, 2, 2), flow).map(({rule, ...judgement}) => [rule, judgement]),
   );
+  const stands = {outcome: 'fail', correctable: false};
+  const slowest = {number: 2, deltaPPa: 4};
+  expect(found).toMatchObject({
+    upstream: {...stands, facts: {measuredMm: 2400, requiredMm: 6000, requiredDh: 5}},
+    downstream: {outcome: 'pass', facts: {requiredMm: 2400}},
+    outlet: {outcome: 'not-checked', applicable: false},
+    ports: {...stands, facts: {portCount: 1, planLines: 2, leastLines: 2}},
+    'point-count': {outcome: 'fail', correctable: true, facts: {least: {points: 8, lines: 2}}},
+    // 600 × (1 − √½) = 176
+    'wall-distance': {outcome: 'pass', facts: {nearestMm: 176, requiredMm: 50}},
+    'min-pressure': {...stands, facts: {decidedBy: {figures: {lowestPa: 4, lowPoints: [2]}}}},
+    'velocity-ratio': {...stands, facts: {decidedBy: {figures: {slowest}}}},
+    swirl: {...stands, facts: {angleDeg: 20}},
+    'reverse-flow': {outcome: 'not-checked'},
+  });
+  expect(JSON.stringify(Object.values(found).map(({facts}) => facts))).not.toContain(':"');
 });
 
 test('replaying the change list gives the corrected plan', () => {
@@ -139,16 +154,16 @@ test('replaying the change list gives the corrected plan', () => {
     fc.property(side, side, fc.integer({min: 1, max: 12}), (width, depth, count) => {
       const section = box(width, depth);
       const {plan: after, corrections} = correct(section, plan(section, count, count));
-      const valueOf = (field, old) =>
-        Number(
-          corrections.find(c => c.field === field && c.oldValue === String(old))?.newValue ?? old,
-        );
+      const valueOf = (field, number, old) =>
+        corrections.find(
+          c => c.field === field && c.oldValue === old && (c.numbers?.includes(number) ?? true),
+        )?.newValue ?? old;
       const replayed = layOut(section, after).points.map((point, i) => ({
         ...point,
-        depthMm: valueOf(`Point ${i + 1}`, point.depthMm),
-        offsetMm: valueOf(`Line ${point.line}`, point.offsetMm),
+        depthMm: valueOf('depthMm', i + 1, point.depthMm),
+        offsetMm: valueOf('offsetMm', point.line, point.offsetMm),
       }));
-      expect([valueOf('Points', count * count), replayed]).toEqual([
+      expect([valueOf('points', undefined, count * count), replayed]).toEqual([
         after.points.length,
         after.points,
       ]);
@@ -177,6 +192,6 @@ test('ports moved by the suggested distance pass', () => {
   );
 });
 
-test.each(RULES)('$rule is documented', ({rule}) =>
+test.each(RULE_IDS)('%s is documented', rule =>
   expect(readFileSync('docs/en15259.md', 'utf8')).toContain(`\`${rule}\``),
 );

@@ -1,9 +1,12 @@
+import {z} from 'zod';
 import {areaM2, MOST_DIVISIONS, pointCount, type Grid, type Section, type Size} from '../sampling';
 import {settle} from '../text/numbers';
 import {LIMITS} from './limits';
+import {gridFactsSchema} from './types';
 
 /** What a grid must reach: in all, and each way. */
-export type Minimum = Grid & {points: number};
+export const minimumSchema = gridFactsSchema.extend({points: z.int()});
+export type Minimum = z.infer<typeof minimumSchema>;
 
 type Rectangle = Extract<Size, {shape: 'rectangular'}>;
 
@@ -72,6 +75,20 @@ export function raiseGrid(section: Section, floor: Grid): Grid {
     if ((pointCount(grid) - pointCount(best) || sliver(grid) - sliver(best)) < 0) best = grid;
   }
   return best;
+}
+
+/**
+ * Twice the suggested points, up to the limit, on no more lines than it takes, so that no further port
+ * is needed. Undefined if `grid` has as many already.
+ */
+export function denserGrid(section: Section, grid: Grid): Grid | undefined {
+  const suggested = suggestGrid(section);
+  const {lines} = suggested;
+  const points = Math.min(2 * pointCount(suggested), LIMITS.mostOfferedPoints);
+  const denser = {lines, pointsPerLine: Math.floor(points / lines)};
+  return pointCount(denser) > Math.max(pointCount(grid), pointCount(suggested))
+    ? denser
+    : undefined;
 }
 
 /** The grid that a new plan follows until the user sets the points. */

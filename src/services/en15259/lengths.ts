@@ -10,9 +10,6 @@ export type Relocation =
   /** What the whole run lacks once the ports are at their best place, and on which side of them. */
   | {missingMm: number; missingUpstreamMm: number; missingDownstreamMm: number};
 
-export const OUTLET_QUESTION = 'Does this run end at the open outlet?';
-export const OUTLET_QUESTION_REASON = `The downstream length is enough before a bend, but an open outlet needs ${LIMITS.lengthsDh.outlet} Dh.`;
-
 /** The rule's multiple of Dh, rounded up to a whole mm. */
 export function requiredMm(size: Size, length: LengthId): number {
   return Math.ceil(settle(LIMITS.lengthsDh[length] * hydraulicDiameterMm(size)));

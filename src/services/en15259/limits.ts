@@ -34,4 +34,6 @@ export const LIMITS = {
     cellRatio: 2,
   },
   pointsPerM2: 4,
+  /** Where a length fails, twice the points are offered, up to this many. */
+  mostOfferedPoints: 20,
 } as const;

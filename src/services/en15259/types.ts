@@ -1,71 +1,65 @@
-import type {Grid, Plan, Section} from '../sampling';
-
-export type RuleId =
-  | 'upstream'
-  | 'downstream'
-  | 'outlet'
-  | 'ports'
-  | 'point-count'
-  | 'wall-distance'
-  | 'min-pressure'
-  | 'velocity-ratio'
-  | 'swirl'
-  | 'reverse-flow';
+import {z} from 'zod';
+import type {Plan, Section} from '../sampling';
 
 /** One Δp per point, in running order; null where none was taken. */
 export type Readings = readonly (number | null)[];
 
 export type Flow = {
   deltaPPa?: Readings;
-  /** The latest traverse on another grid. Its failures count until `deltaPPa` is complete. */
-  earlierDeltaPPa?: Readings;
+  /** The traverses on other grids whose failures still count, the latest first. */
+  earlier?: readonly {deltaPPa: Readings}[];
   swirlDeg?: number;
   reverseFlow?: boolean;
 };
 
-/** Why a failure stands. Each part is whole sentences, fit to send to the plant's owner. */
+export const gridFactsSchema = z.object({lines: z.int(), pointsPerLine: z.int()});
+
+export const judgementSchema = z.object({
+  outcome: z.enum(['pass', 'fail', 'not-checked']),
+  /** Given with every failure. */
+  correctable: z.boolean().optional(),
+  /** False where the rule is not checked because it has no bearing on this section. */
+  applicable: z.literal(false).optional(),
+  /** The suggested grid, where it would do better than the plan's. */
+  offer: gridFactsSchema.optional(),
+});
+
+/** What a rule found, as numbers. */
+export type Judgement<Facts> = z.infer<typeof judgementSchema> & {facts: Facts};
+export type Outcome = Judgement<unknown>['outcome'];
+
+/** Why a failure stands. Each part is whole sentences. */
 export type Explanation = {
   shortfall: string;
+  /** The three lengths have none of their own: they share the advice on the ports' place. */
+  remedy?: string;
   matters: string;
   whyUncorrectable: string;
-  remedy: string;
-  /** This rule's sentence in the deviation statement. */
-  statement: string;
 };
 
-type Measure = {
+export type RuleWords = {
   measured: string;
   required: string;
   note?: string;
-  /** A better grid that the user can take with one tap. It is always the suggested one. */
-  offer?: Grid;
+  /** For a failure that correction cannot mend. */
+  explanation?: Explanation;
+  /** A failure's sentence in the deviation statement. */
+  deviation?: string;
+  /** A passed flow rule's phrase in the deviation statement. */
+  met?: string;
 };
 
-export type Judgement =
-  | {outcome: 'not-checked'; missing: string; required: string}
-  | ({outcome: 'pass'} & Measure)
-  | ({outcome: 'fail'; correctable: true} & Measure)
-  | ({outcome: 'fail'; correctable: false; explanation: Explanation} & Measure);
-
-type Identity = {
-  rule: RuleId;
-  title: string;
-  /** The rule's name inside a sentence. */
-  topic: string;
+export type Rule<Facts> = {
   group: 'length' | 'plan' | 'flow';
+  title: string;
+  /** The rule's name inside a sentence for the technician. */
+  topic: string;
+  /** The same for the plant's owner. */
+  plainTopic: string;
+  factsSchema: z.ZodType<Facts>;
+  judge(section: Section, plan: Plan, flow: Flow): Judgement<Facts>;
+  words(judgement: Judgement<Facts>, section: Section): RuleWords;
 };
 
-export type Rule = Identity & {judge: (section: Section, plan: Plan, flow: Flow) => Judgement};
-
-export type Finding = Identity & Judgement;
-
-export type Correction = {
-  rule: 'point-count' | 'wall-distance';
-  field: string;
-  oldValue: string;
-  newValue: string;
-  unit: string;
-  reason: string;
-};
-
-export type Status = 'draft' | 'compliant' | 'corrected' | 'noncompliant';
+export const statusSchema = z.enum(['draft', 'compliant', 'corrected', 'noncompliant']);
+export type Status = z.infer<typeof statusSchema>;

@@ -1,88 +1,62 @@
+import {z} from 'zod';
 import type {Plan, Section} from '../sampling';
-import {counted, listed} from '../text/words';
-import {portAdvice, topicsOf, type PortAdvice} from './advice';
-import {check, isCorrectable, statusOf} from './check';
+import type {Correction} from './changes';
+import {check, findingOf, isFailure, statusOf} from './check';
 import {verdictAwaitsRunEnd} from './lengths';
-import {deviationStatement} from './statement';
-import type {Correction, Finding, Flow, Status} from './types';
+import {findingSchema, isFlowRule, ruleIdSchema, type Finding} from './rules';
+import {statusSchema, type Flow} from './types';
 
-export const STATUS_WORDS: Record<Status, string> = {
-  draft: 'Draft',
-  compliant: 'Compliant',
-  corrected: 'Corrected',
-  noncompliant: 'Noncompliant',
-};
+/** As much of a verdict as a badge or a list shows. */
+export const standingSchema = z.object({
+  status: statusSchema,
+  failed: z.array(ruleIdSchema),
+  /** A rule that does not apply is not among them. */
+  unchecked: z.array(ruleIdSchema),
+  /** `checked` once all four flow rules have an outcome. */
+  flow: z.enum(['unmeasured', 'partial', 'checked']),
+  /** The answer to the outlet question could fail the section. */
+  awaitsAnswer: z.boolean(),
+});
+export type Standing = z.infer<typeof standingSchema>;
 
-export const OUTCOME_WORDS: Record<Finding['outcome'], string> = {
-  fail: 'Fail',
-  pass: 'Pass',
-  'not-checked': 'Not checked',
-};
+export const verdictSchema = standingSchema.extend({findings: z.array(findingSchema)});
+export type Verdict = z.infer<typeof verdictSchema>;
 
-/** The paragraphs that follow an explanation's shortfall. */
-export const EXPLANATION_PARTS = [
-  {part: 'matters', lead: 'Why it matters'},
-  {part: 'whyUncorrectable', lead: 'Why it cannot be corrected'},
-  {part: 'remedy', lead: 'What to do'},
-] as const;
-
-export const SCOPE_NOTE = 'The app reports the rules that it checked. It does not certify a site.';
-
-/** All that is said about a section, the same on every screen and in every export. */
-export type Verdict = {
-  status: Status;
-  /** What follows the badge: "1 rule fails · flow not measured yet". */
-  summary: string;
-  /** Failures first, those that stand before those that can be corrected. */
-  findings: Finding[];
-  /** How much of what fails a correction would mend. */
-  mendable: 'nothing' | 'some' | 'all';
-  /** Nothing fails, but the outlet question could change that, so the status is held at draft. */
-  heldForAnswer: boolean;
-  advice?: PortAdvice;
-  statement?: string;
-};
-
-function rank(finding: Finding): number {
-  if (finding.outcome === 'fail') return finding.correctable ? 1 : 0;
-  return finding.outcome === 'pass' ? 2 : 3;
-}
-
-function summarise(findings: Finding[], awaitsAnswer: boolean): string {
-  const failures = topicsOf(findings, 'fail').length;
-  const flow = findings.filter(finding => finding.group === 'flow');
-  const flowOpen = topicsOf(flow, 'not-checked').length;
-  const siteOpen = topicsOf(
-    findings.filter(finding => finding.group !== 'flow'),
-    'not-checked',
-  );
-  const parts = [
-    failures > 0 && `${counted(failures, 'rule')} ${failures === 1 ? 'fails' : 'fail'}`,
-    awaitsAnswer && 'outlet question unanswered',
-    flowOpen > 0 && (flowOpen === flow.length ? 'flow not measured yet' : 'flow partly checked'),
-    siteOpen.length > 0 && `${listed(siteOpen)} not checked`,
-  ].filter(Boolean);
-  return parts.length > 0 ? parts.join(' · ') : `all ${findings.length} rules pass`;
+function flowProgress(findings: readonly Finding[]): Standing['flow'] {
+  const flow = findings.filter(({rule}) => isFlowRule(rule));
+  const open = flow.filter(({outcome}) => outcome === 'not-checked').length;
+  if (open === 0) return 'checked';
+  const traverse = findingOf(findings, 'min-pressure')?.facts;
+  return open < flow.length || traverse?.read || traverse?.hasEarlier ? 'partial' : 'unmeasured';
 }
 
 export function verdictOn(
-  subject: {section: Section; plan: Plan; flow: Flow; corrections: readonly Correction[]},
-  name?: string,
+  section: Section,
+  plan: Plan,
+  flow: Flow,
+  corrections: readonly Correction[],
 ): Verdict {
-  const {section, plan, flow, corrections} = subject;
   const findings = check(section, plan, flow);
-  const status = statusOf(findings, corrections);
+  const failed = findings.filter(isFailure).map(({rule}) => rule);
   const awaitsAnswer = verdictAwaitsRunEnd(section);
-  const heldForAnswer = awaitsAnswer && (status === 'compliant' || status === 'corrected');
-  const stands = status === 'noncompliant';
-  const mendableIfAny = stands ? 'some' : 'all';
   return {
-    status: heldForAnswer ? 'draft' : status,
-    summary: summarise(findings, awaitsAnswer),
-    findings: [0, 1, 2, 3].flatMap(place => findings.filter(finding => rank(finding) === place)),
-    mendable: findings.some(isCorrectable) ? mendableIfAny : 'nothing',
-    heldForAnswer,
-    advice: portAdvice(section, findings),
-    statement: stands ? deviationStatement(section, findings, name) : undefined,
+    status: awaitsAnswer && failed.length === 0 ? 'draft' : statusOf(findings, corrections),
+    failed,
+    unchecked: findings.flatMap(({rule, outcome, applicable}) =>
+      outcome === 'not-checked' && applicable !== false ? rule : [],
+    ),
+    flow: flowProgress(findings),
+    awaitsAnswer,
+    findings,
   };
+}
+
+/** Nothing fails, but the status stays at draft until the outlet question is answered. */
+export function isHeldForAnswer({awaitsAnswer, failed}: Standing): boolean {
+  return awaitsAnswer && failed.length === 0;
+}
+
+/** Nothing fails, but only because the flow has not been put to the test. */
+export function isGeometryOnly({status, flow}: Standing): boolean {
+  return (status === 'compliant' || status === 'corrected') && flow !== 'checked';
 }

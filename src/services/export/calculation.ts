@@ -1,19 +1,28 @@
 import {
-  describeChange,
+  changeWords,
   describeFinding,
-  OUTCOME_WORDS,
-  ruleTitle,
+  outcomeWord,
+  portAdvice,
+  portsNeededNote,
+  RULES,
   SCOPE_NOTE,
-  STATUS_WORDS,
+  sharedSpotNote,
+  spacingTables,
+  statusLabel,
+  summaryOf,
+  verdictLines,
+  wordsOf,
+  type Correction,
 } from '../en15259';
-import {assess} from '../records/assessment';
+import {assess, statementOf, type Assessment} from '../records/assessment';
+import {readingsOf} from '../records/traverse';
 import type {Calculation} from '../records/calculation';
 import {describeDuct} from '../records/duct';
 import {BASIS_WORDS, cautionsOf, figuresOf} from '../records/figures';
 import {positionsKey, positionsOf} from '../records/positions';
 import {QUANTITIES, type QuantityId} from '../records/quantities';
 import {resultsOf} from '../records/results';
-import {describeGrid} from '../sampling';
+import {describeGrid, type Section} from '../sampling';
 import {dateTime} from '../text/dates';
 import {columnTitle, type Cell, type Part} from './document';
 
@@ -35,19 +44,50 @@ function inputRows({section, swirlDeg, pitot, conditions, basis}: Calculation): 
   ];
 }
 
+const noteRows = (note: string | undefined): Cell[][] => (note ? [[note]] : []);
+
+function checkRows({section, plan, verdict}: Assessment): Cell[][] {
+  const advice = portAdvice(section, plan, verdict);
+  return [
+    ...verdictLines(verdict).map(({title, text}) => [title, text]),
+    ...verdict.findings.map(finding => [
+      RULES[finding.rule].title,
+      outcomeWord(finding),
+      describeFinding(finding, section),
+      wordsOf(finding, section).explanation?.shortfall ?? '',
+    ]),
+    ...noteRows(advice?.where),
+    ...noteRows(advice?.assumption),
+    [SCOPE_NOTE],
+  ];
+}
+
+function changeRows(changes: readonly Correction[], section: Section): Cell[][] {
+  return changes.map(each => {
+    const {subject, change, rule, reason} = changeWords(each, section);
+    return [subject, change, rule, reason];
+  });
+}
+
+function correctionRows({section, before, plan, corrections}: Assessment): Cell[][] {
+  if (corrections.length === 0) return [];
+  return [
+    ...noteRows(portsNeededNote(section, plan)),
+    ...changeRows(corrections, section),
+    ...spacingTables(before, plan).flatMap(({title, oldMm, newMm}) => [
+      [`${title}, old (mm)`, ...oldMm],
+      [`${title}, new (mm)`, ...newMm],
+    ]),
+  ];
+}
+
 /** Everything that a colleague needs to redo the sums. */
 export function calculationParts(calculation: Calculation): Part[] {
   const assessment = assess(calculation);
-  const {section, plan, verdict, corrections, suggestedMoves, readings, earlier} = assessment;
+  const {section, plan, verdict, suggestedMoves, own, earlier} = assessment;
   const results = resultsOf(calculation, assessment);
   const {columns, rows} = positionsOf(section, plan);
-  const changeRows = (changes: typeof corrections): Cell[][] =>
-    changes.map(change => [
-      change.field,
-      describeChange(change),
-      ruleTitle(change.rule),
-      change.reason,
-    ]);
+  const readings = readingsOf(own);
   return [
     {
       title: 'Calculation',
@@ -55,7 +95,7 @@ export function calculationParts(calculation: Calculation): Part[] {
         ['Name', calculation.name],
         ['Date', dateTime(calculation.createdAt)],
         ['Duct', describeDuct(section, calculation.duct)],
-        ['Status', STATUS_WORDS[verdict.status], verdict.summary],
+        ['Status', statusLabel(verdict), summaryOf(verdict)],
       ],
     },
     {title: 'Inputs', rows: inputRows(calculation)},
@@ -70,33 +110,24 @@ export function calculationParts(calculation: Calculation): Part[] {
         ]),
       ],
     },
-    {
-      title: 'EN 15259 check',
-      rows: [
-        ...verdict.findings.map(finding => [
-          finding.title,
-          OUTCOME_WORDS[finding.outcome],
-          describeFinding(finding),
-        ]),
-        [SCOPE_NOTE],
-      ],
-    },
-    {title: 'Corrections', rows: changeRows(corrections)},
-    {title: 'Held clear of the wall', rows: changeRows(suggestedMoves)},
-    {title: 'Deviation statement', rows: verdict.statement ? [[verdict.statement]] : []},
+    {title: 'EN 15259 check', rows: checkRows(assessment)},
+    {title: 'Corrections', rows: correctionRows(assessment)},
+    {title: 'Held clear of the wall', rows: changeRows(suggestedMoves, section)},
+    {title: 'Deviation statement', rows: noteRows(statementOf(calculation, assessment))},
     {
       title: 'Positions',
       rows: [
         [...columns.map(columnTitle), 'Δp (Pa)'],
         ...rows.map((row, position) => [...row, readings[position] ?? '']),
         [positionsKey(section)],
+        ...noteRows(sharedSpotNote(plan)),
       ],
     },
     ...earlier.map(traverse => ({
       title: `Earlier traverse, ${describeGrid(traverse.shape, traverse)}`,
       rows: [
         ['Point', 'Δp (Pa)'],
-        ...traverse.deltaPPa.map((reading, position) => [position + 1, reading ?? '']),
+        ...readingsOf(traverse).map((reading, position) => [position + 1, reading ?? '']),
       ],
     })),
   ].filter(part => part.rows.length > 0);

@@ -1,19 +1,20 @@
 import {
   clearOfWall,
+  deviationStatement,
   listChanges,
   verdictOn,
   type Correction,
-  type Readings,
   type Verdict,
 } from '../en15259';
-import {layOut, sameGrid, type Plan, type Section} from '../sampling';
-import type {Calculation, Traverse, TraverseGrid} from './calculation';
+import {layOut, type Plan, type Section} from '../sampling';
+import type {Calculation} from './calculation';
+import {isSuperseded, latestFirst, readingsOf, traverseOn, type Traverse} from './traverse';
+
+/** What decides where the points are. */
+export type Planning = Pick<Calculation, 'section' | 'grid' | 'suggested' | 'correctedFrom'>;
 
 /** The part of a calculation that the EN 15259 check looks at. */
-export type Survey = Pick<
-  Calculation,
-  'section' | 'grid' | 'suggested' | 'correctedFrom' | 'traverses' | 'swirlDeg' | 'reverseFlow'
-> & {name?: string};
+export type Survey = Planning & Pick<Calculation, 'traverses' | 'swirlDeg' | 'reverseFlow'>;
 
 export type Assessment = {
   section: Section;
@@ -23,38 +24,62 @@ export type Assessment = {
   corrections: Correction[];
   /** The wall moves that the suggested plan comes with. They are not corrections. */
   suggestedMoves: Correction[];
-  readings: Readings;
+  /** The traverse on the plan's grid. */
+  own?: Traverse;
   /** Traverses on other grids, the latest first. */
   earlier: Traverse[];
   verdict: Verdict;
 };
 
-export function sameTraverseGrid(a: TraverseGrid, b: TraverseGrid): boolean {
-  return a.shape === b.shape && sameGrid(a, b);
+export function planOf({section, grid, suggested, correctedFrom}: Planning): Plan {
+  const byFormula = layOut(section, grid);
+  return suggested || correctedFrom ? clearOfWall(section, byFormula) : byFormula;
 }
 
 export function assess(survey: Survey): Assessment {
-  const {section, grid, suggested, correctedFrom, traverses, swirlDeg, reverseFlow} = survey;
-  const byFormula = layOut(section, grid);
-  const plan = suggested || correctedFrom ? clearOfWall(section, byFormula) : byFormula;
-  const before = correctedFrom ? layOut(section, correctedFrom) : byFormula;
+  const {section, grid, correctedFrom, traverses, swirlDeg, reverseFlow} = survey;
+  const plan = planOf(survey);
+  const before = layOut(section, correctedFrom ?? grid);
   const changes = listChanges(section, before, plan);
   const corrections = correctedFrom ? changes : [];
 
-  const own = traverses.find(traverse =>
-    sameTraverseGrid(traverse, {...grid, shape: section.shape}),
-  );
-  const earlier = traverses.filter(traverse => traverse !== own).reverse();
-  const readings = own?.deltaPPa ?? [];
-  const flow = {deltaPPa: readings, earlierDeltaPPa: earlier[0]?.deltaPPa, swirlDeg, reverseFlow};
+  const own = traverseOn(traverses, {...grid, shape: section.shape});
+  const earlier = latestFirst(traverses.filter(traverse => traverse !== own));
+  const flow = {
+    deltaPPa: readingsOf(own),
+    earlier: earlier
+      .filter(traverse => !isSuperseded(traverse, traverses))
+      .map(traverse => ({deltaPPa: readingsOf(traverse)})),
+    swirlDeg,
+    reverseFlow,
+  };
   return {
     section,
     plan,
     before,
     corrections,
     suggestedMoves: correctedFrom ? [] : changes,
-    readings,
+    own,
     earlier,
-    verdict: verdictOn({section, plan, flow, corrections}, survey.name),
+    verdict: verdictOn(section, plan, flow, corrections),
   };
+}
+
+export function statementOf(
+  {
+    givenName,
+    duct,
+    createdAt,
+    remarks,
+  }: Pick<Calculation, 'givenName' | 'duct' | 'createdAt' | 'remarks'>,
+  {section, plan, verdict}: Assessment,
+): string | undefined {
+  return deviationStatement({
+    section,
+    plan,
+    verdict,
+    name: givenName?.trim() || duct?.name,
+    surveyedAt: createdAt,
+    remarks: remarks?.replace(/\s+/g, ' ').trim(),
+  });
 }

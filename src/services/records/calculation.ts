@@ -1,28 +1,12 @@
 import {z} from 'zod';
-import {isValidGrid, pointCount} from '../sampling';
-import {originSchema, sectionSchema, shapeSchema} from './duct';
+import {isValidGrid} from '../sampling';
+import {originSchema, sectionSchema} from './duct';
 import {nameSchema} from './form';
 import {nozzleValuesSchema, pitotValuesSchema, stampsShape} from './library';
-import {accepts, numberSchema, QUANTITIES} from './quantities';
+import {numberSchema} from './quantities';
+import {gridSchema, traverseSchema} from './traverse';
 
-export const gridSchema = z.object({
-  lines: numberSchema('lines'),
-  pointsPerLine: numberSchema('pointsPerLine'),
-});
-
-/** Readings belong to the grid, and the shape, that they were typed for. */
-export const traverseGridSchema = gridSchema.extend({shape: shapeSchema});
-export type TraverseGrid = z.infer<typeof traverseGridSchema>;
-
-const traverseSchema = traverseGridSchema
-  .extend({deltaPPa: z.array(z.number().nullable())})
-  .refine(
-    ({shape, deltaPPa, ...grid}) =>
-      isValidGrid(shape, grid) &&
-      deltaPPa.length === pointCount(grid) &&
-      deltaPPa.every(reading => reading === null || accepts(QUANTITIES.deltaPPa, reading)),
-  );
-export type Traverse = z.infer<typeof traverseSchema>;
+export const MOST_REMARK_CHARACTERS = 2000;
 
 export const basisSchema = z.enum(['duct', 'normal-dry', 'meter-dry']);
 export type FlowBasis = z.infer<typeof basisSchema>;
@@ -32,8 +16,8 @@ export type PitotCopy = z.infer<typeof pitotCopySchema>;
 
 export const nozzleCopySchema = nozzleValuesSchema.extend({
   libraryId: z.string().optional(),
-  /** The ideal diameter that the app chose it for. Absent when the user picked it. */
-  nearestToMm: z.number().optional(),
+  /** The app chose it, as the library's nearest to the ideal. Absent when the user picked it. */
+  isNearest: z.literal(true).optional(),
 });
 export type NozzleCopy = z.infer<typeof nozzleCopySchema>;
 
@@ -64,17 +48,22 @@ export const calculationSchema = z
   .object({
     ...stampsShape,
     name: nameSchema,
+    /** The name as the user last typed it. Absent while the only name is one that the app made. */
+    givenName: nameSchema.optional(),
     section: sectionSchema,
     duct: originSchema.optional(),
     grid: gridSchema,
     /** The grid is the app's suggestion, whose points are held clear of the wall. */
     suggested: z.boolean(),
+    /** The user typed the grid, so it stays when the suggestion changes. */
+    setByHand: z.literal(true).optional(),
     /** The grid before the accepted correction; the same as `grid` if points were only moved. */
     correctedFrom: gridSchema.optional(),
-    /** The one typed in last comes last. */
     traverses: z.array(traverseSchema),
     swirlDeg: numberSchema('swirlDeg').optional(),
     reverseFlow: z.boolean().optional(),
+    /** The technician's own sentences for the deviation statement. */
+    remarks: z.string().max(MOST_REMARK_CHARACTERS).optional(),
     pitot: pitotCopySchema.optional(),
     conditions: conditionsSchema,
     basis: basisSchema.optional(),

@@ -1,21 +1,22 @@
 import type {Calculation} from './calculation';
 import {draftOf, type Draft} from './draft';
-import {copyOfPitot, withoutMeasurements} from './edits';
 import {copyName} from './inlineValues';
-import type {Pitot, Stamps} from './library';
+import type {Pitot} from './library';
+import {copyOfPitot} from './libraryCopies';
+import {withoutMeasurements} from './measurements';
+import {stamp} from './stamps';
 
-/** The same plan for a new visit: no measurements, and the pitot as it is calibrated now. */
-export function draftForNewVisit(
-  calculation: Calculation,
-  {id, createdAt}: Stamps,
-  pitots: readonly Pitot[],
-): Draft {
+/** The same survey under a new id and name: its readings, verdict and date stay. */
+export function draftOfExactCopy(calculation: Calculation): Draft {
+  return {...draftOf(calculation), id: stamp().id, name: copyName(calculation.name)};
+}
+
+/** The same plan, today: no measurements, and the pitot as it is calibrated now. */
+export function draftForNewVisit(calculation: Calculation, pitots: readonly Pitot[]): Draft {
   const current = pitots.find(pitot => pitot.id === calculation.pitot?.libraryId);
   return {
-    ...withoutMeasurements(draftOf(calculation)),
-    id,
-    createdAt,
-    name: copyName(calculation.name),
+    ...withoutMeasurements(draftOfExactCopy(calculation)),
+    createdAt: stamp().createdAt,
     pitot: current ? copyOfPitot(current) : calculation.pitot,
   };
 }

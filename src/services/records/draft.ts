@@ -1,20 +1,20 @@
 import {z} from 'zod';
-import {describeSize, type Grid, type Shape} from '../sampling';
+import {sizeOf, spacingOf, type Grid, type Shape} from '../sampling';
 import {dateTime} from '../text/dates';
+import {planOf} from './assessment';
 import {
   basisSchema,
   conditionFieldSchema,
-  gridSchema,
   nozzleCopySchema,
   pitotCopySchema,
-  traverseGridSchema,
   type Calculation,
   type FlowBasis,
 } from './calculation';
 import {originSchema, sectionForm, sectionFormSchema, shapeSchema} from './duct';
-import {textsOf} from './form';
+import {textsOf, textsSchema} from './form';
 import type {Stamps} from './library';
 import {QUANTITIES} from './quantities';
+import {gridSchema, spacingSchema, traverseGridSchema, traverseOn, turnSchema} from './traverse';
 import {textOf} from './typedNumber';
 
 const DRY_AIR_G_MOL = 28.96;
@@ -22,6 +22,20 @@ const DRY_AIR_G_MOL = 28.96;
 /** `points` is the total for a circle, and the points per line for a rectangle. */
 const gridFormSchema = z.object({lines: z.string(), points: z.string()});
 export type GridForm = z.infer<typeof gridFormSchema>;
+
+const sizeSchema = z.discriminatedUnion('shape', [
+  z.object({shape: z.literal('circular'), diameterMm: z.number()}),
+  z.object({shape: z.literal('rectangular'), widthMm: z.number(), depthMm: z.number()}),
+]);
+
+const acceptedSchema = z.object({size: sizeSchema, from: gridSchema, to: gridSchema});
+export type AcceptedCorrection = z.infer<typeof acceptedSchema>;
+
+const traverseFormSchema = traverseGridSchema.extend({
+  rows: z.array(textsSchema(['deltaPPa']).extend({turn: turnSchema})),
+  typedAt: spacingSchema.optional(),
+});
+export type TraverseForm = z.infer<typeof traverseFormSchema>;
 
 /**
  * The editor's state: text as it was typed. What depends on the size or the grid is kept with the
@@ -31,18 +45,20 @@ const draftSchema = z.object({
   id: z.string(),
   createdAt: z.iso.datetime(),
   name: z.string(),
+  givenName: z.string().optional(),
   section: sectionFormSchema,
   duct: originSchema.optional(),
   /** Points set by hand. A shape without any follows the suggestion. */
   grids: z.partialRecord(shapeSchema, gridFormSchema),
-  accepted: z.object({size: z.string(), from: gridSchema, to: gridSchema}).optional(),
+  /** The latest first. One stands while the size and the grid are those that it was accepted for. */
+  accepted: z.array(acceptedSchema),
   proposing: z.boolean(),
-  /** The one typed in last comes last. */
-  traverses: z.array(traverseGridSchema.extend({texts: z.array(z.string())})),
+  traverses: z.array(traverseFormSchema),
   swirlDeg: z.string(),
   reverseFlow: z.boolean().optional(),
+  remarks: z.string().default(''),
   pitot: pitotCopySchema.optional(),
-  conditions: z.record(conditionFieldSchema, z.string()),
+  conditions: textsSchema(conditionFieldSchema.options),
   basis: basisSchema.optional(),
   nozzle: nozzleCopySchema.optional(),
 });
@@ -71,43 +87,38 @@ export function newDraft({id, createdAt}: Stamps, basis?: FlowBasis): Draft {
     name: `Calculation ${dateTime(createdAt)}`,
     section: sectionForm(),
     grids: {},
+    accepted: [],
     proposing: false,
     traverses: [],
     swirlDeg: '',
+    remarks: '',
     conditions: textsOf(conditionFieldSchema.options, {molarMass: DRY_AIR_G_MOL}),
     basis,
   };
 }
 
-export function draftOf(calculation: Calculation): Draft {
-  const {
-    id,
-    createdAt,
-    name,
-    section,
-    duct,
-    grid,
-    correctedFrom,
-    reverseFlow,
-    pitot,
-    basis,
-    nozzle,
-  } = calculation;
-  return {
-    ...{id, createdAt, name, duct, reverseFlow, pitot, basis, nozzle},
-    section: sectionForm(section),
-    grids: calculation.suggested ? {} : {[section.shape]: gridForm(section.shape, grid)},
-    accepted: correctedFrom && {size: describeSize(section), from: correctedFrom, to: grid},
-    proposing: false,
-    traverses: calculation.traverses.map(({deltaPPa, ...traverse}) => ({
-      ...traverse,
-      texts: deltaPPa.map(reading => textOf(reading, QUANTITIES.deltaPPa)),
-    })),
-    swirlDeg: textOf(calculation.swirlDeg, QUANTITIES.swirlDeg),
-    conditions: textsOf(conditionFieldSchema.options, calculation.conditions),
-  };
+function traverseForms(calculation: Calculation): TraverseForm[] {
+  const {traverses, grid, section} = calculation;
+  const own = traverseOn(traverses, {...grid, shape: section.shape});
+  return traverses.map(traverse => ({
+    ...traverse,
+    rows: traverse.rows.map(row => ({...textsOf(['deltaPPa'], row), turn: row.turn})),
+    typedAt: traverse.typedAt ?? (traverse === own ? spacingOf(planOf(calculation)) : undefined),
+  }));
 }
 
-export function hasChanges({draft, opened}: OpenEditor): boolean {
-  return JSON.stringify(draft) !== JSON.stringify(opened);
+export function draftOf(calculation: Calculation): Draft {
+  const {id, createdAt, name, givenName, section, duct, grid, correctedFrom} = calculation;
+  const {suggested, setByHand, reverseFlow, pitot, basis, nozzle} = calculation;
+  return {
+    ...{id, createdAt, name, givenName, duct, reverseFlow, pitot, basis, nozzle},
+    section: sectionForm(section),
+    grids: suggested && !setByHand ? {} : {[section.shape]: gridForm(section.shape, grid)},
+    accepted: correctedFrom ? [{size: sizeOf(section), from: correctedFrom, to: grid}] : [],
+    proposing: false,
+    traverses: traverseForms(calculation),
+    swirlDeg: textOf(calculation.swirlDeg, QUANTITIES.swirlDeg),
+    remarks: calculation.remarks ?? '',
+    conditions: textsOf(conditionFieldSchema.options, calculation.conditions),
+  };
 }

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {describeSize, type Section, type Size} from '../sampling';
 import {mm, settle} from '../text/numbers';
-import {nameSchema, textsOf, type FormReader} from './form';
+import {nameSchema, textsOf, textsSchema, type FormReader} from './form';
 import {numberSchema, QUANTITIES} from './quantities';
 import {choiceOf, confirmed, isConfirmed, otherMeanings} from './typedNumber';
 
@@ -69,7 +69,7 @@ export function isSameSection(a: SectionNumbers, b: SectionNumbers): boolean {
 
 export const sectionFormSchema = z.object({
   shape: shapeSchema,
-  texts: z.record(z.enum(SECTION_FIELDS), z.string()),
+  texts: textsSchema(SECTION_FIELDS),
   endsAtOutlet: z.boolean().optional(),
 });
 export type SectionForm = z.infer<typeof sectionFormSchema>;

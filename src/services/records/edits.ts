@@ -1,115 +1,86 @@
-import {describeSize, gridOf, pointCount, type Grid} from '../sampling';
-import {sameTraverseGrid} from './assessment';
-import type {PitotCopy, TraverseGrid} from './calculation';
-import {gridForm, type Draft, type GridForm} from './draft';
+import type {Grid} from '../sampling';
+import type {ConditionField} from './calculation';
+import type {Draft, GridForm} from './draft';
 import {answerRunEnd, sectionForm, type SectionForm} from './duct';
-import type {Duct, Pitot} from './library';
-import {readDraft} from './readDraft';
+import type {Duct} from './library';
+import {withoutMeasurements} from './measurements';
+import {withCorrectionUndone, withGrid, withGridForm, withProposalAccepted} from './planEdits';
+import type {TraverseGrid} from './traverse';
+import {withoutTraverse, withReading, withReadingsConfirmed} from './traverseEdits';
 
-const MEASURED_CONDITIONS = {
-  tempC: '',
-  staticHPa: '',
-  baroHPa: '',
-  moisturePct: '',
-  meterTempC: '',
-};
+/** The fields that nothing else in a draft depends on. */
+type Plain = 'duct' | 'swirlDeg' | 'reverseFlow' | 'remarks' | 'pitot' | 'basis' | 'nozzle';
 
-export function withSection(draft: Draft, section: SectionForm): Draft {
-  return {...draft, section, proposing: false};
+/** Everything that the user can do to a draft. */
+export type Edit =
+  | {type: 'set'; values: Partial<Pick<Draft, Plain>>}
+  | {type: 'typeName'; name: string}
+  | {type: 'typeCondition'; field: ConditionField; text: string}
+  | {type: 'changeSection'; change: (section: SectionForm) => SectionForm}
+  | {type: 'answerOutlet'; endsAtOutlet: boolean}
+  | {type: 'takeDuct'; duct: Duct; clearMeasurements?: boolean}
+  | {type: 'typeGrid'; form: GridForm}
+  | {type: 'followSuggestion'}
+  | {type: 'returnToGrid'; grid: TraverseGrid}
+  | {type: 'takeDenserGrid'; grid: Grid}
+  | {type: 'propose' | 'acceptProposal' | 'discardProposal' | 'undoCorrection'}
+  | {type: 'typeReading'; grid: TraverseGrid; position: number; text: string}
+  | {type: 'recordReverseFlow'; grid: TraverseGrid; position: number}
+  | {type: 'confirmReadings' | 'deleteTraverse'; grid: TraverseGrid};
+
+function apply(draft: Draft, edit: Edit): Draft {
+  switch (edit.type) {
+    case 'set':
+      return {...draft, ...edit.values};
+    case 'typeName':
+      return {...draft, name: edit.name, givenName: edit.name};
+    case 'typeCondition':
+      return {...draft, conditions: {...draft.conditions, [edit.field]: edit.text}};
+    case 'changeSection':
+      return {...draft, section: edit.change(draft.section)};
+    case 'answerOutlet':
+      return {...draft, section: answerRunEnd(draft.section, edit.endsAtOutlet)};
+    case 'takeDuct':
+      return {
+        ...(edit.clearMeasurements ? withoutMeasurements(draft) : draft),
+        section: sectionForm(edit.duct.section),
+        duct: {libraryId: edit.duct.id, name: edit.duct.name},
+      };
+    case 'typeGrid':
+      return withGridForm(draft, edit.form);
+    case 'followSuggestion':
+      return withGridForm(draft, undefined);
+    case 'returnToGrid':
+      return withGrid(draft, edit.grid);
+    case 'takeDenserGrid':
+      // More points lie nearer the wall, so any moves that they need are proposed at once.
+      return {...withGrid(draft, {...edit.grid, shape: draft.section.shape}), proposing: true};
+    case 'propose':
+      return {...draft, proposing: true};
+    case 'discardProposal':
+      return {...draft, proposing: false};
+    case 'acceptProposal':
+      return withProposalAccepted(draft);
+    case 'undoCorrection':
+      return withCorrectionUndone(draft);
+    case 'typeReading':
+      return withReading(draft, edit.grid, edit.position, edit.text);
+    case 'recordReverseFlow':
+      return {...withReading(draft, edit.grid, edit.position, '0'), reverseFlow: true};
+    case 'confirmReadings':
+      return withReadingsConfirmed(draft, edit.grid);
+    case 'deleteTraverse':
+      return withoutTraverse(draft, edit.grid);
+  }
 }
 
-export function withAnswer(draft: Draft, endsAtOutlet: boolean): Draft {
-  return withSection(draft, answerRunEnd(draft.section, endsAtOutlet));
+function sizeAndGridTexts({section: {shape, texts}, grids}: Draft): string {
+  return JSON.stringify([shape, texts.diameterMm, texts.widthMm, texts.depthMm, grids[shape]]);
 }
 
-/** Without a form, the plan follows the suggestion again. */
-export function withGridForm(draft: Draft, form: GridForm | undefined): Draft {
-  const {[draft.section.shape]: _replaced, ...others} = draft.grids;
-  return {
-    ...draft,
-    grids: form ? {...others, [draft.section.shape]: form} : others,
-    proposing: false,
-  };
-}
-
-export function withGrid(draft: Draft, grid: TraverseGrid): Draft {
-  const shaped = withSection(draft, {...draft.section, shape: grid.shape});
-  return withGridForm(shaped, gridForm(grid.shape, grid));
-}
-
-/** Drops an accepted correction once the user has settled on another size or grid. */
-export function settled(draft: Draft): Draft {
-  if (!draft.accepted) return draft;
-  const {assessment} = readDraft(draft);
-  return assessment?.corrections.length === 0 ? {...draft, accepted: undefined} : draft;
-}
-
-export function withProposalAccepted(draft: Draft): Draft {
-  const {assessment, proposal} = readDraft(draft);
-  if (!assessment || !proposal) return draft;
-  const {section, plan} = assessment;
-  const to: Grid = gridOf(proposal.plan);
-  return {
-    ...withGrid(draft, {...to, shape: section.shape}),
-    accepted: {size: describeSize(section), from: gridOf(plan), to},
-  };
-}
-
-export function withCorrectionUndone(draft: Draft): Draft {
-  if (!draft.accepted) return draft;
-  return {
-    ...withGrid(draft, {...draft.accepted.from, shape: draft.section.shape}),
-    accepted: undefined,
-  };
-}
-
-export function readingTexts(draft: Draft, grid: TraverseGrid): readonly string[] | undefined {
-  return draft.traverses.find(traverse => sameTraverseGrid(traverse, grid))?.texts;
-}
-
-export function withReading(
-  draft: Draft,
-  grid: TraverseGrid,
-  position: number,
-  text: string,
-): Draft {
-  const old = readingTexts(draft, grid);
-  const texts = Array.from({length: pointCount(grid)}, (_, i) =>
-    i === position ? text : (old?.[i] ?? ''),
-  );
-  const others = draft.traverses.filter(traverse => !sameTraverseGrid(traverse, grid));
-  return {...draft, traverses: texts.some(Boolean) ? [...others, {...grid, texts}] : others};
-}
-
-export function hasFlowReadings(draft: Draft): boolean {
-  return draft.traverses.length > 0 || draft.swirlDeg !== '' || draft.reverseFlow !== undefined;
-}
-
-export function hasMeasurements(draft: Draft): boolean {
-  return (
-    hasFlowReadings(draft) ||
-    Object.entries(draft.conditions).some(
-      ([field, text]) => field in MEASURED_CONDITIONS && text !== '',
-    )
-  );
-}
-
-/** Clears what was measured on the day, and the nozzle that followed from it. */
-export function withoutMeasurements(draft: Draft): Draft {
-  return {
-    ...draft,
-    traverses: [],
-    swirlDeg: '',
-    reverseFlow: undefined,
-    conditions: {...draft.conditions, ...MEASURED_CONDITIONS},
-    nozzle: undefined,
-  };
-}
-
-export function withLibraryDuct(draft: Draft, {id, name, section}: Duct): Draft {
-  return settled({...withSection(draft, sectionForm(section)), duct: {libraryId: id, name}});
-}
-
-export function copyOfPitot({id, name, type, coefficientKp, serial}: Pitot): PitotCopy {
-  return {libraryId: id, name, type, coefficientKp, serial};
+/** The one way in which a draft changes. A change of size or grid withdraws an open proposal. */
+export function reduceDraft(draft: Draft, edit: Edit): Draft {
+  const next = apply(draft, edit);
+  const withdraws = draft.proposing && sizeAndGridTexts(draft) !== sizeAndGridTexts(next);
+  return withdraws ? {...next, proposing: false} : next;
 }

@@ -1,8 +1,8 @@
-import {NOZZLE_TOLERANCE_PCT} from '../sampling';
+import {describeGrid, NOZZLE_TOLERANCE_PCT, pointCount} from '../sampling';
 import {decimalsApart, figure} from '../text/numbers';
 import {listed} from '../text/words';
 import type {FlowBasis} from './calculation';
-import type {Results} from './results';
+import type {MissingInput, Preliminary, Results} from './results';
 
 export const BASIS_WORDS: Record<FlowBasis, string> = {
   duct: 'at duct conditions',
@@ -35,18 +35,34 @@ export function figuresOf({densityKgM3, flow, sizing}: Results): Figure[] {
   return figures;
 }
 
+const MISSING_WORDS: Record<MissingInput, string> = {
+  readings: 'Δp readings',
+  pitot: 'pitot',
+  tempC: 'gas temperature',
+  staticHPa: 'static pressure',
+  baroHPa: 'barometric pressure',
+  molarMass: 'molar mass',
+  moisturePct: 'moisture',
+  targetFlowLmin: 'target flow',
+  meterTempC: 'meter temperature',
+  basis: 'flow basis',
+};
+
+function describePreliminary({read, grid, isEarlier}: Preliminary): string {
+  const source = isEarlier ? ` of the earlier traverse, ${describeGrid(grid.shape, grid)}` : '';
+  return `Preliminary: from ${read} of ${pointCount(grid)} readings${source}.`;
+}
+
 /** What has to be read with the figures. */
 export function cautionsOf({preliminary, sizing, missing}: Results): string[] {
   const offPct = sizing?.kind === 'sized' ? (sizing.chosen?.deviationPct ?? 0) : 0;
   const off = Math.abs(offPct);
   return [
-    preliminary && `Preliminary: ${preliminary}.`,
+    preliminary && describePreliminary(preliminary),
     sizing?.kind === 'no-velocity' && 'The velocity is zero, so no nozzle can be sized.',
-    sizing?.kind === 'sized' &&
-      !sizing.chosen &&
-      'No nozzle is chosen. Add yours under Libraries, then edit this calculation.',
+    sizing?.kind === 'sized' && !sizing.chosen && 'No nozzle is chosen.',
     off > NOZZLE_TOLERANCE_PCT &&
       `The nozzle is ${figure(off, decimalsApart(off, [NOZZLE_TOLERANCE_PCT], 1))} % ${offPct > 0 ? 'over' : 'under'} the ideal diameter, more than ${NOZZLE_TOLERANCE_PCT} %.`,
-    missing.length > 0 && `Still to enter: ${listed(missing)}.`,
+    missing.length > 0 && `Still to enter: ${listed(missing.map(input => MISSING_WORDS[input]))}.`,
   ].filter((caution): caution is string => Boolean(caution));
 }

@@ -50,10 +50,15 @@ export class FormReader {
       : this.missing(id, QUANTITIES[id].label);
   }
 
-  optionalText(field: string, label: string, text: string): string | undefined {
+  optionalText(
+    field: string,
+    label: string,
+    text: string,
+    most = MOST_NAME_CHARACTERS,
+  ): string | undefined {
     const trimmed = text.trim();
-    if (trimmed.length <= MOST_NAME_CHARACTERS) return trimmed || undefined;
-    const message = `At most ${MOST_NAME_CHARACTERS} characters; this has ${trimmed.length}.`;
+    if (trimmed.length <= most) return trimmed || undefined;
+    const message = `At most ${most} characters; this has ${trimmed.length}.`;
     return this.refuse(field, label, {message});
   }
 
@@ -64,6 +69,14 @@ export class FormReader {
   result<T>(value: T | undefined): FormResult<T> {
     return {value: this.problems.size === 0 ? value : undefined, problems: this.problems};
   }
+}
+
+/** A form's stored texts. A field that the stored form does not have yet starts blank. */
+export function textsSchema<const K extends string>(
+  fields: readonly K[],
+): z.ZodObject<Record<K, z.ZodDefault<z.ZodString>>> {
+  const shape = Object.fromEntries(fields.map(field => [field, z.string().default('')]));
+  return z.object(shape as Record<K, z.ZodDefault<z.ZodString>>);
 }
 
 /** The texts that fields show for stored numbers. */

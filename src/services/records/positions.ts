@@ -1,4 +1,5 @@
-import {probeMarkMm, type Plan, type Section} from '../sampling';
+import {probeMarkMm, type Plan, type ProbePoint, type Section} from '../sampling';
+import {mm} from '../text/numbers';
 
 export type PositionColumn = {name: string; unit?: string};
 
@@ -20,6 +21,13 @@ export function positionsOf(
     ),
   );
   return {columns, rows};
+}
+
+/** "Line 1, mark 230 mm", or the depth until the port length is known. */
+export function describePlace(section: Section, point: ProbePoint): string {
+  const markMm = probeMarkMm(section, point);
+  const where = markMm === undefined ? `depth ${mm(point.depthMm)}` : `mark ${mm(markMm)}`;
+  return `Line ${point.line}, ${where}`;
 }
 
 export function positionsKey(section: Section): string {

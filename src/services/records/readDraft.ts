@@ -1,92 +1,56 @@
-import {correct, suggestGrid, takenOf, type Correction} from '../en15259';
-import {
-  describeGrid,
-  describeSize,
-  isValidGrid,
-  MOST_POINTS_ON_A_DIAMETER,
-  pointCount,
-  sameGrid,
-  type Grid,
-  type Plan,
-  type Section,
-  type Shape,
-} from '../sampling';
-import {assess, sameTraverseGrid, type Assessment} from './assessment';
+import {correct, isCorrectable, type Proposal} from '../en15259';
+import {describeGrid, pointCount, type Plan} from '../sampling';
+import {assess, planOf, type Assessment} from './assessment';
 import {
   conditionFieldSchema,
   hasNoPressure,
+  MOST_REMARK_CHARACTERS,
   type Calculation,
   type Conditions,
-  type Traverse,
-  type TraverseGrid,
 } from './calculation';
-import type {Draft, GridForm} from './draft';
-import {readSection} from './duct';
+import type {Draft, TraverseForm} from './draft';
 import {FormReader, type Problems} from './form';
 import type {Nozzle} from './library';
 import {QUANTITIES} from './quantities';
+import {readPlanning, type PlanningState} from './readPlanning';
 import {chosenNozzle, pickedNozzle, resultsOf, type Results} from './results';
+import {countRead, sameTraverseGrid, type Traverse, type TraverseGrid} from './traverse';
 
 /** What a draft's text means. A part is absent whenever any text that it depends on is not valid. */
-export type DraftState = {
+export type DraftState = PlanningState & {
   problems: Problems;
-  section?: Section;
-  grid?: TraverseGrid;
+  plan?: Plan;
   assessment?: Assessment;
-  proposal?: {plan: Plan; corrections: Correction[]};
+  proposal?: Proposal;
   results?: Results;
   calculation?: Omit<Calculation, 'updatedAt'>;
 };
 
-export const readingField = (position: number): string => `reading-${position}`;
+const fieldPrefix = ({shape, lines, pointsPerLine}: TraverseGrid): string =>
+  `reading-${shape}-${lines}x${pointsPerLine}-`;
 
-/** The position of the reading that a field holds, if it holds one. */
-export function readingPosition(field: string): number | undefined {
-  return field.startsWith('reading-') ? Number(field.slice('reading-'.length)) : undefined;
+export const readingField = (grid: TraverseGrid, position: number): string =>
+  fieldPrefix(grid) + position;
+
+export const isReadingField = (field: string): boolean => field.startsWith('reading-');
+
+/** The position of the reading that a field holds, if it holds one on this grid. */
+export function readingPosition(grid: TraverseGrid, field: string): number | undefined {
+  const prefix = fieldPrefix(grid);
+  return field.startsWith(prefix) ? parseInt(field.slice(prefix.length), 10) : undefined;
 }
 
-function readCircularGrid(reader: FormReader, form: GridForm): Grid | undefined {
-  const total = reader.required('points', form.points);
-  if (total === undefined) return undefined;
-  const lines = total === 1 || form.lines === '1' ? 1 : 2;
-  const grid = {lines, pointsPerLine: total / lines};
-  if (isValidGrid('circular', grid)) return grid;
-  const step = 2 * lines;
-  const most = lines * MOST_POINTS_ON_A_DIAMETER;
-  return reader.refuse('points', QUANTITIES.points.label, {
-    message: `${lines === 1 ? 'One line takes' : 'Two lines take'} ${step}, ${2 * step}, ${3 * step} … ${most} points in all, or 1 at the centre.`,
-    unfinished: total * 10 <= most,
+function readTraverse(reader: FormReader, form: TraverseForm, isOwn: boolean): Traverse {
+  const whose = isOwn ? '' : ` of the earlier traverse, ${describeGrid(form.shape, form)}`;
+  const rows = Array.from({length: pointCount(form)}, (_, position) => {
+    const {deltaPPa = '', turn = 0} = form.rows[position] ?? {};
+    const field = readingField(form, position);
+    return {
+      deltaPPa: reader.optional('deltaPPa', deltaPPa, field, `Δp ${position + 1}${whose}`),
+      turn,
+    };
   });
-}
-
-function readGrid(reader: FormReader, shape: Shape, form: GridForm): Grid | undefined {
-  if (shape === 'circular') return readCircularGrid(reader, form);
-  const lines = reader.required('lines', form.lines);
-  const pointsPerLine = reader.required('pointsPerLine', form.points);
-  return lines && pointsPerLine ? {lines, pointsPerLine} : undefined;
-}
-
-function readTraverses(
-  reader: FormReader,
-  draft: Draft,
-  grid: TraverseGrid | undefined,
-): Traverse[] {
-  return draft.traverses
-    .map(({texts, ...traverse}) => {
-      const isOwn = grid !== undefined && sameTraverseGrid(traverse, grid);
-      const other = isOwn
-        ? ''
-        : ` of the earlier traverse, ${describeGrid(traverse.shape, traverse)}`;
-      const deltaPPa = Array.from({length: pointCount(traverse)}, (_, position) => {
-        const field = isOwn ? readingField(position) : 'earlier';
-        return (
-          reader.optional('deltaPPa', texts[position] ?? '', field, `Δp ${position + 1}${other}`) ??
-          null
-        );
-      });
-      return {...traverse, deltaPPa};
-    })
-    .filter(traverse => takenOf(traverse.deltaPPa).length > 0);
+  return {...form, rows};
 }
 
 function readConditions(reader: FormReader, draft: Draft): Conditions {
@@ -103,62 +67,44 @@ function readConditions(reader: FormReader, draft: Draft): Conditions {
   return conditions;
 }
 
-/** The accepted correction stands only on the size and the grid that it was accepted for. */
-function standingCorrection(
-  {accepted, grids}: Draft,
-  section: Section,
-  grid: Grid,
-): Grid | undefined {
-  const stands =
-    accepted &&
-    grids[section.shape] &&
-    accepted.size === describeSize(section) &&
-    sameGrid(accepted.to, grid);
-  return stands ? accepted.from : undefined;
-}
-
 export function readDraft(draft: Draft, nozzles: readonly Nozzle[] = []): DraftState {
   const reader = new FormReader();
   const {problems} = reader;
-  const {shape} = draft.section;
-  const section = readSection(reader, draft.section);
-  const byHand = draft.grids[shape];
-  const grid = byHand ? readGrid(reader, shape, byHand) : section && suggestGrid(section);
-  const traverseGrid = grid && {...grid, shape};
-  const traverses = readTraverses(reader, draft, traverseGrid);
+  const planned = readPlanning(draft, reader);
+  const {grid, planning} = planned;
+  const traverses = draft.traverses
+    .map(form => readTraverse(reader, form, grid !== undefined && sameTraverseGrid(form, grid)))
+    .filter(traverse => countRead(traverse) > 0);
   const swirlDeg = reader.optional('swirlDeg', draft.swirlDeg);
   const surveyProblems = problems.size;
   const conditions = readConditions(reader, draft);
   const samplingProblems = problems.size;
   const name = reader.requiredText('name', 'Name', draft.name);
-  if (!section || !grid || surveyProblems > 0) return {problems, section, grid: traverseGrid};
+  const remarks = reader.optionalText(
+    'remarks',
+    'Your own sentences',
+    draft.remarks,
+    MOST_REMARK_CHARACTERS,
+  );
+  if (!planning || surveyProblems > 0)
+    return {...planned, problems, plan: planning && planOf(planning)};
 
   const {id, createdAt, duct, reverseFlow, pitot, basis} = draft;
-  const correctedFrom = standingCorrection(draft, section, grid);
-  const survey = {
-    section,
-    grid,
-    suggested: !byHand,
-    correctedFrom,
-    traverses,
-    swirlDeg,
-    reverseFlow,
-  };
-  const assessment = assess({...survey, name});
+  const survey = {...planning, traverses, swirlDeg, reverseFlow};
+  const assessment = assess(survey);
+  const {section, plan, verdict} = assessment;
   const proposal =
-    draft.proposing && assessment.verdict.mendable !== 'nothing'
-      ? correct(section, assessment.plan)
-      : undefined;
-  const checked = {problems, section, grid: traverseGrid, assessment, proposal};
+    draft.proposing && verdict.findings.some(isCorrectable) ? correct(section, plan) : undefined;
+  const checked = {...planned, problems, plan, assessment, proposal};
   if (samplingProblems > 0) return checked;
 
   const results = resultsOf({pitot, conditions, basis, nozzle: draft.nozzle}, assessment, nozzles);
-  if (name === undefined) return {...checked, results};
-  const picked = pickedNozzle(draft);
-  const nozzle = chosenNozzle(results) ?? picked;
-  return {
-    ...checked,
-    results,
-    calculation: {id, createdAt, name, duct, ...survey, pitot, conditions, basis, nozzle},
+  if (name === undefined || problems.size > 0) return {...checked, results};
+  const calculation = {
+    ...{id, createdAt, name, duct, ...survey, remarks, pitot, conditions, basis},
+    givenName: draft.givenName?.trim() || undefined,
+    setByHand: section.shape in draft.grids || undefined,
+    nozzle: chosenNozzle(results) ?? pickedNozzle(draft),
   };
+  return {...checked, results, calculation};
 }

@@ -54,7 +54,13 @@ function sizing(deltaPPa) {
   };
   return resultsOf(
     {pitot: {coefficientKp: 0.84}, conditions, basis: 'meter-dry'},
-    assess({section, grid, traverses: [{...grid, shape: 'circular', deltaPPa}]}),
+    assess({
+      section,
+      grid,
+      traverses: [
+        {...grid, shape: 'circular', rows: deltaPPa.map(each => ({deltaPPa: each, turn: 1}))},
+      ],
+    }),
   ).sizing;
 }
 

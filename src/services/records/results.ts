@@ -1,7 +1,5 @@
-import {isComplete, takenOf, type Readings} from '../en15259';
 import {
   densityKgM3,
-  describeGrid,
   ductFlow,
   expansion,
   idealNozzleMm,
@@ -9,15 +7,21 @@ import {
   NORMAL,
   nozzleDeviationPct,
   nozzleFlowLmin,
-  pointCount,
   type DuctFlow,
   type Gas,
 } from '../sampling';
-import {settle} from '../text/numbers';
 import type {Assessment} from './assessment';
 import type {Calculation, ConditionField, Conditions, FlowBasis, NozzleCopy} from './calculation';
 import type {Nozzle} from './library';
-import {QUANTITIES} from './quantities';
+import {copyOfNozzle} from './libraryCopies';
+import {
+  countRead,
+  isComplete,
+  readingsOf,
+  traverseGridOf,
+  type Traverse,
+  type TraverseGrid,
+} from './traverse';
 
 export type Sampling = Pick<Calculation, 'pitot' | 'conditions' | 'basis' | 'nozzle'>;
 
@@ -32,14 +36,17 @@ export type Sizing =
       chosen?: {nozzle: NozzleCopy; deviationPct: number; flowToSetLmin: number};
     };
 
+/** The traverse that the figures come from, while that is not the plan's own, complete. */
+export type Preliminary = {read: number; grid: TraverseGrid; isEarlier: boolean};
+
+export type MissingInput = ConditionField | 'readings' | 'pitot' | 'basis';
+
 export type Results = {
   densityKgM3?: number;
   flow?: DuctFlow;
-  /** Why the flow and the nozzle are not final. */
-  preliminary?: string;
+  preliminary?: Preliminary;
   sizing?: Sizing;
-  /** The inputs that are still needed, in words. */
-  missing: string[];
+  missing: MissingInput[];
 };
 
 const GAS_FIELDS = ['tempC', 'staticHPa', 'baroHPa', 'molarMass', 'moisturePct'] as const;
@@ -48,23 +55,16 @@ function isGas(conditions: Conditions): conditions is Conditions & Gas {
   return GAS_FIELDS.every(field => conditions[field] !== undefined);
 }
 
-/** The plan's own traverse once it is complete; until then the latest earlier one. Never both. */
-function traverseInUse({
-  plan,
-  readings,
-  earlier,
-}: Assessment): {deltaPPa: Readings; preliminary?: string} | undefined {
-  if (isComplete(plan, readings)) return {deltaPPa: readings};
-  const [latest] = earlier;
-  if (latest) {
-    const taken = `${takenOf(latest.deltaPPa).length} read`;
-    const preliminary = `from the earlier traverse of ${describeGrid(latest.shape, latest)} (${taken}), until this plan's readings are complete`;
-    return {deltaPPa: latest.deltaPPa, preliminary};
-  }
-  const {length} = takenOf(readings);
-  return length === 0
+/** The plan's own traverse once it is complete or as full as any other; else the fullest. Never two. */
+function traverseInUse({own, earlier}: Assessment): Traverse | undefined {
+  if (own && isComplete(own)) return own;
+  return earlier.reduce((best, each) => (countRead(each) > countRead(best) ? each : best), own);
+}
+
+function preliminaryOf(traverse: Traverse, isOwn: boolean): Preliminary | undefined {
+  return isOwn && isComplete(traverse)
     ? undefined
-    : {deltaPPa: readings, preliminary: `from ${length} of ${pointCount(plan)} readings`};
+    : {read: countRead(traverse), grid: traverseGridOf(traverse), isEarlier: !isOwn};
 }
 
 /** Litres in the duct for each litre of the target flow. */
@@ -76,27 +76,22 @@ function expansionOn(basis: FlowBasis, gas: Conditions & Gas): number | undefine
     : expansion(gas, {tempC: gas.meterTempC, pressureHPa: gas.baroHPa});
 }
 
-export function copyOfNozzle({id, label, diameterMm}: Nozzle): NozzleCopy {
-  return {libraryId: id, label, diameterMm};
-}
-
-/** A picked nozzle stays. The app's choice stays too, for as long as the ideal diameter does. */
+/** A picked nozzle stays. Given a library, the app's own choice is made again from it. */
 function nozzleFor(
   idealMm: number,
-  kept: NozzleCopy | undefined,
-  library: readonly Nozzle[],
+  sampling: Sampling,
+  library: readonly Nozzle[] | undefined,
 ): NozzleCopy | undefined {
-  const nearestToMm = settle(idealMm);
-  if (kept && (kept.nearestToMm ?? nearestToMm) === nearestToMm) return kept;
+  if (!library || pickedNozzle(sampling)) return sampling.nozzle;
   const nearest = nearestNozzle(library, idealMm);
-  return nearest && {...copyOfNozzle(nearest), nearestToMm};
+  return nearest && {...copyOfNozzle(nearest), isNearest: true};
 }
 
 function size(
   sampling: Sampling,
   gas: Conditions & Gas,
   velocityMs: number,
-  library: readonly Nozzle[],
+  library: readonly Nozzle[] | undefined,
 ): Sizing | undefined {
   const {basis} = sampling;
   const {targetFlowLmin} = gas;
@@ -109,7 +104,7 @@ function size(
   const factor = expansionOn(basis, gas);
   if (factor === undefined) return undefined;
   const idealMm = idealAt(factor);
-  const nozzle = nozzleFor(idealMm, sampling.nozzle, library);
+  const nozzle = nozzleFor(idealMm, sampling, library);
   const chosen = nozzle && {
     nozzle,
     deviationPct: nozzleDeviationPct(nozzle.diameterMm, idealMm),
@@ -122,36 +117,34 @@ function size(
 export function resultsOf(
   sampling: Sampling,
   assessment: Assessment,
-  library: readonly Nozzle[] = [],
+  library?: readonly Nozzle[],
 ): Results {
   const {pitot, conditions, basis} = sampling;
   const traverse = traverseInUse(assessment);
   const needed: ConditionField[] = [...GAS_FIELDS, 'targetFlowLmin'];
   if (basis === 'meter-dry') needed.push('meterTempC');
-  const missing = [
-    ...(traverse ? [] : ['Δp readings']),
-    ...(pitot ? [] : ['pitot']),
-    ...needed
-      .filter(field => conditions[field] === undefined)
-      .map(field => QUANTITIES[field].label.toLowerCase().replace(/,.*/, '')),
-    ...(basis ? [] : ['flow basis']),
+  const missing: MissingInput[] = [
+    ...(traverse ? [] : (['readings'] as const)),
+    ...(pitot ? [] : (['pitot'] as const)),
+    ...needed.filter(field => conditions[field] === undefined),
+    ...(basis ? [] : (['basis'] as const)),
   ];
   if (!isGas(conditions)) return {missing};
   if (!pitot || !traverse) return {densityKgM3: densityKgM3(conditions), missing};
 
-  const {deltaPPa, preliminary} = traverse;
+  const preliminary = preliminaryOf(traverse, traverse === assessment.own);
   const flow = ductFlow(assessment.section, {
     ...conditions,
     coefficientKp: pitot.coefficientKp,
-    deltaPPa,
+    deltaPPa: readingsOf(traverse),
   });
   const sizing = size(sampling, conditions, flow.velocityMs, library);
   return {densityKgM3: flow.densityKgM3, flow, preliminary, sizing, missing};
 }
 
-/** The nozzle that the user picked, as opposed to one that the app chose. */
+/** The nozzle that the user picked, or kept when it left the library. */
 export function pickedNozzle({nozzle}: Pick<Sampling, 'nozzle'>): NozzleCopy | undefined {
-  return nozzle?.nearestToMm === undefined ? nozzle : undefined;
+  return nozzle?.isNearest && nozzle.libraryId !== undefined ? undefined : nozzle;
 }
 
 export function chosenNozzle({sizing}: Results): NozzleCopy | undefined {

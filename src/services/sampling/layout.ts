@@ -78,6 +78,16 @@ export function layOut(size: Size, grid: Grid): Plan {
   return {...gridOf(grid), points};
 }
 
+/** Every line has the same depths. Only a rectangle's lines have offsets. */
+export type Spacing = {depthsMm: number[]; offsetsMm: number[]};
+
+export function spacingOf({points}: Plan): Spacing {
+  return {
+    depthsMm: points.flatMap(point => (point.line === 1 ? point.depthMm : [])),
+    offsetsMm: points.flatMap(point => (point.index === 1 ? (point.offsetMm ?? []) : [])),
+  };
+}
+
 /** Where to tape the probe: depth + port length. Undefined until the port length is known. */
 export function probeMarkMm(section: Section, point: ProbePoint): number | undefined {
   return section.portLengthMm === undefined

@@ -41,6 +41,19 @@ export function breadthMm(size: Size): number {
   return size.shape === 'circular' ? size.diameterMm : size.widthMm;
 }
 
+/** The size alone, without the rest of a section. */
+export function sizeOf(size: Size): Size {
+  return size.shape === 'circular'
+    ? {shape: size.shape, diameterMm: size.diameterMm}
+    : {shape: size.shape, widthMm: size.widthMm, depthMm: size.depthMm};
+}
+
+export function sameSize(a: Size, b: Size): boolean {
+  return (
+    a.shape === b.shape && breadthMm(a) === breadthMm(b) && lineLengthMm(a) === lineLengthMm(b)
+  );
+}
+
 export function describeSize(size: Size): string {
   return size.shape === 'circular'
     ? `Ø ${figure(size.diameterMm)} mm`

@@ -67,6 +67,11 @@ export function figureNear(value: number, limit: number, decimals: number): stri
     : `just ${value < limit ? 'under' : 'over'} ${figure(limit)}`;
 }
 
+/** A reading without the long decimals of a converted unit: 62, 260.9, and 5.04 beside a limit of 5. */
+export function figureBrief(value: number, limit: number): string {
+  return figure(Number(value.toFixed(decimalsApart(value, [limit], 1))));
+}
+
 export function mm(value: number): string {
   return `${figure(value)} mm`;
 }

@@ -1,66 +1,80 @@
+import {z} from 'zod';
 import {hydraulicDiameterMm, type Section} from '../../sampling';
-import {decimalsApart, figure, mm} from '../../text/numbers';
-import {relocation, requiredMm, spareMm, type LengthId} from '../lengths';
+import {figureNear, mm, settle} from '../../text/numbers';
+import {requiredMm, spareMm, type LengthId} from '../lengths';
 import {LIMITS} from '../limits';
 import type {Rule} from '../types';
+import {NOT_CHECKED, PASS, UNCORRECTABLE} from './outcomes';
 
-type Length = {
-  rule: LengthId;
-  title: string;
-  topic: string;
+const factsSchema = z.object({
+  measuredMm: z.number().optional(),
+  requiredMm: z.number(),
+  requiredDh: z.number(),
+});
+export type LengthFacts = z.infer<typeof factsSchema>;
+
+type Length = Pick<Rule<LengthFacts>, 'title' | 'topic' | 'plainTopic'> & {
+  length: LengthId;
   measuredMm: (section: Section) => number | undefined;
-  /** The subject of the deviation statement's sentence. */
-  subject: string;
+  applies?: (section: Section) => boolean;
+  /** Completes "The ports are 1500 mm …". */
+  relation: string;
   matters: string;
-  /** What the plant can do when no place in the run would pass. */
-  rebuild: string;
 };
 
-function inDh(section: Section, rule: LengthId, measuredMm: number, passes: boolean): string {
-  const limit = LIMITS.lengthsDh[rule];
-  const multiple = measuredMm / hydraulicDiameterMm(section);
-  if (passes) return `${mm(measuredMm)} (${figure(multiple, 1)} Dh)`;
-  // The requirement is rounded up, so a fraction of a mm can reach the multiple and still fail.
-  const decimals = decimalsApart(multiple, [limit], 1);
-  return Number(multiple.toFixed(decimals)) >= limit
-    ? mm(measuredMm)
-    : `${mm(measuredMm)} (${figure(multiple, decimals)} Dh)`;
+/** A failing length is under its multiple of Dh, even where only rounding the limit up fails it. */
+function multipleOf(
+  section: Section,
+  lengthMm: number,
+  requiredDh: number,
+  fails: boolean,
+): string {
+  const multiple = lengthMm / hydraulicDiameterMm(section);
+  if (!fails) return figureNear(multiple, 0, 1);
+  return figureNear(Math.min(multiple, requiredDh - 1e-6), requiredDh, 1);
 }
 
 /** A rule that a length reaches a multiple of the hydraulic diameter. */
-export function lengthRule({rule, title, topic, ...length}: Length): Rule {
+export function lengthRule(rule: Length): Rule<LengthFacts> {
+  const {length, title, topic, plainTopic} = rule;
   return {
-    rule,
+    group: 'length',
     title,
     topic,
-    group: 'length',
+    plainTopic,
+    factsSchema,
     judge(section) {
-      const required = `${mm(requiredMm(section, rule))} (${LIMITS.lengthsDh[rule]} Dh)`;
-      const measuredMm = length.measuredMm(section);
-      if (measuredMm === undefined)
-        return {outcome: 'not-checked', missing: 'Not entered', required};
-
-      const shortMm = -spareMm(section, rule, measuredMm);
-      const measured = inDh(section, rule, measuredMm, shortMm <= 0);
-      if (shortMm <= 0) return {outcome: 'pass', measured, required};
-
-      const place = relocation(section);
+      const measuredMm = rule.measuredMm(section);
+      const facts = {
+        measuredMm,
+        requiredMm: requiredMm(section, length),
+        requiredDh: LIMITS.lengthsDh[length],
+      };
+      if (measuredMm !== undefined)
+        return {...(spareMm(section, length, measuredMm) >= 0 ? PASS : UNCORRECTABLE), facts};
+      return {...NOT_CHECKED, ...(rule.applies?.(section) === false && {applicable: false}), facts};
+    },
+    words({outcome, applicable, facts}, section) {
+      const {measuredMm, requiredDh} = facts;
+      const required = `${mm(facts.requiredMm)} (${requiredDh} Dh)`;
+      if (measuredMm === undefined) {
+        const measured =
+          applicable === false ? 'The run does not end at the open outlet' : 'Not entered';
+        return {measured, required};
+      }
+      const multiple = multipleOf(section, measuredMm, requiredDh, outcome === 'fail');
+      const measured = `${mm(measuredMm)} (${multiple} Dh)`;
+      if (outcome === 'pass') return {measured, required};
       return {
-        outcome: 'fail',
-        correctable: false,
         measured,
         required,
         explanation: {
-          shortfall: `${mm(shortMm)} short.`,
-          matters: length.matters,
+          shortfall: `${mm(settle(facts.requiredMm - measuredMm))} short.`,
+          matters: rule.matters,
           whyUncorrectable:
             'The length is set by where the ports are. Moving or adding probe points cannot change it.',
-          remedy:
-            place && 'missingMm' in place
-              ? `${length.rebuild} Until then, report the deviation with the results.`
-              : 'Fit new ports in the part of this run that would pass. Until then, report the deviation with the results.',
-          statement: `${length.subject} is ${measured}, ${mm(shortMm)} short of the required ${required}.`,
         },
+        deviation: `The ports are ${mm(measuredMm)} (${multiple} hydraulic diameters) ${rule.relation}, where EN 15259 recommends ${mm(facts.requiredMm)} (${requiredDh}).`,
       };
     },
   };

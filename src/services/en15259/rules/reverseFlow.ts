@@ -1,31 +1,35 @@
+import {z} from 'zod';
 import type {Rule} from '../types';
+import {NOT_CHECKED, PASS, UNCORRECTABLE} from './outcomes';
 
 const required = 'none';
 
-export const reverseFlow: Rule = {
-  rule: 'reverse-flow',
+export const reverseFlow: Rule<object> = {
+  group: 'flow',
   title: 'Reverse flow',
   topic: 'reverse flow',
-  group: 'flow',
+  plainTopic: 'whether any gas flows backwards',
+  factsSchema: z.object({}),
   judge(_section, _plan, flow) {
-    if (flow.reverseFlow === undefined)
-      return {outcome: 'not-checked', missing: 'Not looked for', required};
-    if (!flow.reverseFlow) return {outcome: 'pass', measured: 'None seen', required};
+    if (flow.reverseFlow === undefined) return {...NOT_CHECKED, facts: {}};
+    return {...(flow.reverseFlow ? UNCORRECTABLE : PASS), facts: {}};
+  },
+  words({outcome}) {
+    if (outcome === 'not-checked') return {measured: 'Not looked for', required};
+    if (outcome === 'pass') return {measured: 'None seen', required, met: 'no reverse flow'};
     return {
-      outcome: 'fail',
-      correctable: false,
       measured: 'Seen',
       required,
       explanation: {
         shortfall: 'Gas flows backwards in part of the section.',
+        remedy:
+          'Check that the pitot hoses are not swapped. If the reverse flow is real, report the deviation, and advise a section further from the bend, damper or widening that causes it.',
         matters:
           'Where gas circles back it passes the section more than once, and a nozzle facing the main flow cannot sample it. Neither the flow nor the dust can be averaged correctly.',
         whyUncorrectable:
           'Moving points out of the eddy would leave that part of the duct unmeasured.',
-        remedy:
-          'Check that the pitot hoses are not swapped. If the reverse flow is real, use a section further from the bend, damper or widening that causes it, or report the deviation.',
-        statement: 'Reverse flow was observed in the section; none is permitted.',
       },
+      deviation: 'Gas flowed backwards in part of the section, which EN 15259 does not allow.',
     };
   },
 };

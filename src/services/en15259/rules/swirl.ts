@@ -1,37 +1,47 @@
-import {figure} from '../../text/numbers';
+import {z} from 'zod';
+import {figureBrief, settle} from '../../text/numbers';
 import {LIMITS} from '../limits';
 import type {Rule} from '../types';
+import {NOT_CHECKED, PASS, UNCORRECTABLE} from './outcomes';
 
-const required = `under ${LIMITS.swirlDeg}°`;
+const LIMIT = `${LIMITS.swirlDeg}°`;
+const required = `under ${LIMIT}`;
 
-export const swirl: Rule = {
-  rule: 'swirl',
+/** The angle's size: which way the flow turns does not matter. */
+const factsSchema = z.object({angleDeg: z.number().optional()});
+
+export const swirl: Rule<z.infer<typeof factsSchema>> = {
+  group: 'flow',
   title: 'Flow angle (swirl)',
   topic: 'flow angle',
-  group: 'flow',
+  plainTopic: 'the angle of the flow to the duct’s axis',
+  factsSchema,
   judge(_section, _plan, {swirlDeg}) {
-    if (swirlDeg === undefined) return {outcome: 'not-checked', missing: 'Not measured', required};
-    const measured = `${figure(swirlDeg)}°`;
-    const overDeg = Math.abs(swirlDeg) - LIMITS.swirlDeg;
-    if (overDeg < 0) return {outcome: 'pass', measured, required};
+    if (swirlDeg === undefined) return {...NOT_CHECKED, facts: {}};
+    const angleDeg = Math.abs(swirlDeg);
+    return {...(angleDeg < LIMITS.swirlDeg ? PASS : UNCORRECTABLE), facts: {angleDeg}};
+  },
+  words({outcome, facts: {angleDeg}}) {
+    if (angleDeg === undefined) return {measured: 'Not measured', required};
+    const measured = `${figureBrief(angleDeg, LIMITS.swirlDeg)}°`;
+    if (outcome === 'pass') return {measured, required, met: `largest flow angle ${measured}`};
+    const overDeg = settle(angleDeg - LIMITS.swirlDeg);
     return {
-      outcome: 'fail',
-      correctable: false,
       measured,
       required,
       explanation: {
         shortfall:
           overDeg === 0
             ? 'The angle is at the limit, and must be under it.'
-            : `${figure(overDeg)}° over the limit.`,
+            : `${figureBrief(overDeg, 0)}° over the limit.`,
+        remedy:
+          'Report the deviation with the results. Advise a flow straightener upstream, or a section where the swirl has died away.',
         matters:
           'Swirling gas meets the nozzle and the pitot at an angle and throws dust towards the wall. Both the velocity and the dust collected are biased.',
         whyUncorrectable:
           'Swirl comes from the plant upstream, often a fan, a cyclone or a tangential inlet. It is there wherever the points are put.',
-        remedy:
-          'Have a flow straightener fitted upstream, or use a section where the swirl has died away. Until then, report the deviation with the results.',
-        statement: `The largest angle between the flow and the duct axis was ${measured}; ${required} is required.`,
       },
+      deviation: `The flow was up to ${measured} off the duct’s axis, where EN 15259 requires less than ${LIMIT}.`,
     };
   },
 };

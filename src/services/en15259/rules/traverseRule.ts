@@ -1,15 +1,11 @@
-import type {Grid} from '../../sampling';
+import {z} from 'zod';
 import {pointCount} from '../../sampling';
-import type {Explanation, Readings, Rule} from '../types';
+import type {Readings, Rule, RuleWords} from '../types';
+import {NOT_CHECKED, PASS, UNCORRECTABLE} from './outcomes';
 
 /** A reading with its point's running number. */
-export type Taken = {number: number; deltaPPa: number};
-
-type Criterion = Pick<Rule, 'rule' | 'title' | 'topic'> & {
-  required: string;
-  /** Judges one or more readings. `source` says where they are from, or is empty for the plan's own. */
-  weigh: (taken: Taken[], source: string) => {measured: string; explanation?: Explanation};
-};
+export const takenSchema = z.object({number: z.int(), deltaPPa: z.number()});
+export type Taken = z.infer<typeof takenSchema>;
 
 export function takenOf(readings: Readings = []): Taken[] {
   return readings.flatMap((deltaPPa, position) =>
@@ -17,38 +13,84 @@ export function takenOf(readings: Readings = []): Taken[] {
   );
 }
 
-export function isComplete(grid: Grid, readings: Readings = []): boolean {
-  return takenOf(readings.slice(0, pointCount(grid))).length === pointCount(grid);
+export type TraverseFacts<Figures> = {
+  /** How many of the plan's own points have a reading, and how many it has. */
+  read: number;
+  planned: number;
+  hasEarlier: boolean;
+  /** The traverse that decided the outcome, and what was found in it. */
+  decidedBy?: {points: number; isEarlier: boolean; figures: Figures};
+};
+
+/** A traverse in words. */
+type Source = {
+  /** For the technician: nothing for the plan's own, else " in the earlier 4-point traverse". */
+  label: string;
+  /** For the statement: "a 9-point traverse". */
+  name: string;
+};
+
+type Criterion<Figures> = Pick<Rule<unknown>, 'title' | 'topic' | 'plainTopic'> & {
+  required: string;
+  figuresSchema: z.ZodType<Figures>;
+  /** Judges one or more readings. */
+  weigh: (taken: Taken[]) => {passes: boolean; figures: Figures};
+  words: (figures: Figures, source: Source) => Required<Omit<RuleWords, 'required' | 'note'>>;
+};
+
+/** "a 9-point traverse", "an 8-point traverse", "an earlier 4-point traverse". */
+export function traverseName(points: number, isEarlier = false): string {
+  const startsWithVowel = isEarlier || /^(8|1[18]$)/.test(String(points));
+  return `${startsWithVowel ? 'an' : 'a'} ${isEarlier ? 'earlier ' : ''}${points}-point traverse`;
 }
 
-/** A rule on Δp: it fails as soon as the readings break it, and passes only on a full traverse. */
-export function traverseRule({required, weigh, ...identity}: Criterion): Rule {
+/** A rule on Δp: it fails as soon as a traverse breaks it, and passes only on the plan's own, complete. */
+export function traverseRule<Figures>(criterion: Criterion<Figures>): Rule<TraverseFacts<Figures>> {
+  const {title, topic, plainTopic, required, figuresSchema: figures} = criterion;
   return {
-    ...identity,
     group: 'flow',
-    judge(_section, plan, flow) {
-      const own = takenOf(flow.deltaPPa);
-      const complete = isComplete(plan, flow.deltaPPa);
-      const sets = [
-        {taken: own, source: ''},
-        {taken: takenOf(flow.earlierDeltaPPa), source: ' in the earlier traverse'},
-      ];
-      for (const {taken, source} of sets.filter(set => set.taken.length > 0)) {
-        const {measured, explanation} = weigh(taken, source);
-        if (explanation) {
-          return {
-            outcome: 'fail',
-            correctable: false,
-            measured: measured + source,
-            required,
-            explanation,
-          };
-        }
-        if (complete) return {outcome: 'pass', measured, required};
+    title,
+    topic,
+    plainTopic,
+    factsSchema: z.object({
+      read: z.int(),
+      planned: z.int(),
+      hasEarlier: z.boolean(),
+      decidedBy: z.object({points: z.int(), isEarlier: z.boolean(), figures}).optional(),
+    }),
+    judge(_section, plan, {deltaPPa = [], earlier = []}) {
+      const planned = pointCount(plan);
+      const read = takenOf(deltaPPa.slice(0, planned)).length;
+      const facts = {read, planned, hasEarlier: earlier.length > 0};
+      const weighed = [{deltaPPa}, ...earlier].flatMap((set, position) => {
+        const taken = takenOf(set.deltaPPa);
+        if (taken.length === 0) return [];
+        const isEarlier = position > 0;
+        const points = isEarlier ? set.deltaPPa.length : planned;
+        const {passes, figures: found} = criterion.weigh(taken);
+        return {passes, decidedBy: {points, isEarlier, figures: found}};
+      });
+      const failed = weighed.find(({passes}) => !passes);
+      if (failed) return {...UNCORRECTABLE, facts: {...facts, decidedBy: failed.decidedBy}};
+      if (read < planned) return {...NOT_CHECKED, facts};
+      return {...PASS, facts: {...facts, decidedBy: weighed[0]?.decidedBy}};
+    },
+    words({outcome, facts: {read, planned, hasEarlier, decidedBy}}) {
+      if (!decidedBy) {
+        const isBegun = read > 0 || hasEarlier;
+        return {measured: isBegun ? `${read} of ${planned} readings` : 'Not measured', required};
       }
-      const missing =
-        own.length > 0 ? `${own.length} of ${pointCount(plan)} readings` : 'Not measured';
-      return {outcome: 'not-checked', missing, required};
+      const {points, isEarlier} = decidedBy;
+      const label = isEarlier ? ` in the earlier ${points}-point traverse` : '';
+      const {measured, met, explanation, deviation} = criterion.words(decidedBy.figures, {
+        label,
+        name: traverseName(points, isEarlier),
+      });
+      if (outcome === 'pass') return {measured, required, met};
+      const note = isEarlier
+        ? 'This counts until every point of a traverse has been read since, or that traverse is deleted.'
+        : undefined;
+      return {measured: measured + label, required, note, explanation, deviation};
     },
   };
 }

@@ -1,3 +1,5 @@
+import {calculations2} from './calculations2';
+import {editor2} from './editor2';
 import type {Migration} from './migration';
 import {reportsToReverify} from './reportsToReverify';
 
@@ -6,8 +8,8 @@ import {reportsToReverify} from './reportsToReverify';
  * A collection's version is one more than its number of steps, so adding a step raises it.
  */
 export const MIGRATIONS = {
-  calculations: [],
-  editor: [],
+  calculations: [calculations2],
+  editor: [editor2],
   ducts: [],
   pitots: [],
   nozzles: [],

@@ -1,0 +1,62 @@
+import type {ReactElement} from 'react';
+import {Button} from '../../components/base/Button';
+import {Notice} from '../../components/base/Notice';
+import {Select} from '../../components/form/Select';
+import type {NozzleCopy} from '../../services/records/calculation';
+import {describeNozzle} from '../../services/records/library';
+import {copyOfNozzle, sameNozzle} from '../../services/records/libraryCopies';
+import {pickedNozzle} from '../../services/records/results';
+import {useServices} from '../shared/services';
+import {useRecord, useRecords} from '../shared/useRecord';
+import {LibraryDiffers} from './LibraryDiffers';
+import type {Dispatch} from './useDraft';
+import {NONE, useLibraryOptions} from './useLibraryOptions';
+
+type Props = {
+  /** The draft's: the one picked, or the one that the app chose at the last Save. */
+  held?: NozzleCopy;
+  /** The one that the figures are for. */
+  chosen?: NozzleCopy;
+  dispatch: Dispatch;
+};
+
+export function NozzlePicker({held, chosen, dispatch}: Props): ReactElement {
+  const {nozzles} = useServices().database;
+  const picked = pickedNozzle({nozzle: held});
+  const inLibrary = useRecord(nozzles, picked?.libraryId);
+  const differs = inLibrary !== undefined && !sameNozzle(inLibrary, picked);
+  const choice = useLibraryOptions(
+    useRecords(nozzles),
+    describeNozzle,
+    'Nearest to the ideal',
+    // The picker must name the diameter that is used, so a changed library item is not shown as picked.
+    picked && {name: describeNozzle(picked), libraryId: differs ? undefined : picked.libraryId},
+  );
+  const take = (nozzle?: NozzleCopy): void => dispatch({type: 'set', values: {nozzle}});
+  const pick = (id: string): void => {
+    const found = nozzles.find(id);
+    if (found || id === NONE) take(found && copyOfNozzle(found));
+  };
+  return (
+    <>
+      <Select label="Nozzle" {...choice} onChange={pick} />
+      {differs && (
+        <LibraryDiffers
+          text={`The library now has: ${describeNozzle(inLibrary)}.`}
+          onTake={() => take(copyOfNozzle(inLibrary))}
+        />
+      )}
+      {held && !sameNozzle(held, chosen) && (
+        <Notice
+          tone="caution"
+          text={`This was saved with ${describeNozzle(held)}. ${chosen ? `The nearest is now ${describeNozzle(chosen)}.` : 'The library has no nozzle now.'}`}
+        >
+          <Button
+            label={`Keep ${describeNozzle(held)}`}
+            onPress={() => take({...held, isNearest: undefined})}
+          />
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import {useState, type ReactElement} from 'react';
+import {Dialog} from '../../components/base/Dialog';
+import {OUTLET_QUESTION, OUTLET_QUESTION_REASON} from '../../services/en15259';
+import type {Draft} from '../../services/records/draft';
+import {openQuestion} from '../../services/records/draftChanges';
+import {reduceDraft, type Edit} from '../../services/records/edits';
+import {readDraft} from '../../services/records/readDraft';
+
+type Props = {draft: Draft; onAnswered: (answers: Edit[]) => void; onClose: () => void};
+
+/** Asks about an open proposal and then about the outlet. Nothing changes until the last answer. */
+export function SaveQuestions({draft, onAnswered, onClose}: Props): ReactElement {
+  const [answers, setAnswers] = useState<Edit[]>([]);
+  const questionAfter = (edits: Edit[]): ReturnType<typeof openQuestion> =>
+    openQuestion(readDraft(edits.reduce(reduceDraft, draft)));
+  const answer = (edit: Edit) => () => {
+    const all = [...answers, edit];
+    if (questionAfter(all)) setAnswers(all);
+    else onAnswered(all);
+  };
+  return questionAfter(answers) === 'proposal' ? (
+    <Dialog
+      title="Apply the proposed changes?"
+      onClose={onClose}
+      actions={[
+        {kind: 'primary', label: 'Apply them', onPress: answer({type: 'acceptProposal'})},
+        {label: 'Leave the points as they are', onPress: answer({type: 'discardProposal'})},
+      ]}
+    />
+  ) : (
+    <Dialog
+      title={OUTLET_QUESTION}
+      text={OUTLET_QUESTION_REASON}
+      onClose={onClose}
+      actions={[
+        {label: 'Yes', onPress: answer({type: 'answerOutlet', endsAtOutlet: true})},
+        {label: 'No', onPress: answer({type: 'answerOutlet', endsAtOutlet: false})},
+        {label: 'Not known: keep as a draft', onPress: () => onAnswered(answers)},
+      ]}
+    />
+  );
+}
