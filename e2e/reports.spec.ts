@@ -117,3 +117,17 @@ test('a run stopped after its first point is Incomplete, also when 1.0.0 stored 
   expect(csv.name).toMatch(/-decimal-comma\.csv$/);
   expect(csv.text).toContain('Verdict;Incomplete;');
 });
+
+test('a run without a plan that an alarm ends is Incomplete', async ({page, served}) => {
+  await addInstrument(page, served.host);
+  await button(page, 'Start').click();
+  await shows(page, /^0:00:0[1-9]$/);
+  await served.control('alarm');
+  await expect(seen(page, 'state')).toHaveText('Instrument error');
+  await button(page, 'Stop').click();
+  await page.getByRole('dialog').getByRole('button', {name: /^Stop/}).click();
+  await expect(seen(page, 'state')).toHaveText('Idle');
+  await button(page, 'Reports').click();
+  await row(page, 'Run 1').click();
+  await expect(seen(page, 'verdict')).toHaveText('Isokinetic: incomplete');
+});

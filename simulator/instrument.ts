@@ -103,7 +103,9 @@ export class SimulatedInstrument {
     const points = this.points(Math.ceil(this.elapsedS / SECONDS_A_POINT), SECONDS_A_POINT);
     const last = points.at(-1);
     if (last) last.durationS = this.elapsedS % SECONDS_A_POINT || SECONDS_A_POINT;
-    this.addReport(`Run ${this.run}`, points, this.startedAt, this.now, this.plan?.points.length);
+    const planned = this.plan?.points.length;
+    const report = this.addReport(`Run ${this.run}`, points, this.startedAt, this.now, planned);
+    if (this.state === 'error') report.endedByAlarm = true;
     this.enter('idle');
   }
 

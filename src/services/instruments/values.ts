@@ -121,6 +121,7 @@ export type ReportPoint = z.infer<typeof reportPointSchema>;
 
 export const reportContentSchema = listedReportSchema.extend({
   endedAt: timeSchema,
+  endedByAlarm: z.boolean().optional(),
   nozzleMm: measured.optional(),
   plannedPoints: count.optional(),
   points: listOf(reportPointSchema, MOST_REPORT_POINTS, 'points'),

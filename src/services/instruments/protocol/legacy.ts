@@ -107,6 +107,7 @@ const reportRow = z.tuple([number, number, number, number.nullable(), number.nul
 const report = z.codec(
   head.extend({
     to: seconds,
+    alarm: z.boolean().optional(),
     noz: number.optional(),
     planned: number.optional(),
     pts: listOf(reportRow, MOST_REPORT_POINTS, 'points'),
@@ -116,6 +117,7 @@ const report = z.codec(
     decode: wire => ({
       ...readHead(wire),
       endedAt: toTime(wire.to),
+      endedByAlarm: wire.alarm,
       nozzleMm: wire.noz,
       plannedPoints: wire.planned,
       points: wire.pts.map(([index, durationS, q, duct, nozzle]) => ({
@@ -129,6 +131,7 @@ const report = z.codec(
     encode: content => ({
       ...writeHead(content),
       to: toSeconds(content.endedAt),
+      alarm: content.endedByAlarm,
       noz: content.nozzleMm,
       planned: content.plannedPoints,
       pts: content.points.map((point): z.infer<typeof reportRow> => [
