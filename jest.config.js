@@ -8,6 +8,16 @@ const shared = {
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED}/)`],
 };
 
+/** The whole app, over fakes of the native modules. */
+const wholeApp = platform => ({
+  ...shared,
+  displayName: platform,
+  roots: ['<rootDir>/integration'],
+  testMatch: ['**/*.test.ts'],
+  preset: '@react-native/jest-preset',
+  haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
+});
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -19,5 +29,7 @@ module.exports = {
       testMatch: ['**/*.test.tsx'],
       preset: '@react-native/jest-preset',
     },
+    wholeApp('android'),
+    wholeApp('ios'),
   ],
 };

@@ -1,0 +1,111 @@
+// Fakes of the native side, each with the habits of the real one that the app has to allow for.
+
+/** Reaches the simulator on loopback, as react-native-fs would reach an instrument. */
+function downloadingFs() {
+  const fs = require('../src/services/platform/testing/fakeFs').fakeFs();
+  const stops = new Map();
+  return {
+    ...fs,
+    stopDownload: jobId => stops.get(jobId).abort(),
+    downloadFile({fromUrl, toFile, begin, progress}) {
+      const jobId = stops.size + 1;
+      stops.set(jobId, new AbortController());
+      const transfer = async () => {
+        const {status, body} = await fetch(fromUrl, {signal: stops.get(jobId).signal});
+        begin({statusCode: status});
+        let received = Buffer.alloc(0);
+        for await (const chunk of body) {
+          received = Buffer.concat([received, chunk]);
+          fs.disk.set(toFile, received);
+          progress({bytesWritten: received.length});
+        }
+        return {statusCode: status, bytesWritten: received.length};
+      };
+      return {jobId, promise: transfer()};
+    },
+  };
+}
+
+/** Android's picker shows what the user chose until its `selectedValue` changes. */
+function pickerModule() {
+  const {Children, createElement, useState} = require('react');
+  function Picker({selectedValue, onValueChange, accessibilityLabel, children}) {
+    const [{given, shown}, set] = useState({given: selectedValue, shown: selectedValue});
+    if (given !== selectedValue) set({given: selectedValue, shown: selectedValue});
+    const items = Children.map(children, item => item.props);
+    return createElement('Picker', {
+      accessible: true,
+      role: 'combobox',
+      accessibilityLabel,
+      shown: items.find(item => item.value === shown)?.label,
+      onChoose: label => {
+        const {value} = items.find(item => item.label === label);
+        set({given, shown: value});
+        onValueChange(value);
+      },
+    });
+  }
+  return {Picker: Object.assign(Picker, {Item: () => null})};
+}
+
+const DISMISSAL_MS = 50;
+
+/** iOS freezes when a Modal is shown while another is there, or is still being dismissed. */
+function modalModule(native) {
+  const {createElement, useLayoutEffect} = require('react');
+  let busyUntil = 0;
+  function Modal(props) {
+    useLayoutEffect(() => {
+      if (require('react-native').Platform.OS === 'ios' && Date.now() < busyUntil)
+        native.faults.push(`iOS froze on “${props['aria-label']}”.`);
+      busyUntil = Infinity;
+      return () => void (busyUntil = Date.now() + DISMISSAL_MS);
+    }, []);
+    return createElement('Modal', {...props, testID: 'modal'});
+  }
+  return {__esModule: true, default: Modal};
+}
+
+/** What a phone keeps when the app's process ends. */
+export function newPhoneState() {
+  return {
+    values: new Map(),
+    fs: downloadingFs(),
+    insets: {top: 24, bottom: 16, left: 0, right: 0},
+    shared: [],
+    faults: [],
+  };
+}
+
+export function fakeNativeModules(native) {
+  const {values} = native;
+  const modules = {
+    '@react-native-async-storage/async-storage': () => ({
+      createAsyncStorage: () => ({
+        getItem: async key => values.get(key) ?? null,
+        setItem: async (key, text) => void values.set(key, text),
+        removeItem: async key => void values.delete(key),
+        getAllKeys: async () => [...values.keys()],
+      }),
+    }),
+    '@react-native-picker/picker': pickerModule,
+    'react-native/Libraries/Modal/Modal': () => modalModule(native),
+    'react-native-fs': () => native.fs,
+    'react-native-get-random-values': () => ({}),
+    'react-native-network-info': () => ({
+      NetworkInfo: {getSSID: async () => null, getGatewayIPAddress: async () => null},
+    }),
+    'react-native-permissions': () => jest.requireActual('react-native-permissions/mock'),
+    'react-native-safe-area-context': () => {
+      const mock = jest.requireActual('react-native-safe-area-context/jest/mock').default;
+      return {...mock, useSafeAreaInsets: () => native.insets};
+    },
+    'react-native-share': () => ({open: async content => void native.shared.push(content)}),
+    'react-native-wifi-reborn': () => ({
+      connectionStatus: async () => true,
+      forceWifiUsageWithOptions: async () => undefined,
+    }),
+  };
+  for (const [name, factory] of Object.entries(modules)) jest.doMock(name, factory);
+  require('react-native-gesture-handler/jestSetup');
+}
