@@ -26,6 +26,32 @@ function downloadingFs() {
   };
 }
 
+/** What React Native's own XMLHttpRequest sends through. */
+function networkingModule() {
+  const events = new (require('node:events').EventEmitter)().setMaxListeners(0);
+  const stops = [];
+  const networking = {
+    addListener(type, listener) {
+      events.on(type, listener);
+      return {remove: () => events.off(type, listener)};
+    },
+    abortRequest: id => stops[id - 1].abort(),
+    async sendRequest(method, _name, url, headers, body, _type, _incremental, _timeout, onCreated) {
+      const id = stops.push(new AbortController());
+      onCreated(id);
+      try {
+        const response = await fetch(url, {method, headers, body, signal: stops[id - 1].signal});
+        events.emit('didReceiveNetworkResponse', [id, response.status, {}, url]);
+        events.emit('didReceiveNetworkIncrementalData', [id, await response.text(), -1, -1]);
+        events.emit('didCompleteNetworkResponse', [id, null, false]);
+      } catch (error) {
+        events.emit('didCompleteNetworkResponse', [id, error.message, false]);
+      }
+    },
+  };
+  return {__esModule: true, default: networking};
+}
+
 /** Android's picker shows what the user chose until its `selectedValue` changes. */
 function pickerModule() {
   const {Children, createElement, useState} = require('react');
@@ -90,6 +116,7 @@ export function fakeNativeModules(native) {
     }),
     '@react-native-picker/picker': pickerModule,
     'react-native/Libraries/Modal/Modal': () => modalModule(native),
+    'react-native/Libraries/Network/RCTNetworking': networkingModule,
     'react-native-fs': () => native.fs,
     'react-native-get-random-values': () => ({}),
     'react-native-network-info': () => ({
@@ -108,4 +135,5 @@ export function fakeNativeModules(native) {
   };
   for (const [name, factory] of Object.entries(modules)) jest.doMock(name, factory);
   require('react-native-gesture-handler/jestSetup');
+  globalThis.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
 }

@@ -1,6 +1,6 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {colours, hasLargeText, space, textScale} from '../theme';
+import {colours, space, useLargeText, useTextScale} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {useFirstFew} from './useFirstFew';
@@ -10,7 +10,7 @@ export type Column = {name: string; unit?: string};
 type RowProps = {columns: readonly Column[]; cells: readonly string[]; failing?: boolean};
 
 export function TableHeader({columns}: {columns: readonly Column[]}): ReactElement | null {
-  if (hasLargeText) return null;
+  if (useLargeText()) return null;
   return (
     <View aria-hidden style={[styles.row, styles.header]}>
       {columns.map(({name, unit}) => (
@@ -23,11 +23,11 @@ export function TableHeader({columns}: {columns: readonly Column[]}): ReactEleme
 }
 
 /** How many characters fit across a 360 dp screen, and how many of them the failure mark covers. */
-const ROW_CHARACTERS = 36 / textScale;
+const ROW_CHARACTERS = 36;
 const MARK_CHARACTERS = 3;
 
-function fitsInColumns({cells, failing}: RowProps): boolean {
-  const room = ROW_CHARACTERS / cells.length;
+function fitsInColumns({cells, failing}: RowProps, textScale: number): boolean {
+  const room = ROW_CHARACTERS / textScale / cells.length;
   return cells.every(
     (cell, column) => cell.length + (failing && column === 0 ? MARK_CHARACTERS : 0) <= room,
   );
@@ -36,7 +36,8 @@ function fitsInColumns({cells, failing}: RowProps): boolean {
 /** Read out with its column names, and laid out that way too where a figure would otherwise wrap. */
 export const TableRow = memo(function TableRow(props: RowProps): ReactElement {
   const {columns, cells, failing} = props;
-  const stacked = hasLargeText || !fitsInColumns(props);
+  const textScale = useTextScale();
+  const stacked = useLargeText() || !fitsInColumns(props, textScale);
   const named = columns.map(({name, unit = ''}, column) =>
     `${name}: ${cells[column]} ${unit}`.trim(),
   );

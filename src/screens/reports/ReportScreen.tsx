@@ -6,7 +6,7 @@ import {Frame} from '../../components/base/Page';
 import {Panel} from '../../components/base/Panel';
 import {TableHeader, TableRow} from '../../components/base/Table';
 import {Text} from '../../components/base/Text';
-import {hasLargeText} from '../../components/theme';
+import {useLargeText} from '../../components/theme';
 import type {StackProps} from '../../navigation/routes';
 import {reportParts} from '../../services/export/report';
 import {modelOf} from '../../services/instruments/models';
@@ -25,6 +25,7 @@ import {ReportHeader} from './ReportHeader';
 
 function Sheet(props: {instrument: Identity; content: StoredReport}): ReactElement {
   const {instrument, content} = props;
+  const hasLargeText = useLargeText();
   const columns = columnsOf(instrument);
   const row = ({item}: {item: StoredPoint | null}): ReactElement => {
     if (!item) return <TableHeader columns={columns} />;
