@@ -1,4 +1,7 @@
 // Fakes of the native side, each with the habits of the real one that the app has to allow for.
+import NodeSocket from 'ws';
+
+const ANDROID_17 = 37;
 
 /** Reaches the simulator on loopback, as react-native-fs would reach an instrument. */
 function downloadingFs() {
@@ -27,9 +30,10 @@ function downloadingFs() {
 }
 
 /** What React Native's own XMLHttpRequest sends through. */
-function networkingModule() {
+function networkingModule(native) {
   const events = new (require('node:events').EventEmitter)().setMaxListeners(0);
   const stops = [];
+  native.onKill.push(() => events.removeAllListeners());
   const networking = {
     addListener(type, listener) {
       events.on(type, listener);
@@ -100,6 +104,8 @@ export function newPhoneState() {
     insets: {top: 24, bottom: 16, left: 0, right: 0},
     shared: [],
     faults: [],
+    /** Jobs that cut a process off from the network, so that it does nothing more. */
+    onKill: [],
   };
 }
 
@@ -116,7 +122,7 @@ export function fakeNativeModules(native) {
     }),
     '@react-native-picker/picker': pickerModule,
     'react-native/Libraries/Modal/Modal': () => modalModule(native),
-    'react-native/Libraries/Network/RCTNetworking': networkingModule,
+    'react-native/Libraries/Network/RCTNetworking': () => networkingModule(native),
     'react-native-fs': () => native.fs,
     'react-native-get-random-values': () => ({}),
     'react-native-network-info': () => ({
@@ -135,5 +141,23 @@ export function fakeNativeModules(native) {
   };
   for (const [name, factory] of Object.entries(modules)) jest.doMock(name, factory);
   require('react-native-gesture-handler/jestSetup');
+  const {PermissionsAndroid, Platform} = require('react-native');
+  if (Platform.OS === 'android') {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(ANDROID_17);
+    const request = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('granted');
+    jest
+      .spyOn(PermissionsAndroid, 'check')
+      .mockImplementation(async () => request.mock.calls.length > 0);
+  }
+  globalThis.WebSocket = class extends NodeSocket {
+    constructor(url) {
+      super(url);
+      native.onKill.push(() =>
+        this.removeAllListeners()
+          .on('error', () => undefined)
+          .terminate(),
+      );
+    }
+  };
   globalThis.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
 }

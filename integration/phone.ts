@@ -1,10 +1,6 @@
 import {setTimeout as sleep} from 'node:timers/promises';
-import WebSocket from 'ws';
 import {Simulator} from '../simulator/server';
 import {fakeNativeModules, newPhoneState} from './nativeModules';
-
-// Node 20 has no WebSocket of its own.
-globalThis.WebSocket ??= WebSocket;
 
 export const isAndroid = require('react-native').Platform.OS === 'android';
 const PATIENCE_TRIES = 400;
@@ -15,7 +11,7 @@ jest.setTimeout(300_000);
 
 const undo = [];
 afterEach(async () => {
-  for (const job of undo.splice(0).reverse()) await job();
+  for (const job of undo.splice(0)) await job();
 });
 
 const startingWith = text => new RegExp(`^${text}`);
@@ -40,6 +36,7 @@ class Phone {
 
   async kill() {
     await this.library?.cleanup();
+    this.native.onKill.splice(0).forEach(job => job());
     jest.clearAllTimers();
   }
 
