@@ -81,7 +81,7 @@ for (const gapMs of [100, 500]) {
       await shows(page, '13.01 m/s');
     });
 
-    test('Duplicate with values inline does nothing more', async ({page}) => {
+    test('each step of deleting a pitot in use takes a tap of its own', async ({page}) => {
       await traverse(page);
       await button(page, 'Back').click();
       await tab(page, 'Libraries');
@@ -89,6 +89,9 @@ for (const gapMs of [100, 500]) {
       await button(page, 'Delete S1').click();
       await tapTwice(page, button(page, 'Duplicate with values inline'), gapMs, 0.5, 0.95);
       await shows(page, '“S1” is in use');
+      await tapTwice(page, button(page, 'Keep the values in these calculations'), gapMs, 0.5, 0.2);
+      await tapTwice(page, button(page, 'Keep the values'), gapMs, 0.5, 0.2);
+      await shows(page, 'Delete “S1”?');
       await button(page, 'Cancel').click();
       await tab(page, 'Calculate');
       await expect(row(page, 'Calculation')).toHaveCount(2);
@@ -103,7 +106,7 @@ for (const gapMs of [100, 500]) {
       await expect(seen(page, 'transfer')).toHaveText(/ of .* %/);
       await page.reload();
       await tab(page, 'Reports');
-      await tapTwice(page, button(page, 'Retry'), gapMs);
+      await tapTwice(page, button(page, 'Retry'), gapMs, 0.5, 0.1);
       await expect(seen(page, 'transfer')).toHaveText(/ of .* %/);
     });
 

@@ -12,7 +12,7 @@ import {describeGrid, type Section} from '../../services/sampling';
 import {Button} from '../base/Button';
 import {Disclosure} from '../base/Disclosure';
 import {Text} from '../base/Text';
-import {OUTCOME_INDENT, OutcomeLine} from './OutcomeLine';
+import {OutcomeLine, useOutcomeIndent} from './OutcomeLine';
 
 function Paragraph({lead, text}: {lead: string; text: string}): ReactElement {
   return (
@@ -36,12 +36,13 @@ type Props = {finding: Finding; section: Section; onTakeOffer?: () => void};
 
 /** One rule's outcome. A failure that stands leads with its shortfall and what to do. */
 export function FindingRow({finding, section, onTakeOffer}: Props): ReactElement {
+  const paddingLeft = useOutcomeIndent();
   const {rule, outcome, offer} = finding;
   const {note, explanation} = wordsOf(finding, section);
   return (
     <View testID={`finding-${rule}`} style={styles.finding}>
       <OutcomeLine title={RULES[rule].title} outcome={outcome} word={outcomeWord(finding)} />
-      <View style={styles.body}>
+      <View style={[styles.body, {paddingLeft}]}>
         {explanation && (
           <Text face="strong" tone="fail">
             {explanation.shortfall}
@@ -67,5 +68,5 @@ export function FindingRow({finding, section, onTakeOffer}: Props): ReactElement
 
 const styles = StyleSheet.create({
   finding: {gap: 2},
-  body: {paddingLeft: OUTCOME_INDENT, gap: 6},
+  body: {gap: 6},
 });

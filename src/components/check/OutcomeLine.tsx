@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Outcome} from '../../services/en15259';
 import {Icon} from '../base/Icon';
 import {Text} from '../base/Text';
-import {colours, hasLargeText, space} from '../theme';
+import {colours, space, useLargeText} from '../theme';
 
 const LOOKS = {
   pass: {tone: 'pass', icon: 'pass'},
@@ -12,17 +12,20 @@ const LOOKS = {
 } as const;
 
 /** How far text is indented to stand under an `OutcomeLine`'s title. */
-export const OUTCOME_INDENT = hasLargeText ? 0 : 30;
+export function useOutcomeIndent(): number {
+  return useLargeText() ? 0 : 30;
+}
 
 type Props = {title: string; outcome: Outcome; word?: string};
 
 /** A title with its outcome as icon, word and colour. */
 export function OutcomeLine({title, outcome, word}: Props): ReactElement {
+  const hasLargeText = useLargeText();
   const {tone, icon} = LOOKS[outcome];
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, hasLargeText && styles.wrapped]}>
       <Icon name={icon} colour={colours[tone]} />
-      <Text face="strong" style={styles.title}>
+      <Text face="strong" style={hasLargeText ? styles.wideTitle : styles.title}>
         {title}
       </Text>
       {word ? (
@@ -37,9 +40,10 @@ export function OutcomeLine({title, outcome, word}: Props): ReactElement {
 const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
-    flexWrap: hasLargeText ? 'wrap' : 'nowrap',
     alignItems: 'center',
     columnGap: space.s,
   },
-  title: hasLargeText ? {width: '85%'} : {flex: 1},
+  wrapped: {flexWrap: 'wrap'},
+  title: {flex: 1},
+  wideTitle: {width: '85%'},
 });
