@@ -12,7 +12,7 @@ import {Button, ButtonRow, type ButtonProps} from '../base/Button';
 import {PageContext} from '../base/pageController';
 import {steady} from '../base/steady';
 import {Text} from '../base/Text';
-import {colours, faces, hasLargeText, RADIUS, space, TARGET, textScale} from '../theme';
+import {colours, faces, RADIUS, space, TARGET, useLargeText, useTextScale} from '../theme';
 import {keepLineBreaks} from './keepLineBreaks';
 
 export type FieldProps<Id extends string> = {
@@ -70,6 +70,8 @@ function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
 
   const shown = touched || value !== '' ? problem : undefined;
   const isWrong = shown !== undefined && !(shown.unfinished && focused);
+  const hasLargeText = useLargeText();
+  const height = Math.max(TARGET, (input.multiline ? 4 : 1) * LINE * useTextScale());
   const beside = isFigure && !hasLargeText;
   return (
     <View ref={whole} collapsable={false} style={styles.field}>
@@ -90,7 +92,7 @@ function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
             isWrong && styles.wrong,
           ]}
         >
-          <View style={[styles.slot, input.multiline && styles.tall]}>
+          <View style={[styles.slot, {height}]}>
             <TextInput
               {...input}
               ref={register}
@@ -180,8 +182,7 @@ const styles = StyleSheet.create({
   focused: {borderColor: colours.accent, backgroundColor: colours.accentTint},
   wrong: {borderColor: colours.fail},
   // The input takes its size from the slot, so typing in it does not lay the page out again.
-  slot: {flex: 1, height: Math.max(TARGET, LINE * textScale)},
-  tall: {height: 4 * LINE * textScale},
+  slot: {flex: 1},
   lines: {paddingVertical: space.s, textAlignVertical: 'top'},
   input: {
     ...bodyFace,

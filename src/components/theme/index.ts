@@ -1,4 +1,4 @@
-import {PixelRatio, type TextStyle} from 'react-native';
+import type {TextStyle} from 'react-native';
 import {browserTextScale} from './browserTextScale';
 
 export * from './colours';
@@ -9,11 +9,6 @@ export const space = {xs: 4, s: 8, m: 12, l: 16, xl: 24} as const;
 export const RADIUS = 6;
 /** The least size of anything that is tapped, for gloves. */
 export const TARGET = 48;
-
-/** How much the user has enlarged text. */
-export const textScale: number = PixelRatio.getFontScale() * browserTextScale;
-/** Things that sit side by side are stacked instead. */
-export const hasLargeText: boolean = textScale > 1.3;
 
 const face = (size: number, line: number, fontFamily: string): TextStyle => ({
   fontFamily,

@@ -6,7 +6,7 @@ import {Panel} from '../../components/base/Panel';
 import {StatusBadge} from '../../components/check/StatusBadge';
 import {Field} from '../../components/form/Field';
 import {SaveBar} from '../../components/form/SaveBar';
-import {hasLargeText} from '../../components/theme';
+import {useLargeText} from '../../components/theme';
 import type {StackProps} from '../../navigation/routes';
 import {openQuestion} from '../../services/records/draftChanges';
 import {reduceDraft, type Edit} from '../../services/records/edits';
@@ -32,6 +32,7 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
   const {changed, unkept, ...editing} = useDraft(opened, params.resumed);
   const {draft, state, dispatch} = editing;
   const {assessment, problems} = state;
+  const hasLargeText = useLargeText();
   const page = usePageController();
   const checkPanel = useRef<ViewInstance>(null);
   const saving = useAction();

@@ -24,8 +24,10 @@ async function open(ability, scan?) {
   );
   return {wifi, fleet, navigation};
 }
-const press = async name => fireEvent.press(await screen.findByRole('button', {name}));
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+// Not `fireEvent.press`, whose touches all land on one spot and so are double taps.
+const press = async name =>
+  fireEvent(await screen.findByRole('button', {name}), 'accessibilityTap');
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 test('a scanned network is joined, and its gateway offered as the address', async () => {
   const {wifi, fleet, navigation} = await open('scan', async () => [
