@@ -1,5 +1,7 @@
 const TESTS = '\\.test\\.tsx?$|/testing/';
 
+const PURE = 'text|sampling|en15259|input|library|calculation|editor';
+
 const forbid = (name, from, to) => ({
   name,
   severity: 'error',
@@ -20,7 +22,7 @@ module.exports = {
       'components-are-pure',
       {path: '^src/components'},
       {
-        path: '^src/services/(?!sampling/|en15259/|drawing/|records/|runs/|text/)',
+        path: `^src/services/(?!(${PURE}|drawing|runs)/)`,
         dependencyTypesNot: ['type-only'],
       },
     ),
@@ -41,8 +43,13 @@ module.exports = {
     ),
     forbid(
       'records-are-pure',
-      {path: '^src/services/records/'},
-      {path: '^src/services/(?!sampling/|en15259/|records/|text/)'},
+      {path: '^src/services/(input|library|calculation|editor)/'},
+      {path: `^src/services/(?!(${PURE})/|storage/stamps)`, dependencyTypesNot: ['type-only']},
+    ),
+    forbid(
+      'storage-knows-no-record-type',
+      {path: '^src/services/storage/'},
+      {path: '^src/services/(?!storage/|text/|platform/types)'},
     ),
     forbid(
       'only-platform-touches-the-device',

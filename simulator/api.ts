@@ -15,7 +15,7 @@ import {
   type Resource,
 } from '../src/services/instruments/protocol/dialect';
 import {dialectOf} from '../src/services/instruments/protocol/variant';
-import {identitySchema} from '../src/services/instruments/values';
+import {identitySchema} from '../src/services/instruments/messages';
 import type {SimulatedInstrument} from './instrument';
 import {GARBAGE, type Link} from './link';
 

@@ -1,5 +1,5 @@
 import {MODELS} from '../src/services/instruments/models';
-import {MOST_REPORT_POINTS} from '../src/services/instruments/values';
+import {MOST_REPORT_POINTS} from '../src/services/instruments/messages';
 import type {SimulatedInstrument} from './instrument';
 import {FAULTS, type Fault} from './link';
 

@@ -10,7 +10,7 @@ import {
   type ReportPoint,
   type SentPlan,
   type State,
-} from '../src/services/instruments/values';
+} from '../src/services/instruments/messages';
 import {ratioOf} from '../src/services/reports/verification';
 import {DEFAULT_NOZZLE_MM, pointAt} from './readings';
 

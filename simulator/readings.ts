@@ -1,5 +1,5 @@
 import {modelOf} from '../src/services/instruments/models';
-import type {Identity, ReportPoint} from '../src/services/instruments/values';
+import type {Identity, ReportPoint} from '../src/services/instruments/messages';
 import {nozzleFlowLmin} from '../src/services/sampling';
 
 export const DEFAULT_NOZZLE_MM = 6;

@@ -3,7 +3,7 @@ import type {Duplex} from 'node:stream';
 import {text} from 'node:stream/consumers';
 import {WebSocketServer} from 'ws';
 import {z} from 'zod';
-import {identitySchema, MOST_REPORT_POINTS} from '../src/services/instruments/values';
+import {identitySchema, MOST_REPORT_POINTS} from '../src/services/instruments/messages';
 import {messageOf} from '../src/services/text/words';
 import {Api} from './api';
 import {controlPage} from './controlPage';

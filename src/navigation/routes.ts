@@ -1,5 +1,5 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {Draft} from '../services/records/draft';
+import type {Draft} from '../services/editor/draft';
 import type {Section} from '../services/sampling';
 
 export type Routes = {

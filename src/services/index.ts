@@ -5,8 +5,8 @@ import type {Device} from './platform/types';
 import {Archive} from './reports/archive';
 import {Downloads} from './reports/downloads';
 import {reverifyMarkedReports} from './reports/reverify';
-import {openDatabase, type Database} from './storage/database';
-import {EditorKeeper} from './storage/editorKeeper';
+import {openDatabase, type Database} from './database';
+import {EditorKeeper} from './editor/editorKeeper';
 
 export type Services = {
   device: Device;

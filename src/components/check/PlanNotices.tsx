@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {changeWords, sharedSpotNote} from '../../services/en15259';
-import type {Assessment} from '../../services/records/assessment';
-import type {TraverseGrid} from '../../services/records/traverse';
+import type {Assessment} from '../../services/calculation/assessment';
+import type {TraverseGrid} from '../../services/calculation/traverse';
 import {describeGrid} from '../../services/sampling';
 import {Notice} from '../base/Notice';
 

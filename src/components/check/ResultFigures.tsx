@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {cautionsOf, figuresOf} from '../../services/records/figures';
-import type {Results} from '../../services/records/results';
+import {cautionsOf, figuresOf} from '../../services/calculation/figures';
+import type {Results} from '../../services/calculation/results';
 import {figure} from '../../services/text/numbers';
 import {Figure} from '../base/Figure';
 import {Notice} from '../base/Notice';

@@ -7,7 +7,7 @@ import {
   type TextInputProps,
   type ViewInstance,
 } from 'react-native';
-import type {Problem} from '../../services/records/typedNumber';
+import type {Problem} from '../../services/input/typedNumber';
 import {Button, ButtonRow, type ButtonProps} from '../base/Button';
 import {PageContext} from '../base/pageController';
 import {steady} from '../base/steady';

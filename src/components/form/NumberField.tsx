@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Platform, type KeyboardTypeOptions} from 'react-native';
-import {QUANTITIES, type Quantity, type QuantityId} from '../../services/records/quantities';
-import {shownOf} from '../../services/records/typedNumber';
+import {QUANTITIES, type Quantity, type QuantityId} from '../../services/input/quantities';
+import {shownOf} from '../../services/input/typedNumber';
 import {Field, type FieldProps} from './Field';
 
 // The iOS number pads have no minus, in Safari too.

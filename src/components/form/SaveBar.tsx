@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {FieldProblem} from '../../services/records/form';
+import type {FieldProblem} from '../../services/input/form';
 import {Button} from '../base/Button';
 import {Failure} from '../base/Notice';
 import {Tappable} from '../base/Tappable';

@@ -4,8 +4,8 @@ import {
   typeInSection,
   type SectionField,
   type SectionForm,
-} from '../../services/records/duct';
-import type {Problems} from '../../services/records/form';
+} from '../../services/library/duct';
+import type {Problems} from '../../services/input/form';
 import type {Shape} from '../../services/sampling';
 import {Button} from '../base/Button';
 import {Notice} from '../base/Notice';

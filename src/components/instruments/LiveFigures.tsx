@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import type {InstrumentStatus} from '../../services/instruments/values';
+import type {InstrumentStatus} from '../../services/instruments/messages';
 import {isIsokinetic, ISOKINETIC_PCT, ratioDecimals} from '../../services/sampling';
 import {duration} from '../../services/text/dates';
 import {figure, mm} from '../../services/text/numbers';

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import type {Phase} from '../../services/instruments/connection';
-import type {State} from '../../services/instruments/values';
+import type {State} from '../../services/instruments/messages';
 import type {Verdict} from '../../services/runs/verdict';
 import {describeRatio, VERDICT_WORDS} from '../../services/runs/verdictWords';
 import {Badge, type BadgeProps} from '../base/Badge';

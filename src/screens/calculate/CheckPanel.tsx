@@ -6,7 +6,7 @@ import {Text} from '../../components/base/Text';
 import {CompliancePanel} from '../../components/check/CompliancePanel';
 import {DeviationStatement} from '../../components/check/DeviationStatement';
 import {Field} from '../../components/form/Field';
-import {statementOf} from '../../services/records/assessment';
+import {statementOf} from '../../services/calculation/assessment';
 import {Corrections} from './Corrections';
 import type {DraftProps} from './useDraft';
 import {useShareStatement} from './useShareStatement';

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {NumberField} from '../../components/form/NumberField';
-import type {ConditionField} from '../../services/records/calculation';
-import type {Draft} from '../../services/records/draft';
-import type {Problems} from '../../services/records/form';
+import type {ConditionField} from '../../services/calculation/inputs';
+import type {Draft} from '../../services/editor/draft';
+import type {Problems} from '../../services/input/form';
 import type {Dispatch} from './useDraft';
 
 export type ConditionProps = {

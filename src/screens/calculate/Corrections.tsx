@@ -4,8 +4,8 @@ import {Notice} from '../../components/base/Notice';
 import {Text} from '../../components/base/Text';
 import {ChangeList} from '../../components/check/ChangeList';
 import {correct, isCorrectable, portsNeededNote, type Proposal} from '../../services/en15259';
-import type {Assessment} from '../../services/records/assessment';
-import {readingsAfter} from '../../services/records/readingNotices';
+import type {Assessment} from '../../services/calculation/assessment';
+import {readingsAfter} from '../../services/editor/readingNotices';
 import type {Dispatch} from './useDraft';
 
 type Props = {assessment: Assessment; proposal?: Proposal; dispatch: Dispatch};

@@ -4,7 +4,7 @@ import {Panel} from '../../components/base/Panel';
 import {OutletQuestion} from '../../components/check/OutletQuestion';
 import {SectionFields} from '../../components/form/SectionFields';
 import {OUTLET_QUESTION_REASON, relocation, verdictAwaitsRunEnd} from '../../services/en15259';
-import {isSameSection} from '../../services/records/duct';
+import {isSameSection} from '../../services/library/duct';
 import type {Section} from '../../services/sampling';
 import {useServices} from '../shared/services';
 import {useRecord} from '../shared/useRecord';

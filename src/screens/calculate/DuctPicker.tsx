@@ -1,8 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {Dialog} from '../../components/base/Dialog';
 import {Select} from '../../components/form/Select';
-import type {Duct} from '../../services/records/library';
-import {hasMeasurements} from '../../services/records/measurements';
+import type {Duct} from '../../services/library/items';
+import {hasMeasurements} from '../../services/editor/measurements';
 import {useServices} from '../shared/services';
 import {useRecords} from '../shared/useRecord';
 import {NONE, useLibraryOptions} from './useLibraryOptions';

@@ -8,12 +8,8 @@ import {Field} from '../../components/form/Field';
 import {SaveBar} from '../../components/form/SaveBar';
 import {useLargeText} from '../../components/theme';
 import type {StackProps} from '../../navigation/routes';
-import {openQuestion} from '../../services/records/draftChanges';
-import {reduceDraft, type Edit} from '../../services/records/edits';
-import {readDraft} from '../../services/records/readDraft';
-import {stamp} from '../../services/records/stamps';
-import {useServices} from '../shared/services';
-import {useAction} from '../shared/useAction';
+import {openQuestion} from '../../services/editor/draftChanges';
+import {reduceDraft, type Edit} from '../../services/editor/edits';
 import {useLeaveGuard} from '../shared/useLeaveGuard';
 import {CheckPanel} from './CheckPanel';
 import {DuctPanel} from './DuctPanel';
@@ -23,41 +19,30 @@ import {PointsPanel} from './PointsPanel';
 import {ReadingsPanel} from './ReadingsPanel';
 import {SaveQuestions} from './SaveQuestions';
 import {useDraft} from './useDraft';
+import {useSave} from './useSave';
 
-const UNKEPT = 'This form could not be stored, so it would not survive a restart.';
+const NOT_STORED = 'This form could not be stored, so it would not survive a restart.';
 
 export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>): ReactElement {
-  const {database, editorKeeper} = useServices();
   const {opened} = params;
-  const {changed, unkept, ...editing} = useDraft(opened, params.resumed);
+  const {changed, isNotStored, ...editing} = useDraft(opened, params.resumed);
   const {draft, state, dispatch} = editing;
   const {assessment, problems} = state;
   const hasLargeText = useLargeText();
   const page = usePageController();
   const checkPanel = useRef<ViewInstance>(null);
-  const saving = useAction();
+  const {savedId, ...saving} = useSave(opened);
   const [asking, setAsking] = useState(false);
-  const [saved, setSaved] = useState(false);
-  const guard = useLeaveGuard(changed && !saved);
+  const guard = useLeaveGuard(changed && !savedId);
 
   useEffect(() => {
-    if (saved) navigation.popTo('Result', {id: draft.id});
-  }, [saved, navigation, draft.id]);
+    if (savedId) navigation.popTo('Result', {id: savedId});
+  }, [savedId, navigation]);
 
   const save = (answers: Edit[]): void => {
     setAsking(false);
     answers.forEach(dispatch);
-    const {calculation} = readDraft(answers.reduce(reduceDraft, draft), database.nozzles.items);
-    if (!calculation) return;
-    saving.run('Not saved.', async () => {
-      await database.calculations.save({...calculation, ...stamp(calculation)});
-      const {basis} = calculation;
-      // The calculation is safe by now, and a basis that is not remembered is only asked for again.
-      if (basis && basis !== opened.basis)
-        await database.preferences.save({id: 'preferences', basis}).catch(() => undefined);
-      await editorKeeper.forget();
-      setSaved(true);
-    });
+    saving.save(answers.reduce(reduceDraft, draft));
   };
 
   const inputs = {conditions: draft.conditions, problems, dispatch};
@@ -91,7 +76,7 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
           problem={problems.get('name')}
           onChange={name => dispatch({type: 'typeName', name})}
         />
-        <Failure text={unkept ? UNKEPT : undefined} />
+        <Failure text={isNotStored ? NOT_STORED : undefined} />
       </Panel>
       <GasPanel
         {...inputs}

@@ -5,8 +5,8 @@ import {Panel} from '../../components/base/Panel';
 import {SuggestedMoves} from '../../components/check/PlanNotices';
 import {NumberField} from '../../components/form/NumberField';
 import {Segments} from '../../components/form/Segments';
-import {gridForm, type GridForm} from '../../services/records/draft';
-import {correctionSetAside} from '../../services/records/readingNotices';
+import {gridForm, type GridForm} from '../../services/editor/draft';
+import {correctionSetAside} from '../../services/editor/readingNotices';
 import {ReadingNotices} from './ReadingNotices';
 import type {DraftProps} from './useDraft';
 

@@ -10,14 +10,14 @@ import {PointWarnings} from '../../components/diagram/PointWarnings';
 import {ProbeDiagram} from '../../components/diagram/ProbeDiagram';
 import {space} from '../../components/theme';
 import type {StackProps} from '../../navigation/routes';
-import {assess} from '../../services/records/assessment';
-import {positionsKey} from '../../services/records/positions';
+import {savedAssessment} from '../../services/calculation/outcome';
+import {positionsKey} from '../../services/calculation/positions';
 import {describeGrid, describeSize} from '../../services/sampling';
 import {useServices} from '../shared/services';
 
 export function PositionsScreen({route}: StackProps<'Positions'>): ReactElement | null {
   const calculation = useServices().database.calculations.find(route.params.id);
-  const assessment = useMemo(() => calculation && assess(calculation), [calculation]);
+  const assessment = useMemo(() => calculation && savedAssessment(calculation), [calculation]);
   const [selected, select] = useState(0);
   const point = assessment?.plan.points[selected];
   if (!assessment || !point) return null;

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {NumberField} from '../../components/form/NumberField';
-import {readingField} from '../../services/records/readDraft';
-import type {TraverseGrid} from '../../services/records/traverse';
-import type {Problem} from '../../services/records/typedNumber';
+import {readingField} from '../../services/editor/readDraft';
+import type {TraverseGrid} from '../../services/calculation/traverse';
+import type {Problem} from '../../services/input/typedNumber';
 import type {Dispatch} from './useDraft';
 
 type Props = {

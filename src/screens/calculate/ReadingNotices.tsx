@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Button} from '../../components/base/Button';
 import {Notice} from '../../components/base/Notice';
-import {movedUnderReadings, readingsLeftBehind} from '../../services/records/readingNotices';
+import {movedUnderReadings, readingsLeftBehind} from '../../services/editor/readingNotices';
 import type {DraftProps} from './useDraft';
 
 /** Says when the grid, or the points' depths, have changed under readings. */

@@ -11,16 +11,17 @@ import {EarlierTraverse, SuggestedMoves} from '../../components/check/PlanNotice
 import {StatusBadge} from '../../components/check/StatusBadge';
 import type {StackProps} from '../../navigation/routes';
 import {DeviationStatement} from '../../components/check/DeviationStatement';
-import {assess, statementOf} from '../../services/records/assessment';
-import type {Calculation} from '../../services/records/calculation';
-import {draftForNewVisit, draftOfExactCopy} from '../../services/records/copies';
-import {draftOf, type Draft} from '../../services/records/draft';
-import {hasMeasurements} from '../../services/records/measurements';
-import {readingsOf} from '../../services/records/traverse';
+import {statementOf} from '../../services/calculation/assessment';
+import {savedAssessment} from '../../services/calculation/outcome';
+import type {Calculation} from '../../services/calculation/calculation';
+import {draftForNewVisit, draftOfExactCopy} from '../../services/editor/copies';
+import {draftOf, type Draft} from '../../services/editor/draft';
+import {hasMeasurements} from '../../services/editor/measurements';
+import {readingsOf} from '../../services/calculation/traverse';
 import {figure} from '../../services/text/numbers';
 import {DuplicateDialog} from './DuplicateDialog';
-import {describeDuct, describeOrigin} from '../../services/records/duct';
-import {positionsKey, positionsOf} from '../../services/records/positions';
+import {describeDuct, describeOrigin} from '../../services/library/duct';
+import {positionsKey, positionsOf} from '../../services/calculation/positions';
 import {describeGrid} from '../../services/sampling';
 import {useServices} from '../shared/services';
 import {ConfirmDialog} from '../shared/ConfirmDialog';
@@ -28,8 +29,7 @@ import {useRecord} from '../shared/useRecord';
 import {useShareStatement} from './useShareStatement';
 import {ResultFigures} from '../../components/check/ResultFigures';
 import {calculationParts} from '../../services/export/calculation';
-import {describePitot} from '../../services/records/library';
-import {resultsOf} from '../../services/records/results';
+import {describePitot} from '../../services/library/items';
 import {ShareDialog} from '../shared/ShareDialog';
 
 export function ResultScreen({navigation, route}: StackProps<'Result'>): ReactElement | undefined {
@@ -52,7 +52,7 @@ function Result({navigation, calculation}: Props): ReactElement {
   };
   const startNewVisit = (): void => edit(draftForNewVisit(calculation, pitots.items));
 
-  const assessment = assess(calculation);
+  const assessment = savedAssessment(calculation);
   const {section, plan, before, corrections, earlier, verdict} = assessment;
   const statement = statementOf(calculation, assessment);
   const {columns, rows} = positionsOf(section, plan);
@@ -95,7 +95,7 @@ function Result({navigation, calculation}: Props): ReactElement {
             tone="muted"
           >{`${describeOrigin(calculation.pitot)} · ${describePitot(calculation.pitot)}`}</Text>
         )}
-        <ResultFigures results={resultsOf(calculation, assessment)} />
+        <ResultFigures results={calculation.outcome.results} />
       </Panel>
       <Panel title="EN 15259 check">
         <CompliancePanel section={section} grid={plan} verdict={verdict}>

@@ -1,8 +1,8 @@
 import {useMemo, useReducer} from 'react';
-import type {Draft} from '../../services/records/draft';
-import {hasChanges} from '../../services/records/draftChanges';
-import {reduceDraft, type Edit} from '../../services/records/edits';
-import {readDraft, type DraftState} from '../../services/records/readDraft';
+import type {Draft} from '../../services/editor/draft';
+import {hasChanges} from '../../services/editor/draftChanges';
+import {reduceDraft, type Edit} from '../../services/editor/edits';
+import {readDraft, type DraftState} from '../../services/editor/readDraft';
 import {useServices} from '../shared/services';
 import {useRecords} from '../shared/useRecord';
 import {useKeptDraft} from './useKeptDraft';
@@ -14,11 +14,11 @@ export type DraftProps = {draft: Draft; state: DraftState; dispatch: Dispatch};
 export function useDraft(
   opened: Draft,
   resumed = opened,
-): DraftProps & {changed: boolean; unkept: boolean} {
+): DraftProps & {changed: boolean; isNotStored: boolean} {
   const {database} = useServices();
   const nozzles = useRecords(database.nozzles);
   const [draft, dispatch] = useReducer(reduceDraft, resumed);
-  const {unkept} = useKeptDraft(draft, opened);
+  const {isNotStored} = useKeptDraft(draft, opened);
   const state = useMemo(() => readDraft(draft, nozzles), [draft, nozzles]);
-  return {draft, state, dispatch, unkept, changed: hasChanges(draft, opened, state)};
+  return {draft, state, dispatch, isNotStored, changed: hasChanges(draft, opened, state)};
 }

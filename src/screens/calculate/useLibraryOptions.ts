@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 import type {Option} from '../../components/form/Segments';
-import {describeOrigin, type Origin} from '../../services/records/duct';
-import type {LibraryItem} from '../../services/records/library';
-import {distinctLabels} from '../../services/records/libraryIndex';
+import {describeOrigin, type Origin} from '../../services/library/duct';
+import type {LibraryItem} from '../../services/library/items';
+import {distinctLabels} from '../../services/library/search';
 
 export const NONE = 'none';
 const COPY = 'copy';

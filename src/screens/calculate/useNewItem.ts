@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import useLatestCallback from 'use-latest-callback';
-import {stamp} from '../../services/records/stamps';
+import {stamp} from '../../services/storage/stamps';
 import type {Collection} from '../../services/storage/collection';
 
 /** Gives a function that makes the id for a library form to save under. `onSaved` is called if it does. */

@@ -11,7 +11,7 @@ import {LinkError} from '../../services/instruments/errors';
 import {describeRetry} from '../../services/instruments/retry';
 import {messageOf} from '../../services/text/words';
 import {useServices} from '../shared/services';
-import {useAnswer} from '../shared/useAnswer';
+import {useLoaded} from '../shared/useLoaded';
 import {WifiPanel} from './WifiPanel';
 
 const NO_ANSWER_ADVICE =
@@ -19,7 +19,7 @@ const NO_ANSWER_ADVICE =
 
 export function AddInstrumentScreen({navigation}: StackProps<'AddInstrument'>): ReactElement {
   const {fleet, device} = useServices();
-  const network = useAnswer(useCallback(() => device.wifi.current(), [device]));
+  const network = useLoaded(useCallback(() => device.wifi.current(), [device]));
   const [text, setText] = useState('');
   const [attempt, setAttempt] = useState<{retry?: number; failure?: string}>({});
   const adding = useRef<AbortController>(undefined);

@@ -7,7 +7,7 @@ import {CLOCK_REFUSAL, isRunning} from '../../services/instruments/client';
 import {isClockSet, readClockAheadMs, SET_CLOCK} from '../../services/instruments/commands';
 import type {Connection} from '../../services/instruments/connection';
 import {dateTimeSeconds} from '../../services/text/dates';
-import {useAnswer} from '../shared/useAnswer';
+import {useLoaded} from '../shared/useLoaded';
 import {CommandNotice} from './CommandNotice';
 import {LinkNotice} from './LinkNotice';
 import {useDialogCommand} from './useDialogCommand';
@@ -30,7 +30,7 @@ export function ClockDialog({
     (signal: AbortSignal) => connection.ask(readClockAheadMs, signal),
     [connection],
   );
-  const aheadMs = useAnswer(connected ? read : undefined);
+  const aheadMs = useLoaded(connected ? read : undefined);
   const {canSend} = useDialogCommand(connection, 'clock');
   const [isSet, setIsSet] = useState(false);
   const [now, setNow] = useState(Date.now);

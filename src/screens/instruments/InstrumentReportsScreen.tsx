@@ -14,7 +14,7 @@ import {entriesOf} from '../../services/reports/report';
 import {counted} from '../../services/text/words';
 import {ReportRow} from '../reports/ReportRow';
 import {useServices} from '../shared/services';
-import {useAnswer} from '../shared/useAnswer';
+import {useLoaded} from '../shared/useLoaded';
 import {useRecord, useRecords} from '../shared/useRecord';
 import {CommandNotice} from './CommandNotice';
 import {LinkNotice} from './LinkNotice';
@@ -42,7 +42,7 @@ export function InstrumentReportsScreen({
     (signal: AbortSignal) => connection.ask(client => client.listReports(), signal),
     [connection],
   );
-  const listing = useAnswer(connected ? list : undefined, finishedRuns);
+  const listing = useLoaded(connected ? list : undefined, finishedRuns);
   const [speed, setSpeed] = useState<(typeof SPEEDS)[number]['value']>('normal');
   const entries = useMemo(
     () =>

@@ -9,10 +9,10 @@ import {StatusBadge} from '../../components/check/StatusBadge';
 import type {StackProps} from '../../navigation/routes';
 import {planCommand} from '../../services/instruments/commands';
 import type {Connection} from '../../services/instruments/connection';
-import {assess} from '../../services/records/assessment';
-import type {Calculation} from '../../services/records/calculation';
-import {describeNozzle} from '../../services/records/library';
-import {chosenNozzle, resultsOf} from '../../services/records/results';
+import {savedAssessment} from '../../services/calculation/outcome';
+import type {Calculation} from '../../services/calculation/calculation';
+import {describeNozzle} from '../../services/library/items';
+import {chosenNozzle} from '../../services/calculation/results';
 import {describeGrid} from '../../services/sampling';
 import {CalculationRow} from '../shared/CalculationRow';
 import {useServices} from '../shared/services';
@@ -30,9 +30,9 @@ type DialogProps = {
 
 function SendDialog({calculation, connection, onSent, onClose}: DialogProps): ReactElement {
   const {canSend} = useDialogCommand(connection, 'plan');
-  const assessment = assess(calculation);
+  const assessment = savedAssessment(calculation);
   const {section, plan, verdict} = assessment;
-  const results = resultsOf(calculation, assessment);
+  const results = calculation.outcome.results;
   const nozzle = chosenNozzle(results);
   const send = async (): Promise<void> => {
     if (nozzle && (await connection.commands.send(planCommand(nozzle.diameterMm, plan.points))))

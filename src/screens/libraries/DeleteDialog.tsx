@@ -1,13 +1,13 @@
 import {useMemo, useState, type ComponentProps, type ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {Dialog} from '../../components/base/Dialog';
-import type {Calculation} from '../../services/records/calculation';
+import type {Calculation} from '../../services/calculation/calculation';
 import {
   awaitingDuplicate,
   usesLibraryItem,
   withInlineDuplicates,
   withValuesKept,
-} from '../../services/records/inlineValues';
+} from '../../services/calculation/inlineValues';
 import type {CollectionState} from '../../services/storage/collection';
 import {counted, listedFirst} from '../../services/text/words';
 import {useServices} from '../shared/services';

@@ -3,7 +3,7 @@ import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {Page, usePageController} from '../../components/base/Page';
 import {Panel} from '../../components/base/Panel';
 import {SaveBar} from '../../components/form/SaveBar';
-import type {FormResult, Problems} from '../../services/records/form';
+import type {FormResult, Problems} from '../../services/input/form';
 import {useAction} from '../shared/useAction';
 import {useLeaveGuard} from '../shared/useLeaveGuard';
 

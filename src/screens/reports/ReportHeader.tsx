@@ -6,7 +6,7 @@ import {Text} from '../../components/base/Text';
 import {VerdictBadge, WholeRunRatio} from '../../components/instruments/badges';
 import {describeUnit} from '../../services/instruments/instrument';
 import {modelOf} from '../../services/instruments/models';
-import type {Identity} from '../../services/instruments/values';
+import type {Identity} from '../../services/instruments/messages';
 import type {StoredReport} from '../../services/reports/file';
 import {titleOf} from '../../services/reports/report';
 import {samplingTimeS} from '../../services/reports/sheet';

@@ -10,7 +10,7 @@ import {useLargeText} from '../../components/theme';
 import type {StackProps} from '../../navigation/routes';
 import {reportParts} from '../../services/export/report';
 import {modelOf} from '../../services/instruments/models';
-import type {Identity} from '../../services/instruments/values';
+import type {Identity} from '../../services/instruments/messages';
 import type {StoredPoint, StoredReport} from '../../services/reports/file';
 import {titleOf} from '../../services/reports/report';
 import {columnsOf} from '../../services/reports/sheet';
@@ -19,7 +19,7 @@ import {figure} from '../../services/text/numbers';
 import {ConfirmDialog} from '../shared/ConfirmDialog';
 import {useServices} from '../shared/services';
 import {ShareDialog} from '../shared/ShareDialog';
-import {useAnswer} from '../shared/useAnswer';
+import {useLoaded} from '../shared/useLoaded';
 import {useRecord} from '../shared/useRecord';
 import {ReportHeader} from './ReportHeader';
 
@@ -55,7 +55,7 @@ export function ReportScreen({navigation, route}: StackProps<'Report'>): ReactEl
   const {archive, database} = useServices();
   const report = useRecord(database.reports, route.params.id);
   const file = report?.copy?.file;
-  const opened = useAnswer(
+  const opened = useLoaded(
     useMemo(() => (file ? () => archive.open(file) : undefined), [archive, file]),
   );
   const [dialog, setDialog] = useState<'share' | 'delete'>();

@@ -1,9 +1,8 @@
 import {memo, type ReactElement} from 'react';
 import {Row} from '../../components/base/Row';
 import {StatusBadge} from '../../components/check/StatusBadge';
-import {assess} from '../../services/records/assessment';
-import type {Calculation} from '../../services/records/calculation';
-import {describeDuct} from '../../services/records/duct';
+import type {Calculation} from '../../services/calculation/calculation';
+import {describeDuct} from '../../services/library/duct';
 import {dateTime} from '../../services/text/dates';
 
 type Props = {calculation: Calculation; onPress: (calculation: Calculation) => void};
@@ -13,7 +12,7 @@ export const CalculationRow = memo(function CalculationRow({
   onPress,
 }: Props): ReactElement {
   const {name, section, duct, createdAt} = calculation;
-  const {verdict} = assess(calculation);
+  const {verdict} = calculation.outcome;
   return (
     <Row
       title={name}

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Badge, BadgeRow} from '../../components/base/Badge';
 import {modelOf} from '../../services/instruments/models';
-import type {Identity} from '../../services/instruments/values';
+import type {Identity} from '../../services/instruments/messages';
 
 /** Other badges, followed by those that the instrument always carries. */
 export function InstrumentMarks({

@@ -1,6 +1,6 @@
 import {clearanceMm} from '../en15259';
 import {breadthMm, lineLengthMm, type Plan, type ProbePoint, type Size} from '../sampling';
-import {settle} from '../text/numbers';
+import {withoutNoise} from '../text/numbers';
 
 export type WallBreach = {wall: 'near' | 'far' | 'left' | 'right'; gapMm: number; neededMm: number};
 
@@ -9,7 +9,7 @@ function breach(
   lengthMm: number,
   [first, second]: [WallBreach['wall'], WallBreach['wall']],
 ): WallBreach | undefined {
-  const gapMm = Math.min(positionMm, settle(lengthMm - positionMm));
+  const gapMm = Math.min(positionMm, withoutNoise(lengthMm - positionMm));
   const neededMm = clearanceMm(lengthMm);
   if (gapMm >= neededMm) return undefined;
   return {wall: gapMm === positionMm ? first : second, gapMm, neededMm};

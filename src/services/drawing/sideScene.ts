@@ -1,6 +1,6 @@
 import {requiredMm, type Relocation} from '../en15259';
 import type {Section} from '../sampling';
-import {mm, settle} from '../text/numbers';
+import {mm, withoutNoise} from '../text/numbers';
 import {spread, textWidth} from './labels';
 import {arrowRight, polyline, rectangle} from './paths';
 import {withoutEmpty, type Label, type Paint, type Scene} from './scene';
@@ -47,7 +47,7 @@ function missingStretches(place: Relocation, startMm: number, endMm: number): St
 /** Where the ports would pass: as the run is, or after a move once the missing duct is there. */
 function passingZone(section: Section, place: Relocation): (Stretch & {lines: string[]})[] {
   if (!('missingMm' in place)) return [{...place, lines: ['Ports would', 'pass here']}];
-  const moveMm = settle(
+  const moveMm = withoutNoise(
     requiredMm(section, 'upstream') - section.upstreamStraightMm - place.missingUpstreamMm,
   );
   if (moveMm === 0) return [];
@@ -123,7 +123,7 @@ export function sideScene(section: Section, place: Relocation): Scene {
   const above = calloutRow(
     [
       ...missing.map((each): Callout => {
-        const lines = [mm(settle(each.toMm - each.fromMm)), 'missing'];
+        const lines = [mm(withoutNoise(each.toMm - each.fromMm)), 'missing'];
         return {x: middle(each), lines, paint: 'fail'};
       }),
       ...zones.map((zone): Callout => ({x: middle(zone), lines: zone.lines, paint: 'pass'})),

@@ -1,5 +1,5 @@
 import {describeGrid, type Grid, type Section} from '../sampling';
-import {figure, mm, settle} from '../text/numbers';
+import {figure, mm, withoutNoise} from '../text/numbers';
 import {denserGrid} from './grids';
 import {relocation, runEndIsUnknown, spareMm, type Relocation} from './lengths';
 import {isFlowRule} from './rules';
@@ -27,7 +27,7 @@ function describeSpare(section: Section, {missingMm, missingUpstreamMm}: Missing
     missingUpstreamMm > 0
       ? [-upstreamSpareMm, 'downstream']
       : [missingMm + upstreamSpareMm, 'upstream'];
-  const gainMm = settle(shortMm - missingMm);
+  const gainMm = withoutNoise(shortMm - missingMm);
   return gainMm > 0
     ? ` Moving the ports ${mm(gainMm)} ${direction} would make up the rest of the ${mm(shortMm)} shortfall.`
     : '';

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {areaM2, MOST_DIVISIONS, pointCount, type Grid, type Section, type Size} from '../sampling';
-import {settle} from '../text/numbers';
+import {withoutNoise} from '../text/numbers';
 import {LIMITS} from './limits';
 import {gridFactsSchema} from './types';
 
@@ -13,7 +13,7 @@ type Rectangle = Extract<Size, {shape: 'rectangular'}>;
 const holds = (value: number) => (band: {under: number} | {upTo: number}) =>
   'under' in band ? value < band.under : value <= band.upTo;
 
-const roundUp = (value: number): number => Math.ceil(settle(value));
+const roundUp = (value: number): number => Math.ceil(withoutNoise(value));
 
 function rectangularMinimum(size: Rectangle): Minimum {
   const {bands, beyond, cellRatio} = LIMITS.rectangular;
@@ -64,15 +64,16 @@ export function raiseGrid(section: Section, floor: Grid): Grid {
   let best = withLines(fewestLines);
   if (section.shape === 'circular') return best;
 
-  const sliver = (grid: Grid): number => {
+  const cellAspect = (grid: Grid): number => {
     const ratio = (section.widthMm * grid.pointsPerLine) / (section.depthMm * grid.lines);
-    return settle(Math.max(ratio, 1 / ratio));
+    return withoutNoise(Math.max(ratio, 1 / ratio));
   };
   const {portCount = MOST_DIVISIONS} = section;
   const mostLines = portCount >= fewestLines ? Math.min(portCount, MOST_DIVISIONS) : MOST_DIVISIONS;
   for (let lines = fewestLines + 1; lines <= mostLines; lines++) {
     const grid = withLines(lines);
-    if ((pointCount(grid) - pointCount(best) || sliver(grid) - sliver(best)) < 0) best = grid;
+    if ((pointCount(grid) - pointCount(best) || cellAspect(grid) - cellAspect(best)) < 0)
+      best = grid;
   }
   return best;
 }

@@ -9,7 +9,7 @@ export const SCOPE_NOTE = 'The app reports the rules that it checked. It does no
 export const OUTLET_QUESTION = 'Does this run end at the open outlet?';
 export const OUTLET_QUESTION_REASON = `The downstream length is enough before a bend, but an open outlet needs ${LIMITS.lengthsDh.outlet} Dh.`;
 
-const OUTCOME_WORDS: Record<Outcome, string> = {
+export const OUTCOME_WORDS: Record<Outcome, string> = {
   fail: 'Fail',
   pass: 'Pass',
   'not-checked': 'Not checked',

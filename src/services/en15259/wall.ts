@@ -1,11 +1,11 @@
 import {breadthMm, lineLengthMm, type Plan, type Size} from '../sampling';
-import {settle} from '../text/numbers';
+import {withoutNoise} from '../text/numbers';
 import {capitalised, numbered} from '../text/words';
 import {LIMITS} from './limits';
 
 /** The least distance from either end of a line of this length. */
 export function clearanceMm(lengthMm: number): number {
-  return Math.max(LIMITS.wall.mm, settle((lengthMm * LIMITS.wall.percent) / 100));
+  return Math.max(LIMITS.wall.mm, withoutNoise((lengthMm * LIMITS.wall.percent) / 100));
 }
 
 /** No position in a duct narrower than this is clear of both walls. */
@@ -18,7 +18,7 @@ export function narrowSideMm(size: Size): number {
 /** The nearest whole mm that is clear of both ends; a position that passes is left alone. */
 function nearestClearMm(positionMm: number, lengthMm: number): number {
   const nearMm = clearanceMm(lengthMm);
-  const farMm = settle(lengthMm - nearMm);
+  const farMm = withoutNoise(lengthMm - nearMm);
   if (positionMm < nearMm) return Math.ceil(nearMm);
   return positionMm > farMm ? Math.floor(farMm) : positionMm;
 }

@@ -14,14 +14,14 @@ import {
   wordsOf,
   type Correction,
 } from '../en15259';
-import {assess, statementOf, type Assessment} from '../records/assessment';
-import {readingsOf} from '../records/traverse';
-import type {Calculation} from '../records/calculation';
-import {describeDuct} from '../records/duct';
-import {BASIS_WORDS, cautionsOf, figuresOf} from '../records/figures';
-import {positionsKey, positionsOf} from '../records/positions';
-import {QUANTITIES, type QuantityId} from '../records/quantities';
-import {resultsOf} from '../records/results';
+import {statementOf, type Assessment} from '../calculation/assessment';
+import {savedAssessment} from '../calculation/outcome';
+import {readingsOf} from '../calculation/traverse';
+import type {Calculation} from '../calculation/calculation';
+import {describeDuct} from '../library/duct';
+import {BASIS_WORDS, cautionsOf, figuresOf} from '../calculation/figures';
+import {positionsKey, positionsOf} from '../calculation/positions';
+import {QUANTITIES, type QuantityId} from '../input/quantities';
 import {describeGrid, type Section} from '../sampling';
 import {dateTime} from '../text/dates';
 import {columnTitle, type Cell, type Part} from './document';
@@ -83,9 +83,9 @@ function correctionRows({section, before, plan, corrections}: Assessment): Cell[
 
 /** Everything that a colleague needs to redo the sums. */
 export function calculationParts(calculation: Calculation): Part[] {
-  const assessment = assess(calculation);
+  const assessment = savedAssessment(calculation);
   const {section, plan, verdict, suggestedMoves, own, earlier} = assessment;
-  const results = resultsOf(calculation, assessment);
+  const results = calculation.outcome.results;
   const {columns, rows} = positionsOf(section, plan);
   const readings = readingsOf(own);
   return [

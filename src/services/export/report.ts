@@ -1,5 +1,5 @@
 import {modelOf} from '../instruments/models';
-import type {Identity} from '../instruments/values';
+import type {Identity} from '../instruments/messages';
 import type {StoredPoint, StoredReport} from '../reports/file';
 import {titleOf} from '../reports/report';
 import {columnsOf, samplingTimeS, SIMULATED_NOTE, type Column} from '../reports/sheet';

@@ -1,4 +1,4 @@
-import type {Problem} from '../records/typedNumber';
+import type {Problem} from '../input/typedNumber';
 
 const MOST_CHARACTERS = 270;
 const MOST_PORT = 65_535;

@@ -1,5 +1,5 @@
 import type {ProbePoint} from '../sampling';
-import type {Identity, InstrumentStatus, Listing, ReportContent, State} from './values';
+import type {Identity, InstrumentStatus, Listing, ReportContent, State} from './messages';
 
 export type Progress = {bytesDone: number; bytesTotal: number};
 

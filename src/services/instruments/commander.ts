@@ -4,7 +4,7 @@ import type {Reach} from './client';
 import type {Command, Subject} from './commands';
 import {Expired, Refusal} from './errors';
 import {retrying} from './retry';
-import type {InstrumentStatus, State} from './values';
+import type {InstrumentStatus, State} from './messages';
 
 const LIFETIME_MS = 60_000;
 /** The reason for ending an attempt once the live status has made it needless. */

@@ -2,7 +2,7 @@ import {v4 as uuid} from 'uuid';
 import type {ProbePoint} from '../sampling';
 import type {InstrumentClient} from './client';
 import {ClockUnchanged} from './errors';
-import type {InstrumentStatus, State} from './values';
+import type {InstrumentStatus, State} from './messages';
 
 /** A clock this near to the phone's has been set. */
 const CLOCK_SET_MS = 2000;

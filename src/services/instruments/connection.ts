@@ -4,7 +4,7 @@ import type {InstrumentClient, Reach} from './client';
 import {Commander} from './commander';
 import {WrongInstrument} from './errors';
 import {retrying} from './retry';
-import type {Identity, InstrumentStatus} from './values';
+import type {Identity, InstrumentStatus} from './messages';
 
 const MAY_STILL_SAMPLE = 'The instrument may still be sampling.';
 /** A status arrives every second, so a link that has been quiet for longer than this is in doubt. */

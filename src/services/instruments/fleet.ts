@@ -1,6 +1,6 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {Wifi} from '../platform/types';
-import {stamp} from '../records/stamps';
+import {stamp} from '../storage/stamps';
 import type {Collection} from '../storage/collection';
 import {scoped} from '../timing/deadline';
 import type {Dial, InstrumentClient} from './client';
@@ -8,7 +8,7 @@ import {Connection} from './connection';
 import {WrongInstrument} from './errors';
 import {describeInstrument, type Instrument} from './instrument';
 import {retrying, type RetryOptions} from './retry';
-import {isSameInstrument, type Identity} from './values';
+import {isSameInstrument, type Identity} from './messages';
 
 /** The paired instruments and their connections. */
 export class Fleet {

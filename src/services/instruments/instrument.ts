@@ -1,8 +1,8 @@
 import {z} from 'zod';
-import {stampsShape} from '../records/library';
+import {stampsShape} from '../storage/stamps';
 import {readAddress} from './address';
 import {modelOf} from './models';
-import {identitySchema, timeSchema, type Identity} from './values';
+import {identitySchema, timeSchema, type Identity} from './messages';
 
 export const instrumentSchema = identitySchema.extend({
   ...stampsShape,

@@ -1,8 +1,8 @@
 import {v4 as uuid} from 'uuid';
 import {modelOf} from '../instruments/models';
-import type {Identity} from '../instruments/values';
+import type {Identity} from '../instruments/messages';
 import type {Files} from '../platform/types';
-import {stamp} from '../records/stamps';
+import {stamp} from '../storage/stamps';
 import type {Collection} from '../storage/collection';
 import {fromFileText, toFileText, type StoredReport} from './file';
 import {isListedAlike, type Copy, type RemoteReport, type Report} from './report';

@@ -3,7 +3,7 @@ import type {Progress} from '../instruments/client';
 import type {Connection} from '../instruments/connection';
 import {BadReply, LinkError} from '../instruments/errors';
 import {RETRIES, retrying} from '../instruments/retry';
-import type {Identity, ReportContent} from '../instruments/values';
+import type {Identity, ReportContent} from '../instruments/messages';
 import {createQueue} from '../storage/queue';
 import {messageOf} from '../text/words';
 import {scoped} from '../timing/deadline';

@@ -1,6 +1,6 @@
 import {z} from 'zod';
-import {identitySchema, isSameInstrument, type Identity} from '../instruments/values';
-import {stampsShape} from '../records/library';
+import {identitySchema, isSameInstrument, type Identity} from '../instruments/messages';
+import {stampsShape} from '../storage/stamps';
 import {VERDICTS} from '../runs/verdict';
 import {headingSchema, type Heading} from './file';
 

@@ -1,5 +1,5 @@
 import {modelOf} from '../instruments/models';
-import type {Identity} from '../instruments/values';
+import type {Identity} from '../instruments/messages';
 import {ratioDecimals} from '../sampling';
 import type {StoredPoint, StoredReport} from './file';
 import {ratioOf} from './verification';

@@ -13,16 +13,22 @@ export type Reference = {tempC: number; pressureHPa: number};
 
 export const NORMAL: Reference = {tempC: 0, pressureHPa: 1013.25};
 
-const GAS_CONSTANT = 8.314;
-const WATER_KG_MOL = 0.018;
+/** J/(mol·K). */
+export const GAS_CONSTANT = 8.314;
+export const WATER_G_MOL = 18;
 
-const kelvin = (tempC: number): number => tempC + 273.15;
-const absoluteHPa = (gas: Gas): number => gas.baroHPa + gas.staticHPa;
+export const kelvin = (tempC: number): number => tempC + 273.15;
+export const absoluteHPa = (gas: Gas): number => gas.baroHPa + gas.staticHPa;
 
-/** ρ = p·M / (R·T), with M = M_dry·(1 − h) + 0.018·h. Dry air, 150 °C, 1013 hPa: 0.834 kg/m³. */
+/** M = M_dry·(1 − h) + 18·h, in g/mol. Air with 10 % water: 27.864. */
+export function wetMolarMass({molarMass, moisturePct}: Gas): number {
+  const water = moisturePct / 100;
+  return molarMass * (1 - water) + WATER_G_MOL * water;
+}
+
+/** ρ = p·M / (R·T). Dry air, 150 °C, 1013 hPa: 0.834 kg/m³. */
 export function densityKgM3(gas: Gas): number {
-  const water = gas.moisturePct / 100;
-  const wetKgMol = (gas.molarMass / 1000) * (1 - water) + WATER_KG_MOL * water;
+  const wetKgMol = wetMolarMass(gas) / 1000;
   return (absoluteHPa(gas) * 100 * wetKgMol) / (GAS_CONSTANT * kelvin(gas.tempC));
 }
 

@@ -1,11 +1,11 @@
-import {decimalsApart, settle} from '../text/numbers';
+import {decimalsApart, withoutNoise} from '../text/numbers';
 
 /** Both limits pass. */
 export const ISOKINETIC_PCT = {least: 95, most: 115} as const;
 
 /** v_nozzle / v_duct · 100. 13.65 m/s against 13.0 m/s is 105 %. Gas that does not flow has no ratio. */
 export function isokineticPct(nozzleVelMs: number, ductVelMs: number): number | undefined {
-  return settle(ductVelMs) > 0 ? settle((nozzleVelMs / ductVelMs) * 100) : undefined;
+  return withoutNoise(ductVelMs) > 0 ? withoutNoise((nozzleVelMs / ductVelMs) * 100) : undefined;
 }
 
 export function isIsokinetic(ratioPct: number | undefined): boolean {

@@ -1,4 +1,4 @@
-import {settle} from '../text/numbers';
+import {withoutNoise} from '../text/numbers';
 import {counted} from '../text/words';
 import type {Section, Shape, Size} from './section';
 
@@ -44,7 +44,7 @@ export function describeGrid(shape: Shape, grid: Grid): string {
     : `${points} (${grid.lines} × ${grid.pointsPerLine})`;
 }
 
-const wholeMm = (value: number): number => Math.round(settle(value));
+const wholeMm = (value: number): number => Math.round(withoutNoise(value));
 
 /** Centres of `count` equal cells: (2i − 1)·L / (2·count). 1000 mm in 3 gives 167, 500, 833. */
 function cellCentresMm(lengthMm: number, count: number): number[] {
@@ -92,5 +92,5 @@ export function spacingOf({points}: Plan): Spacing {
 export function probeMarkMm(section: Section, point: ProbePoint): number | undefined {
   return section.portLengthMm === undefined
     ? undefined
-    : settle(point.depthMm + section.portLengthMm);
+    : withoutNoise(point.depthMm + section.portLengthMm);
 }

@@ -1,4 +1,4 @@
-import {settle} from '../text/numbers';
+import {withoutNoise} from '../text/numbers';
 
 const LMIN_PER_M3S = 60_000;
 
@@ -17,7 +17,7 @@ export function nozzleFlowLmin(diameterMm: number, velocityMs: number): number {
 
 /** (d − d_ideal) / d_ideal. 6 mm against 5.71 mm is +5.1 %. */
 export function nozzleDeviationPct(diameterMm: number, idealMm: number): number {
-  return settle(((diameterMm - idealMm) / idealMm) * 100);
+  return withoutNoise(((diameterMm - idealMm) / idealMm) * 100);
 }
 
 /** Of two equally near, the smaller, which asks less of the pump. */
@@ -25,6 +25,6 @@ export function nearestNozzle<T extends {diameterMm: number}>(
   nozzles: readonly T[],
   idealMm: number,
 ): T | undefined {
-  const gap = (nozzle: T): number => settle(Math.abs(nozzle.diameterMm - idealMm));
+  const gap = (nozzle: T): number => withoutNoise(Math.abs(nozzle.diameterMm - idealMm));
   return [...nozzles].sort((a, b) => gap(a) - gap(b) || a.diameterMm - b.diameterMm)[0];
 }

@@ -1,4 +1,4 @@
-import {figure, settle} from '../text/numbers';
+import {figure, withoutNoise} from '../text/numbers';
 
 export type Size =
   | {shape: 'circular'; diameterMm: number}
@@ -28,7 +28,7 @@ export function hydraulicDiameterMm(size: Size): number {
 export function areaM2(size: Size): number {
   return size.shape === 'circular'
     ? (Math.PI * size.diameterMm ** 2) / 4e6
-    : settle(size.widthMm * size.depthMm) / 1e6;
+    : withoutNoise(size.widthMm * size.depthMm) / 1e6;
 }
 
 /** How far the probe travels from wall to wall. */

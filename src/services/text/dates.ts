@@ -15,6 +15,12 @@ const MONTHS = [
 
 export const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
+/** A time that falls on the day "2026-05-04" in the phone's time zone. */
+export function noonOn(day: string): string {
+  const [year = 0, month = 1, date = 1] = day.split('-').map(Number);
+  return new Date(year, month - 1, date, 12).toISOString();
+}
+
 /** "4 May 2026" in the phone's time zone. */
 export function longDate(when: string | Date): string {
   const date = new Date(when);

@@ -3,7 +3,7 @@ export const DECIMALS = 8;
 const SCALE = 10 ** DECIMALS;
 
 /** Removes binary noise, so that 9 × 5.2 is 46.8 and a limit holds exactly. Never gives −0. */
-export function settle(value: number): number {
+export function withoutNoise(value: number): number {
   return Math.round(value * SCALE) / SCALE + 0;
 }
 
@@ -11,7 +11,7 @@ export function settle(value: number): number {
 export function plain(value: number): string {
   return Number.isInteger(value)
     ? String(value)
-    : settle(value)
+    : withoutNoise(value)
         .toFixed(DECIMALS)
         .replace(/\.?0+$/, '');
 }
@@ -48,7 +48,7 @@ export function figure(value: number, decimals?: number): string {
 /** The fewest decimals, from `decimals` up, at which a value cannot be taken for one of the limits. */
 export function decimalsApart(value: number, limits: number[], decimals: number): number {
   const looksLike = (limit: number, places: number): boolean =>
-    settle(value) !== limit && Number(value.toFixed(places)) === limit;
+    withoutNoise(value) !== limit && Number(value.toFixed(places)) === limit;
   let places = decimals;
   while (places < DECIMALS && limits.some(limit => looksLike(limit, places))) places += 1;
   return places;

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {hydraulicDiameterMm, type Section} from '../../sampling';
-import {figureNear, mm, settle} from '../../text/numbers';
+import {figureNear, mm, withoutNoise} from '../../text/numbers';
 import {requiredMm, spareMm, type LengthId} from '../lengths';
 import {LIMITS} from '../limits';
 import type {Rule} from '../types';
@@ -69,7 +69,7 @@ export function lengthRule(rule: Length): Rule<LengthFacts> {
         measured,
         required,
         explanation: {
-          shortfall: `${mm(settle(facts.requiredMm - measuredMm))} short.`,
+          shortfall: `${mm(withoutNoise(facts.requiredMm - measuredMm))} short.`,
           matters: rule.matters,
           whyUncorrectable:
             'The length is set by where the ports are. Moving or adding probe points cannot change it.',

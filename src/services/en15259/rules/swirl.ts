@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {figureBrief, settle} from '../../text/numbers';
+import {figureBrief, withoutNoise} from '../../text/numbers';
 import {LIMITS} from '../limits';
 import type {Rule} from '../types';
 import {NOT_CHECKED, PASS, UNCORRECTABLE} from './outcomes';
@@ -25,7 +25,7 @@ export const swirl: Rule<z.infer<typeof factsSchema>> = {
     if (angleDeg === undefined) return {measured: 'Not measured', required};
     const measured = `${figureBrief(angleDeg, LIMITS.swirlDeg)}°`;
     if (outcome === 'pass') return {measured, required, met: `largest flow angle ${measured}`};
-    const overDeg = settle(angleDeg - LIMITS.swirlDeg);
+    const overDeg = withoutNoise(angleDeg - LIMITS.swirlDeg);
     return {
       measured,
       required,

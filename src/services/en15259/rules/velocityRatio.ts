@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {figureBrief, figureNear, settle} from '../../text/numbers';
+import {figureBrief, figureNear, withoutNoise} from '../../text/numbers';
 import {LIMITS} from '../limits';
 import {takenSchema, traverseRule, type Taken} from './traverseRule';
 
@@ -20,7 +20,7 @@ export const velocityRatio = traverseRule({
   weigh(taken) {
     const slowest = taken.reduce((a, b) => (b.deltaPPa < a.deltaPPa ? b : a));
     const fastest = taken.reduce((a, b) => (b.deltaPPa > a.deltaPPa ? b : a));
-    const passes = settle(fastest.deltaPPa) < settle(PRESSURE_RATIO * slowest.deltaPPa);
+    const passes = withoutNoise(fastest.deltaPPa) < withoutNoise(PRESSURE_RATIO * slowest.deltaPPa);
     return {passes, figures: {slowest, fastest}};
   },
   words({slowest, fastest}, source) {

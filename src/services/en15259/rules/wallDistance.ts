@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {breadthMm, lineLengthMm} from '../../sampling';
-import {mm, settle} from '../../text/numbers';
+import {mm, withoutNoise} from '../../text/numbers';
 import {LIMITS} from '../limits';
 import type {Rule} from '../types';
 import {clearanceMm, NARROWEST_MM, narrowSideMm} from '../wall';
@@ -15,7 +15,7 @@ const factsSchema = z.object({
 type Gap = z.infer<typeof factsSchema>;
 
 function gapOf(positionsMm: number[], lengthMm: number, isSideWall: boolean): Gap {
-  const nearestMm = settle(Math.min(...positionsMm, lengthMm - Math.max(...positionsMm)));
+  const nearestMm = withoutNoise(Math.min(...positionsMm, lengthMm - Math.max(...positionsMm)));
   return {nearestMm, requiredMm: clearanceMm(lengthMm), isSideWall};
 }
 

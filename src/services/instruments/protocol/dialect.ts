@@ -12,7 +12,7 @@ import {
   type Listing,
   type ReportContent,
   type SentPlan,
-} from '../values';
+} from '../messages';
 
 export const IDENTITY_PATH = '/identity';
 export const HTTP = {ok: 200, refused: 409, otherSerial: 412, busy: 503} as const;

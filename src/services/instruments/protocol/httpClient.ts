@@ -2,7 +2,7 @@ import type {Http} from '../../platform/types';
 import {byteSize} from '../../text/numbers';
 import type {Dial, InstrumentClient} from '../client';
 import {BadReply, TooLarge} from '../errors';
-import {identitySchema, MOST_REPORT_BYTES, type Identity} from '../values';
+import {identitySchema, MOST_REPORT_BYTES, type Identity} from '../messages';
 import {
   decodeMessage,
   doneSchema,

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {settle} from '../../text/numbers';
+import {withoutNoise} from '../../text/numbers';
 import {
   listingSchema,
   listOf,
@@ -12,7 +12,7 @@ import {
   statusSchema,
   type ListedReport,
   type State,
-} from '../values';
+} from '../messages';
 import {clockSchema, type Dialect} from './dialect';
 
 const MINUTES_AN_HOUR = 60;
@@ -22,8 +22,8 @@ const number = z.number();
 const seconds = z.int().min(0).max(LAST_SECOND);
 const toTime = (unix: number): string => new Date(unix * 1000).toISOString();
 const toSeconds = (time: string): number => Math.round(Date.parse(time) / 1000);
-const toLmin = (lh: number): number => settle(lh / MINUTES_AN_HOUR);
-const toLh = (lmin: number): number => settle(lmin * MINUTES_AN_HOUR);
+const toLmin = (lh: number): number => withoutNoise(lh / MINUTES_AN_HOUR);
+const toLh = (lmin: number): number => withoutNoise(lmin * MINUTES_AN_HOUR);
 const scaled = (value: number | null, convert: (value: number) => number): number | null =>
   value === null ? null : convert(value);
 
@@ -62,7 +62,7 @@ const status = z.codec(
       elapsedS: t,
       flowLmin: scaled(q, toLmin),
       isoRatioPct: iso,
-      tempsC: temp.map(each => scaled(each, tenths => settle(tenths / 10))),
+      tempsC: temp.map(each => scaled(each, tenths => withoutNoise(tenths / 10))),
       batteryPct: bat,
       plan: plan && {id: plan[0], nozzleMm: plan[1], pointCount: plan[2]},
     }),
@@ -72,7 +72,7 @@ const status = z.codec(
       t: elapsedS,
       q: scaled(flowLmin, toLh),
       iso: isoRatioPct,
-      temp: tempsC.map(each => scaled(each, celsius => settle(celsius * 10))),
+      temp: tempsC.map(each => scaled(each, celsius => withoutNoise(celsius * 10))),
       bat: batteryPct,
       plan: plan && ([plan.id, plan.nozzleMm, plan.pointCount] as [string, number, number]),
     }),

@@ -2,7 +2,7 @@ import coerce from 'semver/functions/coerce';
 import satisfies from 'semver/functions/satisfies';
 import {BadReply} from '../errors';
 import {modelOf} from '../models';
-import type {Identity} from '../values';
+import type {Identity} from '../messages';
 import {CURRENT, type Dialect} from './dialect';
 import {LEGACY} from './legacy';
 

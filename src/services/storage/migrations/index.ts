@@ -1,4 +1,5 @@
 import {calculations2} from './calculations2';
+import {calculations3} from './calculations3';
 import {editor2} from './editor2';
 import type {Migration} from './migration';
 import {reportsToReverify} from './reportsToReverify';
@@ -8,7 +9,7 @@ import {reportsToReverify} from './reportsToReverify';
  * A collection's version is one more than its number of steps, so adding a step raises it.
  */
 export const MIGRATIONS = {
-  calculations: [calculations2],
+  calculations: [calculations2, calculations3],
   editor: [editor2],
   ducts: [],
   pitots: [],

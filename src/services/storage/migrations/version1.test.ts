@@ -1,7 +1,7 @@
-import {assess} from '../../records/assessment';
-import {readDraft} from '../../records/readDraft';
+import {assess} from '../../calculation/assessment';
+import {readDraft} from '../../editor/readDraft';
 import {memoryDevice} from '../../testing/device';
-import {openDatabase} from '../database';
+import {openDatabase} from '../../database';
 import fixture from '../testing/format-1.json';
 
 async function open(key, item) {

@@ -1,0 +1,129 @@
+import {z} from 'zod';
+import {sizeOf, spacingOf, type Grid, type Shape} from '../sampling';
+import {dateTime} from '../text/dates';
+import {planOf} from '../calculation/assessment';
+import {
+  basisSchema,
+  nozzleCopySchema,
+  pitotCopySchema,
+  type Inputs,
+  type FlowBasis,
+} from '../calculation/inputs';
+import {originSchema, sectionForm, sectionFormSchema, shapeSchema} from '../library/duct';
+import {textsOf, textsSchema} from '../input/form';
+import type {Stamps} from '../storage/stamps';
+import {CONDITION_FIELDS, QUANTITIES, READING_FIELDS} from '../input/quantities';
+import {
+  gridSchema,
+  spacingSchema,
+  traverseGridSchema,
+  traverseOn,
+  turnSchema,
+} from '../calculation/traverse';
+import {textOf} from '../input/typedNumber';
+
+const DRY_AIR_G_MOL = 28.96;
+
+/** `points` is the total for a circle, and the points per line for a rectangle. */
+const gridFormSchema = z.object({lines: z.string(), points: z.string()});
+export type GridForm = z.infer<typeof gridFormSchema>;
+
+const sizeSchema = z.discriminatedUnion('shape', [
+  z.object({shape: z.literal('circular'), diameterMm: z.number()}),
+  z.object({shape: z.literal('rectangular'), widthMm: z.number(), depthMm: z.number()}),
+]);
+
+const acceptedSchema = z.object({size: sizeSchema, from: gridSchema, to: gridSchema});
+export type AcceptedCorrection = z.infer<typeof acceptedSchema>;
+
+const traverseFormSchema = traverseGridSchema.extend({
+  rows: z.array(textsSchema(READING_FIELDS).extend({turn: turnSchema})),
+  typedAt: spacingSchema.optional(),
+});
+export type TraverseForm = z.infer<typeof traverseFormSchema>;
+
+/**
+ * The editor's state: text as it was typed. What depends on the size or the grid is kept with the
+ * size or grid it belongs to and looked up, so a value passed on the way to another costs nothing.
+ */
+const draftSchema = z.object({
+  id: z.string(),
+  createdAt: z.iso.datetime(),
+  name: z.string(),
+  givenName: z.string().optional(),
+  section: sectionFormSchema,
+  duct: originSchema.optional(),
+  /** Points set by hand. A shape without any follows the suggestion. */
+  grids: z.partialRecord(shapeSchema, gridFormSchema),
+  /** The latest first. One stands while the size and the grid are those that it was accepted for. */
+  accepted: z.array(acceptedSchema),
+  proposing: z.boolean(),
+  traverses: z.array(traverseFormSchema),
+  swirlDeg: z.string(),
+  reverseFlow: z.boolean().optional(),
+  remarks: z.string().default(''),
+  pitot: pitotCopySchema.optional(),
+  conditions: textsSchema(CONDITION_FIELDS),
+  basis: basisSchema.optional(),
+  nozzle: nozzleCopySchema.optional(),
+});
+export type Draft = z.infer<typeof draftSchema>;
+
+/** The open editor, stored so that it survives a restart. */
+export const openEditorSchema = z.object({
+  id: z.literal('editor'),
+  draft: draftSchema,
+  /** The draft as it was opened, to tell whether there are changes. */
+  opened: draftSchema,
+});
+export type OpenEditor = z.infer<typeof openEditorSchema>;
+
+export function gridForm(shape: Shape, {lines, pointsPerLine}: Grid): GridForm {
+  return {
+    lines: String(lines),
+    points: String(shape === 'circular' ? lines * pointsPerLine : pointsPerLine),
+  };
+}
+
+export function newDraft({id, createdAt}: Stamps, basis?: FlowBasis): Draft {
+  return {
+    id,
+    createdAt,
+    name: `Calculation ${dateTime(createdAt)}`,
+    section: sectionForm(),
+    grids: {},
+    accepted: [],
+    proposing: false,
+    traverses: [],
+    swirlDeg: '',
+    remarks: '',
+    conditions: textsOf(CONDITION_FIELDS, {molarMass: DRY_AIR_G_MOL}),
+    basis,
+  };
+}
+
+function traverseForms(calculation: Inputs): TraverseForm[] {
+  const {traverses, grid, section} = calculation;
+  const own = traverseOn(traverses, {...grid, shape: section.shape});
+  return traverses.map(traverse => ({
+    ...traverse,
+    rows: traverse.rows.map(row => ({...textsOf(READING_FIELDS, row), turn: row.turn})),
+    typedAt: traverse.typedAt ?? (traverse === own ? spacingOf(planOf(calculation)) : undefined),
+  }));
+}
+
+export function draftOf(calculation: Inputs): Draft {
+  const {id, createdAt, name, givenName, section, duct, grid, correctedFrom} = calculation;
+  const {suggested, setByHand, reverseFlow, pitot, basis, nozzle} = calculation;
+  return {
+    ...{id, createdAt, name, givenName, duct, reverseFlow, pitot, basis, nozzle},
+    section: sectionForm(section),
+    grids: suggested && !setByHand ? {} : {[section.shape]: gridForm(section.shape, grid)},
+    accepted: correctedFrom ? [{size: sizeOf(section), from: correctedFrom, to: grid}] : [],
+    proposing: false,
+    traverses: traverseForms(calculation),
+    swirlDeg: textOf(calculation.swirlDeg, QUANTITIES.swirlDeg),
+    remarks: calculation.remarks ?? '',
+    conditions: textsOf(CONDITION_FIELDS, calculation.conditions),
+  };
+}

@@ -1,0 +1,86 @@
+import type {Grid} from '../sampling';
+import type {ConditionField} from '../calculation/inputs';
+import type {Draft, GridForm} from './draft';
+import {answerRunEnd, sectionForm, type SectionForm} from '../library/duct';
+import type {Duct} from '../library/items';
+import {withoutMeasurements} from './measurements';
+import {withCorrectionUndone, withGrid, withGridForm, withProposalAccepted} from './planEdits';
+import type {TraverseGrid} from '../calculation/traverse';
+import {withoutTraverse, withReading, withReadingsConfirmed} from './traverseEdits';
+
+/** The fields that nothing else in a draft depends on. */
+type Plain = 'duct' | 'swirlDeg' | 'reverseFlow' | 'remarks' | 'pitot' | 'basis' | 'nozzle';
+
+/** Everything that the user can do to a draft. */
+export type Edit =
+  | {type: 'set'; values: Partial<Pick<Draft, Plain>>}
+  | {type: 'typeName'; name: string}
+  | {type: 'typeCondition'; field: ConditionField; text: string}
+  | {type: 'changeSection'; change: (section: SectionForm) => SectionForm}
+  | {type: 'answerOutlet'; endsAtOutlet: boolean}
+  | {type: 'takeDuct'; duct: Duct; clearMeasurements?: boolean}
+  | {type: 'typeGrid'; form: GridForm}
+  | {type: 'followSuggestion'}
+  | {type: 'returnToGrid'; grid: TraverseGrid}
+  | {type: 'takeDenserGrid'; grid: Grid}
+  | {type: 'propose' | 'acceptProposal' | 'discardProposal' | 'undoCorrection'}
+  | {type: 'typeReading'; grid: TraverseGrid; position: number; text: string}
+  | {type: 'recordReverseFlow'; grid: TraverseGrid; position: number}
+  | {type: 'confirmReadings' | 'deleteTraverse'; grid: TraverseGrid};
+
+function apply(draft: Draft, edit: Edit): Draft {
+  switch (edit.type) {
+    case 'set':
+      return {...draft, ...edit.values};
+    case 'typeName':
+      return {...draft, name: edit.name, givenName: edit.name};
+    case 'typeCondition':
+      return {...draft, conditions: {...draft.conditions, [edit.field]: edit.text}};
+    case 'changeSection':
+      return {...draft, section: edit.change(draft.section)};
+    case 'answerOutlet':
+      return {...draft, section: answerRunEnd(draft.section, edit.endsAtOutlet)};
+    case 'takeDuct':
+      return {
+        ...(edit.clearMeasurements ? withoutMeasurements(draft) : draft),
+        section: sectionForm(edit.duct.section),
+        duct: {libraryId: edit.duct.id, name: edit.duct.name},
+      };
+    case 'typeGrid':
+      return withGridForm(draft, edit.form);
+    case 'followSuggestion':
+      return withGridForm(draft, undefined);
+    case 'returnToGrid':
+      return withGrid(draft, edit.grid);
+    case 'takeDenserGrid':
+      // More points lie nearer the wall, so any moves that they need are proposed at once.
+      return {...withGrid(draft, {...edit.grid, shape: draft.section.shape}), proposing: true};
+    case 'propose':
+      return {...draft, proposing: true};
+    case 'discardProposal':
+      return {...draft, proposing: false};
+    case 'acceptProposal':
+      return withProposalAccepted(draft);
+    case 'undoCorrection':
+      return withCorrectionUndone(draft);
+    case 'typeReading':
+      return withReading(draft, edit.grid, edit.position, edit.text);
+    case 'recordReverseFlow':
+      return {...withReading(draft, edit.grid, edit.position, '0'), reverseFlow: true};
+    case 'confirmReadings':
+      return withReadingsConfirmed(draft, edit.grid);
+    case 'deleteTraverse':
+      return withoutTraverse(draft, edit.grid);
+  }
+}
+
+function sizeAndGridTexts({section: {shape, texts}, grids}: Draft): string {
+  return JSON.stringify([shape, texts.diameterMm, texts.widthMm, texts.depthMm, grids[shape]]);
+}
+
+/** The one way in which a draft changes. A change of size or grid withdraws an open proposal. */
+export function reduceDraft(draft: Draft, edit: Edit): Draft {
+  const next = apply(draft, edit);
+  const withdraws = draft.proposing && sizeAndGridTexts(draft) !== sizeAndGridTexts(next);
+  return withdraws ? {...next, proposing: false} : next;
+}

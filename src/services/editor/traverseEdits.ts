@@ -1,0 +1,53 @@
+import {pointCount, spacingOf, type Spacing} from '../sampling';
+import {planOf} from '../calculation/assessment';
+import type {Draft, TraverseForm} from './draft';
+import {readPlanning} from './readPlanning';
+import {
+  sameTraverseGrid,
+  traverseGridOf,
+  traverseOn,
+  type TraverseGrid,
+} from '../calculation/traverse';
+
+/** Where the points of `grid` are now. Undefined unless it is the plan's. */
+function spacingNow(draft: Draft, grid: TraverseGrid): Spacing | undefined {
+  const {planning, grid: planned} = readPlanning(draft);
+  return planning && planned && sameTraverseGrid(planned, grid)
+    ? spacingOf(planOf(planning))
+    : undefined;
+}
+
+const lastTurn = (traverses: readonly TraverseForm[]): number =>
+  Math.max(0, ...traverses.map(({rows}) => Math.max(...rows.map(row => row.turn))));
+
+export function withoutTraverse(draft: Draft, grid: TraverseGrid): Draft {
+  return {...draft, traverses: draft.traverses.filter(each => !sameTraverseGrid(each, grid))};
+}
+
+export function withReading(
+  draft: Draft,
+  grid: TraverseGrid,
+  position: number,
+  text: string,
+): Draft {
+  const old = traverseOn(draft.traverses, grid);
+  const others = withoutTraverse(draft, grid).traverses;
+  const turn = Math.max(lastTurn(others) + 1, lastTurn(old ? [old] : []));
+  const rows = Array.from({length: pointCount(grid)}, (_, each) =>
+    each === position ? {deltaPPa: text, turn} : (old?.rows[each] ?? {deltaPPa: '', turn: 0}),
+  );
+  if (rows.every(row => row.deltaPPa === '')) return {...draft, traverses: others};
+  const typedAt = old?.typedAt ?? spacingNow(draft, grid);
+  return {...draft, traverses: [...others, {...traverseGridOf(grid), rows, typedAt}]};
+}
+
+/** Records that the readings on `grid` hold for its points as they are now. */
+export function withReadingsConfirmed(draft: Draft, grid: TraverseGrid): Draft {
+  const typedAt = spacingNow(draft, grid);
+  return {
+    ...draft,
+    traverses: draft.traverses.map(each =>
+      sameTraverseGrid(each, grid) ? {...each, typedAt} : each,
+    ),
+  };
+}

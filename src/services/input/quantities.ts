@@ -1,0 +1,197 @@
+import {z} from 'zod';
+import {MOST_DIVISIONS, MOST_POINTS_ON_A_DIAMETER} from '../sampling';
+import type {UnitId} from './units';
+
+/** The rules of one numeric input. The form, the stored record and the messages all come from it. */
+export type Quantity = {
+  label: string;
+  /** Its name inside a sentence, where that is not the label in lower case. */
+  noun?: string;
+  unit: UnitId;
+  /** It is measured on the day, so a new visit starts without it. */
+  measured?: boolean;
+  /** Stands under the label, unless the screen has a hint of its own. */
+  hint?: string;
+  min: number;
+  max: number;
+  whole?: boolean;
+  /** What is counted, which may follow the number. */
+  nouns?: readonly string[];
+  /** Three decimals are normal, so `6.350` need not be asked about. */
+  threeDecimals?: boolean;
+  /** Units that people type by mistake, the likeliest first. */
+  mistakenFor?: readonly UnitId[];
+  /** Under or beyond these sizes one of `mistakenFor` is as likely, so the user is asked. */
+  doubtUnder?: number;
+  doubtBeyond?: number;
+  /** A second unit that the field always shows the value in. */
+  echoIn?: UnitId;
+  /** A value between `max` and this is offered as `max`. */
+  offerMaxUpTo?: number;
+};
+
+const MILLIMETRES = {unit: 'mm', mistakenFor: ['m']} as const;
+const SIDE = {...MILLIMETRES, min: 50, max: 10_000};
+const LENGTH = {...MILLIMETRES, min: 0, max: 1_000_000, doubtUnder: 50};
+const TEMPERATURE = {unit: '°C', min: -40, max: 1200} as const;
+const COUNT = {unit: '', min: 1, whole: true} as const;
+
+type Group = Record<string, Quantity>;
+
+// A quantity added to a group gets its place in the forms, the stored record, the history and the exports.
+
+/** What every duct needs, for its shape. */
+const SECTION = {
+  diameterMm: {label: 'Diameter', ...SIDE},
+  widthMm: {label: 'Width', ...SIDE},
+  depthMm: {label: 'Depth', ...SIDE},
+  upstreamStraightMm: {label: 'Upstream straight length', ...LENGTH},
+  downstreamStraightMm: {label: 'Downstream straight length', ...LENGTH},
+} satisfies Group;
+
+/** What a duct may have. */
+const SECTION_OPTIONS = {
+  distanceToOutletMm: {label: 'Distance to the outlet', ...LENGTH},
+  portCount: {label: 'Usable ports', ...COUNT, nouns: ['port', 'ports'], min: 0, max: 30},
+  portLengthMm: {label: 'Port length', ...MILLIMETRES, min: 0, max: 3000, doubtUnder: 10},
+} satisfies Group;
+
+/** What is read at each point of a traverse. */
+const READINGS = {
+  deltaPPa: {label: 'Δp', unit: 'Pa', min: 0, max: 10_000},
+} satisfies Group;
+
+/** The gas in the duct. */
+const GAS = {
+  tempC: {label: 'Gas temperature', ...TEMPERATURE, measured: true},
+  staticHPa: {
+    label: 'Static pressure',
+    unit: 'hPa',
+    hint: 'Against the air outside',
+    min: -500,
+    max: 500,
+    mistakenFor: ['Pa'],
+    doubtBeyond: 5,
+    echoIn: 'Pa',
+    measured: true,
+  },
+  baroHPa: {
+    label: 'Barometric pressure',
+    unit: 'hPa',
+    hint: 'At the site, not at sea level',
+    min: 500,
+    max: 1200,
+    mistakenFor: ['kPa', 'Pa', 'mmHg', 'inHg'],
+    doubtUnder: 800,
+    measured: true,
+  },
+  molarMass: {
+    label: 'Molar mass, dry',
+    noun: 'molar mass',
+    unit: 'g/mol',
+    min: 2,
+    max: 100,
+    mistakenFor: ['kg/mol'],
+  },
+  moisturePct: {
+    label: 'Moisture',
+    unit: '% vol',
+    min: 0,
+    max: 60,
+    mistakenFor: ['fraction'],
+    doubtUnder: 0.6,
+    measured: true,
+  },
+} satisfies Group;
+
+/** What the nozzle is sized for. */
+const TARGET = {
+  targetFlowLmin: {label: 'Target flow', unit: 'L/min', min: 0.1, max: 2000},
+  meterTempC: {label: 'Meter temperature', ...TEMPERATURE, measured: true},
+} satisfies Group;
+
+const TABLE = {
+  ...SECTION,
+  ...SECTION_OPTIONS,
+  ...READINGS,
+  ...GAS,
+  ...TARGET,
+  points: {
+    label: 'Points',
+    ...COUNT,
+    nouns: ['point', 'points'],
+    max: 2 * MOST_POINTS_ON_A_DIAMETER,
+  },
+  lines: {label: 'Lines', ...COUNT, nouns: ['line', 'lines'], max: MOST_DIVISIONS},
+  pointsPerLine: {
+    label: 'Points per line',
+    ...COUNT,
+    nouns: ['point', 'points'],
+    max: MOST_DIVISIONS,
+  },
+  swirlDeg: {
+    label: 'Largest flow angle',
+    unit: '°',
+    hint: 'From the duct’s axis',
+    min: -90,
+    max: 90,
+  },
+  coefficientKp: {
+    label: 'Coefficient Kp',
+    unit: '',
+    min: 0.5,
+    max: 1,
+    threeDecimals: true,
+    offerMaxUpTo: 1.05,
+  },
+  nozzleMm: {
+    label: 'Diameter',
+    unit: 'mm',
+    min: 1,
+    max: 50,
+    threeDecimals: true,
+    mistakenFor: ['in'],
+  },
+} satisfies Group;
+
+export type QuantityId = keyof typeof TABLE;
+
+export const QUANTITIES: Record<QuantityId, Quantity> = TABLE;
+
+const fieldsOf = <G extends Group>(group: G): (keyof G & string)[] => Object.keys(group);
+
+export const SECTION_OPTION_FIELDS = fieldsOf(SECTION_OPTIONS);
+export const SECTION_FIELDS = [...fieldsOf(SECTION), ...SECTION_OPTION_FIELDS];
+export const READING_FIELDS = fieldsOf(READINGS);
+export const GAS_FIELDS = fieldsOf(GAS);
+export const CONDITION_FIELDS = [...GAS_FIELDS, ...fieldsOf(TARGET)];
+
+export function accepts(quantity: Quantity, value: number): boolean {
+  return (
+    value >= quantity.min && value <= quantity.max && (!quantity.whole || Number.isInteger(value))
+  );
+}
+
+/** Likely to be in another unit. Zero is the same in all of them. */
+export function isDoubtful(
+  {doubtUnder = 0, doubtBeyond = Infinity}: Quantity,
+  value: number,
+): boolean {
+  const size = Math.abs(value);
+  return size > 0 && (size < doubtUnder || size > doubtBeyond);
+}
+
+/** The same range, as a guard on stored data. */
+export function numberSchema(id: QuantityId): z.ZodNumber {
+  const {min, max, whole} = QUANTITIES[id];
+  const range = z.number().min(min).max(max);
+  return whole ? range.int() : range;
+}
+
+/** The guards of several quantities, each of which may be left out. */
+export function optionalNumbers<Id extends QuantityId>(
+  ids: readonly Id[],
+): Record<Id, z.ZodOptional<z.ZodNumber>> {
+  const entries = ids.map(id => [id, numberSchema(id).optional()]);
+  return Object.fromEntries(entries) as Record<Id, z.ZodOptional<z.ZodNumber>>;
+}

@@ -1,0 +1,21 @@
+import {z} from 'zod';
+import {basisSchema} from '../calculation/inputs';
+import {nameSchema} from '../input/form';
+import type {Collection} from '../storage/collection';
+
+export const preferencesSchema = z.object({
+  id: z.literal('preferences'),
+  /** The flow basis last saved, which a new calculation starts with. */
+  basis: basisSchema.optional(),
+  /** Who uses this phone. New calculations and every Save carry the name. */
+  operator: nameSchema.optional(),
+});
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+/** Changes some preferences, and leaves the others as they are stored. */
+export function remember(
+  preferences: Collection<Preferences>,
+  changes: Omit<Preferences, 'id'>,
+): Promise<void> {
+  return preferences.update(([old]) => [{...old, ...changes, id: 'preferences'}]);
+}
