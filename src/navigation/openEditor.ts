@@ -1,5 +1,5 @@
 import type {InitialState, NavigationState} from '@react-navigation/native';
-import type {OpenEditor} from '../services/editor/draft';
+import type {OpenEditor} from '../services/editor/openEditor';
 import type {Routes} from './routes';
 
 /** The screens that bring the user back to a draft. */

@@ -4,7 +4,7 @@ import type {KeyValueStore} from './platform/types';
 import type {Calculation} from './calculation/calculation';
 import {storedCalculationSchema} from './calculation/format';
 import {preferencesSchema, type Preferences} from './settings/preferences';
-import {openEditorSchema, type OpenEditor} from './editor/draft';
+import {openEditorSchema, type OpenEditor} from './editor/openEditor';
 import {
   ductSchema,
   nozzleSchema,

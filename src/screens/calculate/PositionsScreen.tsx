@@ -1,4 +1,4 @@
-import {useMemo, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button, ButtonRow} from '../../components/base/Button';
 import {Page} from '../../components/base/Page';
@@ -10,17 +10,25 @@ import {PointWarnings} from '../../components/diagram/PointWarnings';
 import {ProbeDiagram} from '../../components/diagram/ProbeDiagram';
 import {space} from '../../components/theme';
 import type {StackProps} from '../../navigation/routes';
+import type {Calculation} from '../../services/calculation/calculation';
 import {savedAssessment} from '../../services/calculation/outcome';
 import {positionsKey} from '../../services/calculation/positions';
 import {describeGrid, describeSize} from '../../services/sampling';
-import {useServices} from '../shared/services';
+import {WithCalculation} from '../shared/WithCalculation';
 
-export function PositionsScreen({route}: StackProps<'Positions'>): ReactElement | null {
-  const calculation = useServices().database.calculations.find(route.params.id);
-  const assessment = useMemo(() => calculation && savedAssessment(calculation), [calculation]);
+export function PositionsScreen({route}: StackProps<'Positions'>): ReactElement {
+  return (
+    <WithCalculation id={route.params.id}>
+      {calculation => <Positions calculation={calculation} />}
+    </WithCalculation>
+  );
+}
+
+function Positions({calculation}: {calculation: Calculation}): ReactElement | null {
+  const assessment = savedAssessment(calculation);
   const [selected, select] = useState(0);
-  const point = assessment?.plan.points[selected];
-  if (!assessment || !point) return null;
+  const point = assessment.plan.points[selected];
+  if (!point) return null;
   const {section, plan, verdict} = assessment;
   const count = plan.points.length;
   const step = (by: number): void => select(old => (old + count + by) % count);

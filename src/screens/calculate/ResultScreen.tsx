@@ -25,16 +25,19 @@ import {positionsKey, positionsOf} from '../../services/calculation/positions';
 import {describeGrid} from '../../services/sampling';
 import {useServices} from '../shared/services';
 import {ConfirmDialog} from '../shared/ConfirmDialog';
-import {useRecord} from '../shared/useRecord';
+import {WithCalculation} from '../shared/WithCalculation';
 import {useShareStatement} from './useShareStatement';
 import {ResultFigures} from '../../components/check/ResultFigures';
 import {calculationParts} from '../../services/export/calculation';
 import {describePitot} from '../../services/library/items';
 import {ShareDialog} from '../shared/ShareDialog';
 
-export function ResultScreen({navigation, route}: StackProps<'Result'>): ReactElement | undefined {
-  const calculation = useRecord(useServices().database.calculations, route.params.id);
-  return calculation && <Result {...{navigation, calculation}} />;
+export function ResultScreen({navigation, route}: StackProps<'Result'>): ReactElement {
+  return (
+    <WithCalculation id={route.params.id}>
+      {calculation => <Result {...{navigation, calculation}} />}
+    </WithCalculation>
+  );
 }
 
 type Props = Pick<StackProps<'Result'>, 'navigation'> & {calculation: Calculation};

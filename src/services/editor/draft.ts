@@ -46,7 +46,7 @@ export type TraverseForm = z.infer<typeof traverseFormSchema>;
  * The editor's state: text as it was typed. What depends on the size or the grid is kept with the
  * size or grid it belongs to and looked up, so a value passed on the way to another costs nothing.
  */
-const draftSchema = z.object({
+export const draftSchema = z.object({
   id: z.string(),
   createdAt: z.iso.datetime(),
   name: z.string(),
@@ -68,15 +68,6 @@ const draftSchema = z.object({
   nozzle: nozzleCopySchema.optional(),
 });
 export type Draft = z.infer<typeof draftSchema>;
-
-/** The open editor, stored so that it survives a restart. */
-export const openEditorSchema = z.object({
-  id: z.literal('editor'),
-  draft: draftSchema,
-  /** The draft as it was opened, to tell whether there are changes. */
-  opened: draftSchema,
-});
-export type OpenEditor = z.infer<typeof openEditorSchema>;
 
 export function gridForm(shape: Shape, {lines, pointsPerLine}: Grid): GridForm {
   return {

@@ -1,4 +1,4 @@
-import type {OpenEditor} from './draft';
+import type {OpenEditor} from './openEditor';
 import type {Collection} from '../storage/collection';
 
 /** Stores the open editor. Keystrokes that arrive while a write is waiting share that write. */

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {draftForNewVisit, draftOfExactCopy} from './copies';
-import {openEditorSchema} from './draft';
+import {draftSchema} from './draft';
 import {readDraft} from './readDraft';
 import {after, duct, edit, points, readAt, reopen, saved, type} from './testing/drafts';
 
@@ -111,12 +111,7 @@ const action = fc.oneof(
       'exact copy',
       whenSavable(draft => draftOfExactCopy(saved(draft))),
     ),
-    named(
-      'restart',
-      draft =>
-        openEditorSchema.parse(JSON.parse(JSON.stringify({id: 'editor', draft, opened: draft})))
-          .draft,
-    ),
+    named('restart', draft => draftSchema.parse(JSON.parse(JSON.stringify(draft)))),
     named(
       'confirmed delete',
       onEarlier(0, (grid, notebook) => {

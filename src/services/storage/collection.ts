@@ -55,6 +55,14 @@ export class Collection<T extends {id: string}> {
     );
   }
 
+  /** Changes one record as it is stored now. Rejects if it has been deleted. */
+  replace(id: string, change: (stored: T) => T): Promise<void> {
+    return this.update(items => {
+      if (!items.some(item => item.id === id)) throw new Error('It has been deleted.');
+      return items.map(item => (item.id === id ? change(item) : item));
+    });
+  }
+
   remove(...ids: string[]): Promise<void> {
     return this.update(items => items.filter(item => !ids.includes(item.id)));
   }
