@@ -1,5 +1,11 @@
+const reactCompiler = require('./reactCompiler.config');
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod uses `export * as`, which the preset leaves alone.
-  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  plugins: [
+    // First, because it needs the source as it was written.
+    reactCompiler.plugin,
+    // zod uses `export * as`, which the preset leaves alone.
+    '@babel/plugin-transform-export-namespace-from',
+  ],
 };

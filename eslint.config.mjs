@@ -18,6 +18,17 @@ const UNGUARDED_PRESSES = {
   message: 'Use Button or Tappable from components/base, which drop double taps.',
 };
 
+const HAND_MADE_MEMOS = {
+  name: 'react',
+  importNames: ['default', 'memo', 'useMemo', 'useCallback', 'useDeferredValue'],
+  message: 'React Compiler does the memoising. To spare work, split the component.',
+};
+
+const COMPILER_OPT_OUT = {
+  selector: 'ExpressionStatement[directive=/^use no (memo|forget)$/]',
+  message: 'Every component and hook goes through React Compiler.',
+};
+
 // Browsers and Node have these, so no other check notices them.
 const NOT_ON_HERMES = 'Hermes, the JavaScript engine on phones, cannot be counted on for this.';
 const LACKING_GLOBALS = [
@@ -51,7 +62,10 @@ export default typescript.config(
   {
     files: ['App.tsx', 'src/**'],
     ignores: TESTS,
-    rules: {'no-restricted-imports': ['error', {paths: [UNGUARDED_PRESSES]}]},
+    rules: {
+      'no-restricted-imports': ['error', {paths: [UNGUARDED_PRESSES, HAND_MADE_MEMOS]}],
+      'no-restricted-syntax': ['error', COMPILER_OPT_OUT],
+    },
   },
   {
     files: ['App.tsx', 'index.js', 'src/**'],

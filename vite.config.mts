@@ -1,8 +1,30 @@
-import {defineConfig} from 'vite';
+import {transformAsync} from '@babel/core';
+import {createRequire} from 'node:module';
+import {defineConfig, type Plugin} from 'vite';
+
+const {isCompiled, plugin}: typeof import('./reactCompiler.config.js') = createRequire(
+  import.meta.url,
+)('./reactCompiler.config.js');
 
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
 
+const reactCompiler: Plugin = {
+  name: 'react-compiler',
+  enforce: 'pre',
+  async transform(source, filename) {
+    if (!isCompiled(filename)) return;
+    const compiled = await transformAsync(source, {
+      filename,
+      configFile: false,
+      parserOpts: {plugins: filename.endsWith('.tsx') ? ['typescript', 'jsx'] : ['typescript']},
+      plugins: [plugin],
+    });
+    return compiled?.code;
+  },
+};
+
 export default defineConfig({
+  plugins: [reactCompiler],
   root: 'web',
   logLevel: 'warn',
   define: {__DEV__: 'false', global: 'globalThis'},
@@ -16,6 +38,7 @@ export default defineConfig({
     emptyOutDir: true,
     chunkSizeWarningLimit: 2000,
     rolldownOptions: {
+      checks: {bundlerTimings: false},
       onwarn: (warning, warn) => warning.code === 'MODULE_LEVEL_DIRECTIVE' || warn(warning),
     },
   },

@@ -1,4 +1,4 @@
-import {memo, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colours, RADIUS, space, tints, type Tone} from '../theme';
 import {Icon, type IconName} from './Icon';
@@ -7,7 +7,7 @@ import {Text} from './Text';
 export type BadgeProps = {label: string; tone: Tone; icon: IconName; testID?: string};
 
 /** A state as icon, word and colour together. */
-export const Badge = memo(function Badge({label, tone, icon, testID}: BadgeProps): ReactElement {
+export function Badge({label, tone, icon, testID}: BadgeProps): ReactElement {
   return (
     <View
       testID={testID}
@@ -19,7 +19,7 @@ export const Badge = memo(function Badge({label, tone, icon, testID}: BadgeProps
       </Text>
     </View>
   );
-});
+}
 
 export function BadgeRow({children}: {children: ReactNode}): ReactElement {
   return <View style={styles.row}>{children}</View>;

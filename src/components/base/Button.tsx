@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
 import {colours, RADIUS, space, TARGET, useLargeText} from '../theme';
 import {Icon, type IconName} from './Icon';
-import {steady} from './steady';
 import {Tappable} from './Tappable';
 import {Text} from './Text';
 
@@ -24,7 +23,7 @@ export type ButtonProps = {
   repeats?: boolean;
 };
 
-export const Button = steady(function Button({
+export function Button({
   label,
   name = label,
   onPress,
@@ -64,7 +63,7 @@ export const Button = steady(function Button({
       )}
     </Tappable>
   );
-});
+}
 
 /** Buttons side by side, wrapping when they do not fit. */
 export function ButtonRow({children}: Pick<ViewProps, 'children'>): ReactElement {

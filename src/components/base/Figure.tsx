@@ -1,4 +1,4 @@
-import {memo, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space, useTextScale, type Tone} from '../theme';
 import {Text} from './Text';
@@ -8,7 +8,7 @@ const LEAST_WIDTH = 140;
 type Props = {label: string; value: string; tone?: Tone; testID?: string};
 
 /** A value under its label. */
-export const Figure = memo(function Figure({label, value, tone, testID}: Props): ReactElement {
+export function Figure({label, value, tone, testID}: Props): ReactElement {
   const minWidth = LEAST_WIDTH * useTextScale();
   return (
     <View accessible style={[styles.figure, {minWidth}]}>
@@ -20,7 +20,7 @@ export const Figure = memo(function Figure({label, value, tone, testID}: Props):
       </Text>
     </View>
   );
-});
+}
 
 /** Figures side by side, as many as fit. */
 export function FigureGrid({children}: {children: ReactNode}): ReactElement {

@@ -30,7 +30,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import Wrench from 'lucide-react-native/icons/wrench';
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useTextScale} from '../theme';
 
@@ -75,7 +75,7 @@ type Props = {name: IconName; colour: string; size?: number};
 const MOST_GROWTH = 1.4;
 
 /** Decoration only: the words beside it carry the meaning. */
-export const Icon = memo(function Icon({name, colour, size = 22}: Props): ReactElement {
+export function Icon({name, colour, size = 22}: Props): ReactElement {
   const growth = Math.min(useTextScale(), MOST_GROWTH);
   const Shape = ICONS[name];
   return (
@@ -83,4 +83,4 @@ export const Icon = memo(function Icon({name, colour, size = 22}: Props): ReactE
       <Shape color={colour} size={size * growth} />
     </View>
   );
-});
+}

@@ -2,7 +2,6 @@ import type {ReactElement, ReactNode, Ref} from 'react';
 import {StyleSheet, View, type ViewInstance} from 'react-native';
 import {colours, space, TARGET} from '../theme';
 import {Icon} from './Icon';
-import {steady} from './steady';
 import {Tappable} from './Tappable';
 import {Heading, Text} from './Text';
 
@@ -26,12 +25,7 @@ type FoldingProps = {
   children: ReactNode;
 };
 
-const Fold = steady(function Fold({
-  title,
-  hint,
-  open,
-  onToggle,
-}: Omit<FoldingProps, 'children'>): ReactElement {
+function Fold({title, hint, open, onToggle}: Omit<FoldingProps, 'children'>): ReactElement {
   return (
     <Tappable
       role="button"
@@ -48,7 +42,7 @@ const Fold = steady(function Fold({
       <Icon name={open ? 'collapse' : 'expand'} colour={colours.accent} />
     </Tappable>
   );
-});
+}
 
 export function FoldingPanel({children, ...fold}: FoldingProps): ReactElement {
   return (

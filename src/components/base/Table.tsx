@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colours, space, useLargeText, useTextScale} from '../theme';
 import {Icon} from './Icon';
@@ -34,7 +34,7 @@ function fitsInColumns({cells, failing}: RowProps, textScale: number): boolean {
 }
 
 /** Read out with its column names, and laid out that way too where a figure would otherwise wrap. */
-export const TableRow = memo(function TableRow(props: RowProps): ReactElement {
+export function TableRow(props: RowProps): ReactElement {
   const {columns, cells, failing} = props;
   const textScale = useTextScale();
   const stacked = useLargeText() || !fitsInColumns(props, textScale);
@@ -66,7 +66,7 @@ export const TableRow = memo(function TableRow(props: RowProps): ReactElement {
       ))}
     </View>
   );
-});
+}
 
 export function Table({
   columns,

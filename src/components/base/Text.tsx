@@ -1,17 +1,12 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
 import {faces, inks, type Face, type Tone} from '../theme';
 
 type Props = TextProps & {face?: Face; tone?: Tone | 'inverse'};
 
-export const Text = memo(function Text({
-  face = 'body',
-  tone = 'text',
-  style,
-  ...props
-}: Props): ReactElement {
+export function Text({face = 'body', tone = 'text', style, ...props}: Props): ReactElement {
   return <NativeText {...props} style={[faceStyles[face], toneStyles[tone], style]} />;
-});
+}
 
 export function Heading({
   children,

@@ -1,14 +1,11 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {OUTLET_QUESTION} from '../../services/en15259';
 import {Button, ButtonRow} from '../base/Button';
 import {Notice} from '../base/Notice';
 
 type Props = {reason: string; onAnswer: (endsAtOutlet: boolean) => void};
 
-export const OutletQuestion = memo(function OutletQuestion({
-  reason,
-  onAnswer,
-}: Props): ReactElement {
+export function OutletQuestion({reason, onAnswer}: Props): ReactElement {
   return (
     <Notice tone="caution" icon="question" title={OUTLET_QUESTION} text={reason}>
       <ButtonRow>
@@ -17,4 +14,4 @@ export const OutletQuestion = memo(function OutletQuestion({
       </ButtonRow>
     </Notice>
   );
-});
+}

@@ -1,4 +1,4 @@
-import {useCallback, useContext, useRef, useState, type ReactElement} from 'react';
+import {useContext, useRef, useState, type ReactElement} from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -10,7 +10,6 @@ import {
 import type {Problem} from '../../services/input/typedNumber';
 import {Button, ButtonRow, type ButtonProps} from '../base/Button';
 import {PageContext} from '../base/pageController';
-import {steady} from '../base/steady';
 import {Text} from '../base/Text';
 import {colours, faces, RADIUS, space, TARGET, useLargeText, useTextScale} from '../theme';
 import {keepLineBreaks} from './keepLineBreaks';
@@ -39,7 +38,8 @@ export type FieldProps<Id extends string> = {
   'keyboardType' | 'autoFocus' | 'autoCapitalize' | 'placeholder' | 'secureTextEntry' | 'multiline'
 >;
 
-function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
+/** A labelled input with its message. It shows no problem until it has been typed in. */
+export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
   const {
     field,
     label,
@@ -60,13 +60,10 @@ function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
   const whole = useRef<ViewInstance>(null);
   const [focused, setFocused] = useState(false);
   const [touched, setTouched] = useState(false);
-  const register = useCallback(
-    (instance: TextInputInstance | null) => {
-      if (instance && isFigure) keepLineBreaks(instance);
-      page?.register(field, instance);
-    },
-    [page, field, isFigure],
-  );
+  const register = (instance: TextInputInstance | null): void => {
+    if (instance && isFigure) keepLineBreaks(instance);
+    page?.register(field, instance);
+  };
 
   const shown = touched || value !== '' ? problem : undefined;
   const isWrong = shown !== undefined && !(shown.unfinished && focused);
@@ -154,9 +151,6 @@ function AnyField<Id extends string>(props: FieldProps<Id>): ReactElement {
     </View>
   );
 }
-
-/** A labelled input with its message. It shows no problem until it has been typed in. */
-export const Field = steady(AnyField);
 
 const LINE = 26;
 

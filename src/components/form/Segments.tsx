@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {steady} from '../base/steady';
 import {Tappable} from '../base/Tappable';
 import {Text} from '../base/Text';
 import {colours, RADIUS, space, TARGET, useLargeText} from '../theme';
@@ -17,7 +16,8 @@ type Props<T extends string> = {
   onChange: (value: T) => void;
 };
 
-function AnySegments<T extends string>({
+/** A choice among a few, all in view. */
+export function Segments<T extends string>({
   label,
   hideLabel,
   stacked,
@@ -55,9 +55,6 @@ function AnySegments<T extends string>({
     </View>
   );
 }
-
-/** A choice among a few, all in view. */
-export const Segments = steady(AnySegments);
 
 const styles = StyleSheet.create({
   segments: {gap: space.xs},

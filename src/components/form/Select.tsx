@@ -3,7 +3,6 @@ import {useState, type ReactElement} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 import {Button} from '../base/Button';
 import {Dialog} from '../base/Dialog';
-import {steady} from '../base/steady';
 import {Text} from '../base/Text';
 import {colours, faces, RADIUS, space, TARGET} from '../theme';
 import type {Option} from './Segments';
@@ -79,7 +78,7 @@ function SpinnerPicker<T extends string>(props: Props<T>): ReactElement {
   return <OptionPicker key={refusals} {...props} onChange={pick} />;
 }
 
-function AnySelect<T extends string>(props: Props<T>): ReactElement {
+export function Select<T extends string>(props: Props<T>): ReactElement {
   return (
     <View style={styles.select}>
       <Text>{props.label}</Text>
@@ -93,8 +92,6 @@ function AnySelect<T extends string>(props: Props<T>): ReactElement {
     </View>
   );
 }
-
-export const Select = steady(AnySelect);
 
 const styles = StyleSheet.create({
   select: {gap: space.xs},

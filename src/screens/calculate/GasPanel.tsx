@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {Button} from '../../components/base/Button';
 import {Panel} from '../../components/base/Panel';
-import {steady} from '../../components/base/steady';
 import {Text} from '../../components/base/Text';
 import {Select} from '../../components/form/Select';
 import type {PitotCopy} from '../../services/calculation/inputs';
@@ -18,11 +17,7 @@ const nameOf = (pitot: Pitot): string => pitot.name;
 
 type Props = ConditionProps & {pitot?: PitotCopy; onAddPitot: (id: string) => void};
 
-export const GasPanel = steady(function GasPanel({
-  pitot,
-  onAddPitot,
-  ...inputs
-}: Props): ReactElement {
+export function GasPanel({pitot, onAddPitot, ...inputs}: Props): ReactElement {
   const {pitots} = useServices().database;
   const choice = useLibraryOptions(useRecords(pitots), nameOf, 'Not chosen', pitot);
   const inLibrary = useRecord(pitots, pitot?.libraryId);
@@ -56,4 +51,4 @@ export const GasPanel = steady(function GasPanel({
       <ConditionInput {...inputs} field="moisturePct" next="targetFlowLmin" />
     </Panel>
   );
-});
+}

@@ -1,4 +1,4 @@
-import {useCallback, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {Button} from '../../components/base/Button';
 import {EmptyState} from '../../components/base/EmptyState';
 import {List} from '../../components/base/List';
@@ -15,10 +15,7 @@ import {useRecords} from '../shared/useRecord';
 export function HomeScreen({navigation}: TabProps): ReactElement {
   const {calculations, editor, preferences} = useServices().database;
   const items = useRecords(calculations);
-  const open = useCallback(
-    ({id}: Calculation) => navigation.navigate('Result', {id}),
-    [navigation],
-  );
+  const open = ({id}: Calculation): void => navigation.navigate('Result', {id});
   return (
     <Frame
       inTab

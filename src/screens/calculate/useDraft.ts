@@ -1,4 +1,4 @@
-import {useMemo, useReducer} from 'react';
+import {useReducer} from 'react';
 import type {Draft} from '../../services/editor/draft';
 import {hasChanges} from '../../services/editor/draftChanges';
 import {reduceDraft, type Edit} from '../../services/editor/edits';
@@ -19,6 +19,6 @@ export function useDraft(
   const nozzles = useRecords(database.nozzles);
   const [draft, dispatch] = useReducer(reduceDraft, resumed);
   const {isNotStored} = useKeptDraft(draft, opened);
-  const state = useMemo(() => readDraft(draft, nozzles), [draft, nozzles]);
+  const state = readDraft(draft, nozzles);
   return {draft, state, dispatch, isNotStored, changed: hasChanges(draft, opened, state)};
 }

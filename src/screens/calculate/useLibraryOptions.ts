@@ -1,4 +1,3 @@
-import {useMemo} from 'react';
 import type {Option} from '../../components/form/Segments';
 import {describeOrigin, type Origin} from '../../services/library/duct';
 import type {LibraryItem} from '../../services/library/items';
@@ -14,18 +13,18 @@ export function useLibraryOptions<T extends LibraryItem>(
   none: string,
   held?: Origin,
 ): {options: Option<string>[]; value: string} {
+  // The compiler passes over a hook that calls no other hook, unless told.
+  'use memo';
   const heldName = held?.name;
   const heldId = held?.libraryId;
-  return useMemo(() => {
-    const library = distinctLabels(items, nameOf).map(({item, label}) => ({value: item.id, label}));
-    const linked = library.find(option => option.value === heldId);
-    const copy =
-      heldName !== undefined && !linked
-        ? [{value: COPY, label: describeOrigin({name: heldName})}]
-        : [];
-    return {
-      options: [{value: NONE, label: none}, ...copy, ...library],
-      value: linked?.value ?? copy[0]?.value ?? NONE,
-    };
-  }, [items, nameOf, none, heldName, heldId]);
+  const library = distinctLabels(items, nameOf).map(({item, label}) => ({value: item.id, label}));
+  const linked = library.find(option => option.value === heldId);
+  const copy =
+    heldName !== undefined && !linked
+      ? [{value: COPY, label: describeOrigin({name: heldName})}]
+      : [];
+  return {
+    options: [{value: NONE, label: none}, ...copy, ...library],
+    value: linked?.value ?? copy[0]?.value ?? NONE,
+  };
 }

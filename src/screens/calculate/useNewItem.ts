@@ -1,5 +1,4 @@
-import {useEffect, useState} from 'react';
-import useLatestCallback from 'use-latest-callback';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {stamp} from '../../services/storage/stamps';
 import type {Collection} from '../../services/storage/collection';
 
@@ -9,7 +8,7 @@ export function useNewItem<T extends {id: string}>(
   onSaved: (item: T) => void,
 ): () => string {
   const [awaited, setAwaited] = useState<string>();
-  const take = useLatestCallback(onSaved);
+  const take = useEffectEvent(onSaved);
   useEffect(
     () =>
       library.state.subscribe(() => {
@@ -18,7 +17,7 @@ export function useNewItem<T extends {id: string}>(
         setAwaited(undefined);
         take(item);
       }),
-    [library, awaited, take],
+    [library, awaited],
   );
   return () => {
     const {id} = stamp();

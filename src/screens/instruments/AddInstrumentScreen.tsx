@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useRef, useState, type ReactElement} from 'react';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {Button} from '../../components/base/Button';
 import {Failure, Notice} from '../../components/base/Notice';
 import {Page} from '../../components/base/Page';
@@ -19,7 +19,7 @@ const NO_ANSWER_ADVICE =
 
 export function AddInstrumentScreen({navigation}: StackProps<'AddInstrument'>): ReactElement {
   const {fleet, device} = useServices();
-  const network = useLoaded(useCallback(() => device.wifi.current(), [device]));
+  const network = useLoaded(() => device.wifi.current());
   const [text, setText] = useState('');
   const [attempt, setAttempt] = useState<{retry?: number; failure?: string}>({});
   const adding = useRef<AbortController>(undefined);

@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {Dialog} from '../../components/base/Dialog';
 import {Figure} from '../../components/base/Figure';
@@ -26,11 +26,7 @@ export function ClockDialog({
     ({status}) => status !== undefined && isRunning(status.state),
   );
   const connected = useStore(connection.state, ({phase}) => phase === 'connected');
-  const read = useCallback(
-    (signal: AbortSignal) => connection.ask(readClockAheadMs, signal),
-    [connection],
-  );
-  const aheadMs = useLoaded(connected ? read : undefined);
+  const aheadMs = useLoaded(connected ? signal => connection.ask(readClockAheadMs, signal) : undefined);
   const {canSend} = useDialogCommand(connection, 'clock');
   const [isSet, setIsSet] = useState(false);
   const [now, setNow] = useState(Date.now);

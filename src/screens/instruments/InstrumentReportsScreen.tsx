@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {Button} from '../../components/base/Button';
 import {EmptyState} from '../../components/base/EmptyState';
@@ -38,18 +38,14 @@ export function InstrumentReportsScreen({
     connection.state,
     ({status}) => status && status.run - Number(status.state !== 'idle'),
   );
-  const list = useCallback(
-    (signal: AbortSignal) => connection.ask(client => client.listReports(), signal),
-    [connection],
+  const listing = useLoaded(
+    connected ? signal => connection.ask(client => client.listReports(), signal) : undefined,
+    finishedRuns,
   );
-  const listing = useLoaded(connected ? list : undefined, finishedRuns);
   const [speed, setSpeed] = useState<(typeof SPEEDS)[number]['value']>('normal');
-  const entries = useMemo(
-    () =>
-      instrument &&
-      entriesOf(instrument, listing.value?.filter(entry => entry !== null) ?? [], reports),
-    [instrument, listing.value, reports],
-  );
+  const entries =
+    instrument &&
+    entriesOf(instrument, listing.value?.filter(entry => entry !== null) ?? [], reports);
   if (!instrument) return null;
 
   const unreadable = listing.value?.filter(entry => entry === null).length ?? 0;

@@ -1,4 +1,4 @@
-import {useMemo, useState, type ComponentProps, type ReactElement} from 'react';
+import {useState, type ComponentProps, type ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {Dialog} from '../../components/base/Dialog';
 import type {Calculation} from '../../services/calculation/calculation';
@@ -33,7 +33,7 @@ export function DeleteDialog({id, name, remove, onClose}: Props): ReactElement {
   const {calculations} = useServices().database;
   const state = useStore(calculations.state);
   const users = usersOf(state, id);
-  const canDuplicate = useMemo(() => awaitingDuplicate(state.items, id).length > 0, [state, id]);
+  const canDuplicate = awaitingDuplicate(state.items, id).length > 0;
   const [keeping, setKeeping] = useState(false);
   const {busy, failure, run} = useAction();
 

@@ -1,4 +1,4 @@
-import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {Button} from '../../components/base/Button';
 import {EmptyState} from '../../components/base/EmptyState';
 import {List} from '../../components/base/List';
@@ -34,6 +34,14 @@ type Props<T extends LibraryItem> = {
 
 const byName = (item: {name: string}): string => item.name;
 
+/** A hook of its own, so that the compiler keeps the sorted index from one keystroke to the next. */
+function useNameIndex<T extends LibraryItem>(
+  collection: Collection<T>,
+  nameOf: (item: T) => string,
+): (query: string) => T[] {
+  return indexByName(useRecords(collection), nameOf);
+}
+
 function Library<T extends LibraryItem>({
   collection,
   noun,
@@ -43,7 +51,7 @@ function Library<T extends LibraryItem>({
   segments,
 }: Props<T>): ReactElement {
   const items = useRecords(collection);
-  const search = useMemo(() => indexByName(items, nameOf), [items, nameOf]);
+  const search = useNameIndex(collection, nameOf);
   const [query, setQuery] = useState('');
   const found = search(query);
   const [known, setKnown] = useState(items);

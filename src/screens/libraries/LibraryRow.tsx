@@ -1,17 +1,11 @@
 import type {ReactElement} from 'react';
 import {Button} from '../../components/base/Button';
 import {Row} from '../../components/base/Row';
-import {steady} from '../../components/base/steady';
 import {Swipe} from '../../components/base/Swipe';
 
 type Props = {name: string; detail?: string; onOpen: () => void; onDelete: () => void};
 
-export const LibraryRow = steady(function LibraryRow({
-  name,
-  detail,
-  onOpen,
-  onDelete,
-}: Props): ReactElement {
+export function LibraryRow({name, detail, onOpen, onDelete}: Props): ReactElement {
   return (
     <Swipe onSwipe={onDelete}>
       {sliding => (
@@ -32,4 +26,4 @@ export const LibraryRow = steady(function LibraryRow({
       )}
     </Swipe>
   );
-});
+}

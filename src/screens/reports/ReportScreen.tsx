@@ -1,4 +1,4 @@
-import {useMemo, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {Button, ButtonRow} from '../../components/base/Button';
 import {List} from '../../components/base/List';
 import {Notice} from '../../components/base/Notice';
@@ -55,9 +55,7 @@ export function ReportScreen({navigation, route}: StackProps<'Report'>): ReactEl
   const {archive, database} = useServices();
   const report = useRecord(database.reports, route.params.id);
   const file = report?.copy?.file;
-  const opened = useLoaded(
-    useMemo(() => (file ? () => archive.open(file) : undefined), [archive, file]),
-  );
+  const opened = useLoaded(file ? () => archive.open(file) : undefined);
   const [dialog, setDialog] = useState<'share' | 'delete'>();
   if (!report) return null;
 

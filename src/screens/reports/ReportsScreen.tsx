@@ -1,4 +1,4 @@
-import {useMemo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {EmptyState} from '../../components/base/EmptyState';
 import {List} from '../../components/base/List';
 import {Frame} from '../../components/base/Page';
@@ -15,7 +15,7 @@ export function ReportsScreen({navigation}: TabProps): ReactElement {
   return (
     <Frame inTab>
       <List
-        data={useMemo(() => latestFirst(items), [items])}
+        data={latestFirst(items)}
         renderItem={({item}) => (
           <ReportRow
             remote={item}

@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {Row} from '../../components/base/Row';
 import {StatusBadge} from '../../components/check/StatusBadge';
 import type {Calculation} from '../../services/calculation/calculation';
@@ -7,10 +7,7 @@ import {dateTime} from '../../services/text/dates';
 
 type Props = {calculation: Calculation; onPress: (calculation: Calculation) => void};
 
-export const CalculationRow = memo(function CalculationRow({
-  calculation,
-  onPress,
-}: Props): ReactElement {
+export function CalculationRow({calculation, onPress}: Props): ReactElement {
   const {name, section, duct, createdAt} = calculation;
   const {verdict} = calculation.outcome;
   return (
@@ -22,4 +19,4 @@ export const CalculationRow = memo(function CalculationRow({
       <StatusBadge verdict={verdict} />
     </Row>
   );
-});
+}

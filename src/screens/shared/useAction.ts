@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {messageOf} from '../../services/text/words';
 
 type Action = {
@@ -10,12 +10,12 @@ type Action = {
 /** Runs a job and keeps its failure, after the words `lead`, for the screen to show. */
 export function useAction(): Action {
   const [state, setState] = useState<Omit<Action, 'run'>>({busy: false});
-  const run = useCallback<Action['run']>((lead, job) => {
+  const run: Action['run'] = (lead, job) => {
     setState({busy: true});
     job().then(
       () => setState({busy: false}),
       error => setState({busy: false, failure: `${lead} ${messageOf(error)}`}),
     );
-  }, []);
+  };
   return {...state, run};
 }

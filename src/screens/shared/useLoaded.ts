@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {messageOf} from '../../services/text/words';
 
 type Question<T> = (signal: AbortSignal) => Promise<T>;
@@ -26,6 +26,6 @@ export function useLoaded<T>(
       setAnswer(last => (last.failure === undefined ? last : {value: last.value}));
     };
   }, [ask, trigger, round]);
-  const askAgain = useCallback(() => setRound(last => last + 1), []);
+  const askAgain = (): void => setRound(last => last + 1);
   return {...answer, askAgain};
 }

@@ -1,4 +1,3 @@
-import {useMemo} from 'react';
 import {useStore} from 'zustand';
 import type {Collection} from '../../services/storage/collection';
 
@@ -7,7 +6,7 @@ export function useRecord<T extends {id: string}>(
   id: string | undefined,
 ): T | undefined {
   const items = useRecords(collection);
-  return useMemo(() => items.find(item => item.id === id), [items, id]);
+  return items.find(item => item.id === id);
 }
 
 export function useRecords<T extends {id: string}>(collection: Collection<T>): readonly T[] {
