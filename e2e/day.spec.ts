@@ -163,7 +163,8 @@ for (const percent of [100, 200]) {
     await shows(page, 'Stale values');
     await look('lost');
     await served.control('fault', {fault: 'none'});
-    await press('Reconnect', 'Reports');
+    await expect(seen(page, 'state')).toHaveText('Sampling');
+    await press('Reports');
     await row(page, 'Midday run').click();
     await shows(page, 'Downloaded');
     await served.control('fault', {fault: 'slow'});

@@ -5,17 +5,17 @@ import {Text} from './Text';
 
 const LEAST_WIDTH = 140;
 
-type Props = {label: string; value: string; tone?: Tone; testID?: string};
+type Props = {label: string; value: string; tone?: Tone; large?: boolean; testID?: string};
 
 /** A value under its label. */
-export function Figure({label, value, tone, testID}: Props): ReactElement {
+export function Figure({label, value, tone, large, testID}: Props): ReactElement {
   const minWidth = LEAST_WIDTH * useTextScale();
   return (
     <View accessible style={[styles.figure, {minWidth}]}>
       <Text face="small" tone="muted">
         {label}
       </Text>
-      <Text face="figure" tone={tone} testID={testID}>
+      <Text face={large ? 'display' : 'figure'} tone={tone} testID={testID}>
         {value}
       </Text>
     </View>

@@ -8,11 +8,12 @@ const FIRST_SHOWN = 50;
 export function useFirstFew<T>(
   items: readonly T[],
   noun: string,
+  first = FIRST_SHOWN,
 ): {shown: readonly T[]; more?: ReactElement} {
   const [showsAll, setShowsAll] = useState(false);
-  if (showsAll || items.length <= FIRST_SHOWN) return {shown: items};
+  if (showsAll || items.length <= first) return {shown: items};
   return {
-    shown: items.slice(0, FIRST_SHOWN),
+    shown: items.slice(0, first),
     more: (
       <Button
         kind="quiet"

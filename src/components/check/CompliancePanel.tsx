@@ -9,6 +9,7 @@ import {
   type Verdict,
 } from '../../services/en15259';
 import type {Grid, Section} from '../../services/sampling';
+import {Disclosure} from '../base/Disclosure';
 import {Text} from '../base/Text';
 import {FindingRow} from './FindingRow';
 import {LengthAdvice, type AdviceActions} from './LengthAdvice';
@@ -19,6 +20,8 @@ type Props = AdviceActions & {
   grid: Grid;
   verdict: Verdict;
   onTakeOffer?: () => void;
+  /** The rules that pass become one line, which opens on a tap. */
+  foldsPassed?: boolean;
   /** Corrections and the statement, between the failures and the other rules. */
   children?: ReactNode;
 };
@@ -33,12 +36,15 @@ export function CompliancePanel({
   onAnswer,
   onTakeDenser,
   onTakeOffer,
+  foldsPassed,
   children,
 }: Props): ReactElement {
   const advice = portAdvice(section, grid, verdict);
   const failures = verdict.findings.filter(isFailure);
   const rows = (findings: Finding[]): ReactElement[] =>
     findings.map(finding => <FindingRow key={finding.rule} {...{finding, section, onTakeOffer}} />);
+  const passed = rows(verdict.findings.filter(({outcome}) => outcome === 'pass'));
+  const passedLabel = passed.length === 1 ? '1 rule passes' : `${passed.length} rules pass`;
   return (
     <>
       <VerdictLines standing={verdict} />
@@ -47,7 +53,11 @@ export function CompliancePanel({
       {rows(failures.filter(finding => !isLength(finding) && !isCorrectable(finding)))}
       {rows(failures.filter(isCorrectable))}
       {children}
-      {rows(verdict.findings.filter(({outcome}) => outcome === 'pass'))}
+      {foldsPassed && passed.length > 0 ? (
+        <Disclosure label={passedLabel}>{passed}</Disclosure>
+      ) : (
+        passed
+      )}
       {rows(verdict.findings.filter(({outcome}) => outcome === 'not-checked'))}
       <Text face="small" tone="muted">
         {SCOPE_NOTE}

@@ -1,7 +1,11 @@
 import type {ReactElement} from 'react';
-import {cautionsOf, figuresOf} from '../../services/calculation/figures';
+import {
+  cautionsOf,
+  describeFigure,
+  figuresOf,
+  type Figure as Result,
+} from '../../services/calculation/figures';
 import type {Results} from '../../services/calculation/results';
-import {figure} from '../../services/text/numbers';
 import {Figure} from '../base/Figure';
 import {Notice} from '../base/Notice';
 
@@ -9,13 +13,23 @@ export function Cautions({results}: {results: Results}): ReactElement[] {
   return cautionsOf(results).map(caution => <Notice key={caution} tone="caution" text={caution} />);
 }
 
+/** The flow to set is what the technician acts on, so it is the biggest. */
+export function Figures({figures}: {figures: readonly Result[]}): ReactElement[] {
+  return figures.map(each => (
+    <Figure
+      key={each.id}
+      label={each.label}
+      value={describeFigure(each)}
+      large={each.id === 'flowToSetLmin'}
+    />
+  ));
+}
+
 export function ResultFigures({results}: {results: Results}): ReactElement {
   return (
     <>
       <Cautions results={results} />
-      {figuresOf(results).map(({label, value, unit, decimals}) => (
-        <Figure key={label} label={label} value={`${figure(value, decimals)} ${unit}`} />
-      ))}
+      <Figures figures={figuresOf(results)} />
     </>
   );
 }

@@ -6,11 +6,16 @@ import {SectionFields} from '../../components/form/SectionFields';
 import {Select} from '../../components/form/Select';
 import type {StackProps} from '../../navigation/routes';
 import {sectionForm} from '../../services/library/duct';
-import {KP_FORMULA, readDuct, readNozzle, readPitot} from '../../services/library/items';
+import {
+  KP_FORMULA,
+  ownLabelOf,
+  readDuct,
+  readNozzle,
+  readPitot,
+} from '../../services/library/items';
 import {QUANTITIES} from '../../services/input/quantities';
 import {stamp} from '../../services/storage/stamps';
 import {textOf} from '../../services/input/typedNumber';
-import {mm} from '../../services/text/numbers';
 import {useServices} from '../shared/services';
 import {ItemForm} from './ItemForm';
 
@@ -82,7 +87,7 @@ export function NozzleScreen({route}: StackProps<'Nozzle'>): ReactElement {
   const old = nozzles.find(route.params.id);
   const initial = {
     nozzleMm: textOf(old?.diameterMm, QUANTITIES.nozzleMm),
-    label: old && old.label !== mm(old.diameterMm) ? old.label : '',
+    label: (old && ownLabelOf(old)) ?? '',
   };
   return (
     <ItemForm

@@ -34,7 +34,7 @@ export const CALCULATION_TERMS: Terms = {
   pitotType: {label: 'Pitot type'},
   pitotSerial: {label: 'Pitot serial number'},
   basis: {label: 'Target flow basis', words: BASIS_WORDS},
-  nozzle: {label: 'Nozzle'},
+  nozzle: {label: 'Nozzle label'},
   nozzleMm: {label: 'Nozzle diameter', unit: 'mm'},
   remarks: {label: 'Sentences added to the statement'},
   status: {label: 'Status', words: capitalised},

@@ -1,4 +1,5 @@
 import {SECTION_FIELDS} from '../input/quantities';
+import {ownLabelOf} from '../library/items';
 import {pointCount, spacingOf} from '../sampling';
 import {figuresOf, rounded} from './figures';
 import {factsOf, type Fact} from './history';
@@ -6,8 +7,8 @@ import type {Inputs} from './inputs';
 import type {Outcome} from './outcome';
 import {traverseGridOf} from './traverse';
 
-export function detailFacts({name, details}: Inputs): Fact[] {
-  return factsOf({name, ...details});
+export function detailFacts({details}: Inputs): Fact[] {
+  return factsOf({...details});
 }
 
 function sectionFacts({section, duct, grid, correctedFrom}: Inputs): Fact[] {
@@ -37,7 +38,7 @@ export function settingFacts(inputs: Inputs): Fact[] {
       coefficientKp: pitot?.coefficientKp,
       ...conditions,
       basis,
-      nozzle: nozzle?.label,
+      nozzle: nozzle && ownLabelOf(nozzle),
       nozzleMm: nozzle?.diameterMm,
     }),
   ];
@@ -54,6 +55,7 @@ function readingFacts({traverses}: Inputs): Fact[] {
 /** Every input, for telling what a Save changed. */
 export function inputFacts(inputs: Inputs): Fact[] {
   return [
+    ...factsOf({name: inputs.name}),
     ...detailFacts(inputs),
     ...settingFacts(inputs),
     ...readingFacts(inputs),

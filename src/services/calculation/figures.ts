@@ -1,13 +1,17 @@
 import {QUANTITIES} from '../input/quantities';
-import {describeGrid, NOZZLE_TOLERANCE_PCT, pointCount} from '../sampling';
+import {ownLabelOf} from '../library/items';
+import {describeGrid, NORMAL, NOZZLE_TOLERANCE_PCT, pointCount} from '../sampling';
 import {decimalsApart, figure} from '../text/numbers';
 import {listed} from '../text/words';
 import type {FlowBasis} from './inputs';
 import type {MissingInput, Preliminary, Results} from './results';
 
+// Words that hold a decimal are getters, so that they follow the decimal mark of whatever is being written.
 export const BASIS_WORDS: Record<FlowBasis, string> = {
   duct: 'at duct conditions',
-  'normal-dry': 'dry at 0 °C and 1013.25 hPa',
+  get 'normal-dry'() {
+    return `dry at 0 °C and ${figure(NORMAL.pressureHPa)} hPa`;
+  },
   'meter-dry': 'dry at the meter',
 };
 
@@ -18,10 +22,18 @@ export const FIGURES = {
   densityKgM3: {label: 'Gas density, wet at duct conditions', unit: 'kg/m³', decimals: 3},
   velocityMs: {label: 'Mean velocity in the duct', unit: 'm/s', decimals: 2},
   flowM3h: {label: 'Flow, wet at duct conditions', unit: 'm³/h', decimals: 0},
-  normalDryFlowM3h: {label: `Flow, ${BASIS_WORDS['normal-dry']}`, unit: 'm³/h', decimals: 0},
+  normalDryFlowM3h: {
+    get label() {
+      return `Flow, ${BASIS_WORDS['normal-dry']}`;
+    },
+    unit: 'm³/h',
+    decimals: 0,
+  },
   atDuctMm: {label: `Ideal nozzle if the target is ${BASIS_WORDS.duct}`, unit: 'mm', decimals: 2},
   normalDryMm: {
-    label: `Ideal nozzle if the target is ${BASIS_WORDS['normal-dry']}`,
+    get label() {
+      return `Ideal nozzle if the target is ${BASIS_WORDS['normal-dry']}`;
+    },
     unit: 'mm',
     decimals: 2,
   },
@@ -32,6 +44,10 @@ export const FIGURES = {
 export type FigureId = keyof typeof FIGURES;
 
 export type Figure = FigureKind & {id: FigureId; value: number};
+
+export function isAboutNozzle({id}: Figure): boolean {
+  return !['densityKgM3', 'velocityMs', 'flowM3h', 'normalDryFlowM3h'].includes(id);
+}
 
 export function rounded({value, decimals}: Pick<Figure, 'value' | 'decimals'>): number {
   return decimals === undefined ? value : Number(value.toFixed(decimals));
@@ -59,7 +75,7 @@ export function figuresOf({densityKgM3, flow, sizing}: Results): Figure[] {
   if (sizing?.kind === 'sized') {
     const {basis, idealMm, chosen} = sizing;
     add('idealMm', idealMm, `target ${BASIS_WORDS[basis]}`);
-    add('chosenMm', chosen?.nozzle.diameterMm, chosen?.nozzle.label);
+    add('chosenMm', chosen?.nozzle.diameterMm, chosen && ownLabelOf(chosen.nozzle));
     add('flowToSetLmin', chosen?.flowToSetLmin, BASIS_WORDS[basis]);
   }
   return figures;

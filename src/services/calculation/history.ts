@@ -38,7 +38,7 @@ export function factsOf(
   );
 }
 
-export function keyOf({field, point, grid}: Place): string {
+function keyOf({field, point, grid}: Place): string {
   return [field, point, grid?.shape, grid?.lines, grid?.pointsPerLine].join();
 }
 

@@ -1,13 +1,9 @@
 import {probeMarkMm, type Plan, type ProbePoint, type Section} from '../sampling';
 import {mm} from '../text/numbers';
-
-export type PositionColumn = {name: string; unit?: string};
+import type {Table} from './table';
 
 /** The positions table, the same on screen and in exports. Its rows are in running order. */
-export function positionsOf(
-  section: Section,
-  plan: Plan,
-): {columns: PositionColumn[]; rows: number[][]} {
+export function positionsOf(section: Section, plan: Plan): Table {
   const columns = [
     {name: 'Point'},
     {name: 'Line'},

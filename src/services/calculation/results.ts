@@ -86,7 +86,7 @@ export const resultsSchema = z.object({
 });
 export type Results = z.infer<typeof resultsSchema>;
 
-function isGas(conditions: Conditions): conditions is Conditions & Gas {
+export function isGas(conditions: Conditions): conditions is Conditions & Gas {
   return GAS_FIELDS.every(field => conditions[field] !== undefined);
 }
 

@@ -15,36 +15,18 @@ import {
   type Correction,
 } from '../en15259';
 import {statementOf, type Assessment} from '../calculation/assessment';
-import {savedAssessment} from '../calculation/outcome';
-import {readingsOf} from '../calculation/traverse';
 import type {Calculation} from '../calculation/calculation';
-import {describeDuct} from '../library/duct';
-import {BASIS_WORDS, cautionsOf, figuresOf} from '../calculation/figures';
+import {detailFacts, settingFacts} from '../calculation/facts';
+import {cautionsOf, figuresOf} from '../calculation/figures';
+import {savedAssessment} from '../calculation/outcome';
 import {positionsKey, positionsOf} from '../calculation/positions';
-import {QUANTITIES, type QuantityId} from '../input/quantities';
-import {describeGrid, type Section} from '../sampling';
+import {readingTables} from '../calculation/readingTable';
+import {assumptionsOf, workingOf} from '../calculation/working';
+import {describeDuct} from '../library/duct';
+import type {Section} from '../sampling';
 import {dateTime} from '../text/dates';
-import {columnTitle, type Cell, type Part} from './document';
-
-function inputRows({section, swirlDeg, pitot, conditions, basis}: Calculation): Cell[][] {
-  const values: Partial<Record<QuantityId, number>> = {
-    ...section,
-    swirlDeg,
-    coefficientKp: pitot?.coefficientKp,
-    ...conditions,
-  };
-  const numbers = Object.entries(QUANTITIES).flatMap(([id, {label, unit}]) => {
-    const value = values[id as QuantityId];
-    return value === undefined ? [] : [[label, value, unit]];
-  });
-  return [
-    ...numbers,
-    ...(basis ? [['Target flow basis', BASIS_WORDS[basis]]] : []),
-    ...(pitot ? [['Pitot', pitot.name, `Type ${pitot.type}`, pitot.serial ?? '']] : []),
-  ];
-}
-
-const noteRows = (note: string | undefined): Cell[][] => (note ? [[note]] : []);
+import type {Cell, Part} from './document';
+import {factRows, figureRows, historyPart, noteRows, tableRows, workingParts} from './parts';
 
 function checkRows({section, plan, verdict}: Assessment): Cell[][] {
   const advice = portAdvice(section, plan, verdict);
@@ -56,9 +38,7 @@ function checkRows({section, plan, verdict}: Assessment): Cell[][] {
       describeFinding(finding, section),
       wordsOf(finding, section).explanation?.shortfall ?? '',
     ]),
-    ...noteRows(advice?.where),
-    ...noteRows(advice?.assumption),
-    [SCOPE_NOTE],
+    ...noteRows(advice?.where, advice?.assumption, SCOPE_NOTE),
   ];
 }
 
@@ -81,34 +61,30 @@ function correctionRows({section, before, plan, corrections}: Assessment): Cell[
   ];
 }
 
-/** Everything that a colleague needs to redo the sums. */
+function headerRows(calculation: Calculation): Cell[][] {
+  const {id, name, section, duct, createdAt, updatedAt, outcome} = calculation;
+  return [
+    ['Name', name],
+    ...factRows(detailFacts(calculation)),
+    ['Duct', describeDuct(section, duct)],
+    ['Status', statusLabel(outcome.verdict), summaryOf(outcome.verdict)],
+    ['Created', dateTime(createdAt)],
+    ['Last changed', dateTime(updatedAt)],
+    ['Record', id],
+    ['Worked out by version', outcome.version],
+  ];
+}
+
+/** The saved record, with everything that an assessor needs to redo the sums. */
 export function calculationParts(calculation: Calculation): Part[] {
   const assessment = savedAssessment(calculation);
-  const {section, plan, verdict, suggestedMoves, own, earlier} = assessment;
-  const results = calculation.outcome.results;
-  const {columns, rows} = positionsOf(section, plan);
-  const readings = readingsOf(own);
+  const {section, plan, suggestedMoves} = assessment;
+  const {results} = calculation.outcome;
   return [
-    {
-      title: 'Calculation',
-      rows: [
-        ['Name', calculation.name],
-        ['Date', dateTime(calculation.createdAt)],
-        ['Duct', describeDuct(section, calculation.duct)],
-        ['Status', statusLabel(verdict), summaryOf(verdict)],
-      ],
-    },
-    {title: 'Inputs', rows: inputRows(calculation)},
+    {title: 'Calculation', rows: headerRows(calculation)},
     {
       title: 'Results',
-      rows: [
-        ...cautionsOf(results).map(caution => [caution]),
-        ...figuresOf(results).map(({label, value, unit, decimals}) => [
-          label,
-          decimals === undefined ? value : Number(value.toFixed(decimals)),
-          unit,
-        ]),
-      ],
+      rows: [...noteRows(...cautionsOf(results)), ...figureRows(figuresOf(results))],
     },
     {title: 'EN 15259 check', rows: checkRows(assessment)},
     {title: 'Corrections', rows: correctionRows(assessment)},
@@ -117,18 +93,13 @@ export function calculationParts(calculation: Calculation): Part[] {
     {
       title: 'Positions',
       rows: [
-        [...columns.map(columnTitle), 'Δp (Pa)'],
-        ...rows.map((row, position) => [...row, readings[position] ?? '']),
-        [positionsKey(section)],
-        ...noteRows(sharedSpotNote(plan)),
+        ...tableRows(positionsOf(section, plan)),
+        ...noteRows(positionsKey(section), sharedSpotNote(plan)),
       ],
     },
-    ...earlier.map(traverse => ({
-      title: `Earlier traverse, ${describeGrid(traverse.shape, traverse)}`,
-      rows: [
-        ['Point', 'Δp (Pa)'],
-        ...readingsOf(traverse).map((reading, position) => [position + 1, reading ?? '']),
-      ],
-    })),
+    ...readingTables(calculation).map(table => ({title: table.title, rows: tableRows(table)})),
+    {title: 'Inputs', rows: factRows(settingFacts(calculation))},
+    ...workingParts(workingOf(calculation), assumptionsOf(calculation)),
+    historyPart(calculation.history),
   ].filter(part => part.rows.length > 0);
 }

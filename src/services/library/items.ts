@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import type {Section} from '../sampling';
 import {stampsShape} from '../storage/stamps';
-import {figure, mm} from '../text/numbers';
+import {figure, mm, plain} from '../text/numbers';
 import {readSection, sectionSchema, type SectionForm} from './duct';
 import {FormReader, nameSchema, type FormResult} from '../input/form';
 import {numberSchema} from '../input/quantities';
@@ -58,12 +58,16 @@ export function readPitot(form: PitotForm): FormResult<PitotValues> {
   );
 }
 
-/** A nozzle without a label goes by its diameter. */
+/** The stored label of a nozzle that was given none. */
+const diameterLabel = (diameterMm: number): string => `${plain(diameterMm)} mm`;
+
 export function readNozzle(form: NozzleForm): FormResult<NozzleValues> {
   const reader = new FormReader();
   const diameterMm = reader.required('nozzleMm', form.nozzleMm);
   const label = reader.optionalText('label', 'Label', form.label);
-  return reader.result(diameterMm ? {diameterMm, label: label ?? mm(diameterMm)} : undefined);
+  return reader.result(
+    diameterMm ? {diameterMm, label: label ?? diameterLabel(diameterMm)} : undefined,
+  );
 }
 
 export function pitotFacts({type, coefficientKp, serial}: PitotValues): string[] {
@@ -74,6 +78,12 @@ export function describePitot(pitot: PitotValues): string {
   return pitotFacts(pitot).join(' · ');
 }
 
-export function describeNozzle({label, diameterMm}: NozzleValues): string {
-  return label === mm(diameterMm) ? label : `${mm(diameterMm)} (${label})`;
+/** Undefined for a nozzle that goes by its diameter. */
+export function ownLabelOf({label, diameterMm}: NozzleValues): string | undefined {
+  return label === diameterLabel(diameterMm) ? undefined : label;
+}
+
+export function describeNozzle(nozzle: NozzleValues): string {
+  const label = ownLabelOf(nozzle);
+  return mm(nozzle.diameterMm) + (label ? ` (${label})` : '');
 }

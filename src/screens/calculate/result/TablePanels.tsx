@@ -1,0 +1,34 @@
+import type {ReactElement} from 'react';
+import {Panel} from '../../../components/base/Panel';
+import {Table} from '../../../components/base/Table';
+import {Text} from '../../../components/base/Text';
+import {SuggestedMoves} from '../../../components/check/PlanNotices';
+import type {Calculation} from '../../../services/calculation/calculation';
+import {savedAssessment} from '../../../services/calculation/outcome';
+import {positionsKey, positionsOf} from '../../../services/calculation/positions';
+import {readingTables} from '../../../services/calculation/readingTable';
+import {shownRows} from '../../../services/calculation/table';
+
+type Props = {calculation: Calculation};
+
+export function PositionsPanel({calculation}: Props): ReactElement {
+  const assessment = savedAssessment(calculation);
+  const table = positionsOf(assessment.section, assessment.plan);
+  return (
+    <Panel title="Probe positions">
+      <Table testID="positions" columns={table.columns} rows={shownRows(table)} />
+      <Text face="small" tone="muted">
+        {positionsKey(assessment.section)}
+      </Text>
+      <SuggestedMoves assessment={assessment} />
+    </Panel>
+  );
+}
+
+export function ReadingPanels({calculation}: Props): ReactElement[] {
+  return readingTables(calculation).map(({title, ...table}) => (
+    <Panel key={title} title={title}>
+      <Table testID="readings" columns={table.columns} rows={shownRows(table)} />
+    </Panel>
+  ));
+}

@@ -1,0 +1,50 @@
+import {changeRow, describeEntry, factRow, type Terms} from '../calculation/factWords';
+import {rounded, type Figure} from '../calculation/figures';
+import type {Fact, HistoryEntry} from '../calculation/history';
+import type {Table} from '../calculation/table';
+import type {Step} from '../calculation/working';
+import {columnTitle, type Cell, type Part} from './document';
+
+export const noteRows = (...notes: (string | undefined)[]): Cell[][] =>
+  notes.flatMap(note => (note ? [[note]] : []));
+
+export function factRows(facts: readonly Fact[], terms?: Terms): Cell[][] {
+  return facts.map(fact => {
+    const {label, value, unit} = factRow(fact, terms);
+    return unit ? [label, value, unit] : [label, value];
+  });
+}
+
+export function figureRows(figures: readonly Omit<Figure, 'id'>[]): Cell[][] {
+  return figures.map(figure => [figure.label, rounded(figure), figure.unit]);
+}
+
+export function tableRows({columns, rows}: Table): Cell[][] {
+  const cells = rows.map(row =>
+    row.map((value, column) =>
+      typeof value === 'number'
+        ? rounded({value, decimals: columns[column]?.decimals})
+        : (value ?? ''),
+    ),
+  );
+  return [columns.map(columnTitle), ...cells];
+}
+
+export function workingParts(steps: readonly Step[], assumptions: readonly string[]): Part[] {
+  return [
+    {
+      title: 'Working',
+      rows: steps.map(step => [step.label, step.formula, step.numbers, step.result]),
+    },
+    {title: 'Assumptions', rows: noteRows(...assumptions)},
+  ];
+}
+
+export function historyPart(history: readonly HistoryEntry[], terms?: Terms): Part {
+  const rows = history.flatMap(entry => {
+    const {title, detail} = describeEntry(entry);
+    const changes = [...entry.inputs, ...entry.results].map(each => changeRow(each, terms));
+    return [[title, detail], ...changes.map(({label, change}) => ['', label, change])];
+  });
+  return {title: 'History', rows};
+}
