@@ -29,6 +29,12 @@ test.each([
   ['point-count', {diameterMm: 1100}, {diameterMm: 1101}],
   ['min-pressure', {deltaPPa: [5.1]}, {deltaPPa: [5]}],
   ['velocity-ratio', {deltaPPa: [5.2, 46.7]}, {deltaPPa: [5.2, 46.8]}],
+  // √(40 × 450 / (10 × 200.1)) is under 3, and with 200 K it is 3.
+  [
+    'velocity-ratio',
+    {deltaPPa: [10, 40], tempC: [-73.05, 176.85]},
+    {deltaPPa: [10, 40], tempC: [-73.15, 176.85]},
+  ],
   ['swirl', {swirlDeg: 14.9}, {swirlDeg: 15}],
   ['reverse-flow', {reverseFlow: false}, {reverseFlow: true}],
 ])('%s holds at its limit', (rule, good, bad) => {

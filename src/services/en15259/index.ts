@@ -7,7 +7,6 @@ export {suggestGrid} from './grids';
 export * from './lengths';
 export {LIMITS} from './limits';
 export * from './rules';
-export {takenOf} from './rules/traverseRule';
 export * from './statement';
 export type * from './types';
 export * from './verdict';

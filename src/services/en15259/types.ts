@@ -4,10 +4,12 @@ import type {Plan, Section} from '../sampling';
 /** One Δp per point, in running order; null where none was taken. */
 export type Readings = readonly (number | null)[];
 
-export type Flow = {
-  deltaPPa?: Readings;
+/** `tempC` is the gas temperature at each point, given only where the points differ. */
+export type TraverseReadings = {deltaPPa?: Readings; tempC?: readonly number[]};
+
+export type Flow = TraverseReadings & {
   /** The traverses on other grids whose failures still count, the latest first. */
-  earlier?: readonly {deltaPPa: Readings}[];
+  earlier?: readonly TraverseReadings[];
   swirlDeg?: number;
   reverseFlow?: boolean;
 };

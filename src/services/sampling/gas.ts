@@ -18,7 +18,15 @@ export const GAS_CONSTANT = 8.314;
 export const WATER_G_MOL = 18;
 
 export const kelvin = (tempC: number): number => tempC + 273.15;
-export const absoluteHPa = (gas: Gas): number => gas.baroHPa + gas.staticHPa;
+export const absoluteHPa = (gas: Pick<Gas, 'baroHPa' | 'staticHPa'>): number =>
+  gas.baroHPa + gas.staticHPa;
+
+export const DRY_AIR_G_MOL = 28.96;
+
+/** 0.44·CO₂ + 0.32·O₂ + 0.28·(100 − CO₂ − O₂), from dry %. O₂ 10 and CO₂ 9 give 29.84 g/mol. */
+export function dryMolarMass({o2Pct, co2Pct}: {o2Pct: number; co2Pct: number}): number {
+  return 0.44 * co2Pct + 0.32 * o2Pct + 0.28 * (100 - co2Pct - o2Pct);
+}
 
 /** M = M_dry·(1 − h) + 18·h, in g/mol. Air with 10 % water: 27.864. */
 export function wetMolarMass({molarMass, moisturePct}: Gas): number {

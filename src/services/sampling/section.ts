@@ -13,6 +13,10 @@ export type Section = Size & {
   portCount?: number;
   /** Inner wall to the port's outer face. */
   portLengthMm?: number;
+  /** Each line has a port at both ends. */
+  portsOnBothSides?: boolean;
+  /** How far from its tip the probe can be marked. */
+  probeLengthMm?: number;
   /** The answer to "Does this run end at the open outlet?", once it is given. */
   endsAtOutlet?: boolean;
 };

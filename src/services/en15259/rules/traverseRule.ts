@@ -1,15 +1,19 @@
 import {z} from 'zod';
 import {pointCount} from '../../sampling';
-import type {Readings, Rule, RuleWords} from '../types';
+import type {Rule, RuleWords, TraverseReadings} from '../types';
 import {NOT_CHECKED, PASS, UNCORRECTABLE} from './outcomes';
 
 /** A reading with its point's running number. */
-export const takenSchema = z.object({number: z.int(), deltaPPa: z.number()});
+export const takenSchema = z.object({
+  number: z.int(),
+  deltaPPa: z.number(),
+  tempC: z.number().optional(),
+});
 export type Taken = z.infer<typeof takenSchema>;
 
-export function takenOf(readings: Readings = []): Taken[] {
+function takenOf({deltaPPa: readings = [], tempC}: TraverseReadings): Taken[] {
   return readings.flatMap((deltaPPa, position) =>
-    deltaPPa === null ? [] : [{number: position + 1, deltaPPa}],
+    deltaPPa === null ? [] : [{number: position + 1, deltaPPa, tempC: tempC?.[position]}],
   );
 }
 
@@ -58,15 +62,15 @@ export function traverseRule<Figures>(criterion: Criterion<Figures>): Rule<Trave
       hasEarlier: z.boolean(),
       decidedBy: z.object({points: z.int(), isEarlier: z.boolean(), figures}).optional(),
     }),
-    judge(_section, plan, {deltaPPa = [], earlier = []}) {
+    judge(_section, plan, {earlier = [], ...own}) {
       const planned = pointCount(plan);
-      const read = takenOf(deltaPPa.slice(0, planned)).length;
+      const read = takenOf(own).filter(({number}) => number <= planned).length;
       const facts = {read, planned, hasEarlier: earlier.length > 0};
-      const weighed = [{deltaPPa}, ...earlier].flatMap((set, position) => {
-        const taken = takenOf(set.deltaPPa);
+      const weighed = [own, ...earlier].flatMap((set, position) => {
+        const taken = takenOf(set);
         if (taken.length === 0) return [];
         const isEarlier = position > 0;
-        const points = isEarlier ? set.deltaPPa.length : planned;
+        const points = (isEarlier && set.deltaPPa?.length) || planned;
         const {passes, figures: found} = criterion.weigh(taken);
         return {passes, decidedBy: {points, isEarlier, figures: found}};
       });

@@ -1,15 +1,19 @@
 import {z} from 'zod';
-import {figureBrief, figureNear, withoutNoise} from '../../text/numbers';
+import {kelvin} from '../../sampling';
+import {figure, figureBrief, figureNear, withoutNoise} from '../../text/numbers';
 import {LIMITS} from '../limits';
 import {takenSchema, traverseRule, type Taken} from './traverseRule';
 
 const LIMIT = `${LIMITS.velocityRatio} : 1`;
 
-/** Velocity goes with √Δp. */
-const PRESSURE_RATIO = LIMITS.velocityRatio ** 2;
+/** Goes with the square of the velocity: hotter gas is lighter, so it runs faster at the same Δp. */
+const squaredSpeedOf = ({deltaPPa, tempC = 0}: Taken): number => deltaPPa * kelvin(tempC);
 
-const atPoint = ({deltaPPa, number}: Taken): string =>
-  `${figureBrief(deltaPPa, 0)} Pa at point ${number}`;
+const ratioOf = (fastest: Taken, slowest: Taken): number =>
+  withoutNoise(Math.sqrt(squaredSpeedOf(fastest) / squaredSpeedOf(slowest)));
+
+const atPoint = ({deltaPPa, tempC, number}: Taken): string =>
+  `${figureBrief(deltaPPa, 0)} Pa${tempC === undefined ? '' : ` (${figure(tempC, 0)} °C)`} at point ${number}`;
 
 export const velocityRatio = traverseRule({
   title: 'Highest to lowest velocity',
@@ -18,16 +22,16 @@ export const velocityRatio = traverseRule({
   required: `under ${LIMIT}`,
   figuresSchema: z.object({slowest: takenSchema, fastest: takenSchema}),
   weigh(taken) {
-    const slowest = taken.reduce((a, b) => (b.deltaPPa < a.deltaPPa ? b : a));
-    const fastest = taken.reduce((a, b) => (b.deltaPPa > a.deltaPPa ? b : a));
-    const passes = withoutNoise(fastest.deltaPPa) < withoutNoise(PRESSURE_RATIO * slowest.deltaPPa);
+    const slowest = taken.reduce((a, b) => (squaredSpeedOf(b) < squaredSpeedOf(a) ? b : a));
+    const fastest = taken.reduce((a, b) => (squaredSpeedOf(b) > squaredSpeedOf(a) ? b : a));
+    const passes = slowest.deltaPPa > 0 && ratioOf(fastest, slowest) < LIMITS.velocityRatio;
     return {passes, figures: {slowest, fastest}};
   },
   words({slowest, fastest}, source) {
     const isStill = slowest.deltaPPa === 0;
     const measured = isStill
       ? `No flow at point ${slowest.number}`
-      : `${figureNear(Math.sqrt(fastest.deltaPPa / slowest.deltaPPa), LIMITS.velocityRatio, 1)} : 1`;
+      : `${figureNear(ratioOf(fastest, slowest), LIMITS.velocityRatio, 1)} : 1`;
     return {
       measured,
       met: `velocity ratio ${measured}`,
