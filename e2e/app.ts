@@ -44,14 +44,36 @@ export {button, field, row};
 export const seen = (page, id) => page.getByTestId(id).filter({visible: true});
 export const status = page => seen(page, 'status');
 export const tab = (page, name) => page.getByRole('tab', {name}).click();
-export const radio = (page, name) => page.getByRole('radio', {name}).click();
-export const pick = (page, name, label) =>
-  page.getByRole('combobox', {name, exact: true}).selectOption({label});
+export const step = (page, name) => page.getByRole('tab', {name: new RegExp(`^${name},`)});
+
+const STEP_FIELDS = {
+  Traverse: /^(Pitot|Add a pitot|Gas|Static|Baro|Molar|Moisture|Δp|Earlier|Largest|None|Seen)/,
+  Nozzle: /^(Target|Meter|Nozzle$|Add a nozzle|At duct|Dry|Normal)/,
+};
+
+/** Gives `control`, which is called `name`. In the editor, it first opens the step that holds it. */
+export async function reach(page, name, control = field(page, name)) {
+  const holder = Object.keys(STEP_FIELDS).find(each => STEP_FIELDS[each].test(name)) ?? 'Section';
+  await control.or(step(page, holder)).first().waitFor();
+  if ((await control.count()) === 0 && (await step(page, holder).isVisible()))
+    await step(page, holder).click();
+  return control;
+}
+
+export async function radio(page, name) {
+  await (await reach(page, name, page.getByRole('radio', {name}))).click();
+}
+
+export async function pick(page, name, label) {
+  const picker = await reach(page, name, page.getByRole('combobox', {name, exact: true}));
+  await picker.selectOption({label});
+}
+
 export const shows = (page, text, options?) =>
   expect(page.getByText(text).filter({visible: true}).first()).toBeVisible(options);
 
 export async function fill(page, values) {
-  for (const [name, text] of Object.entries(values)) await field(page, name).fill(text);
+  for (const [name, text] of Object.entries(values)) await (await reach(page, name)).fill(text);
 }
 
 export async function enter(page, values) {
@@ -60,7 +82,8 @@ export async function enter(page, values) {
 }
 
 export async function add(page, label, values) {
-  await button(page, label).click();
+  await (await reach(page, label, button(page, label))).click();
+  await field(page, Object.keys(values)[0]).waitFor();
   await fill(page, values);
   await button(page, 'Save').click();
 }
@@ -77,8 +100,7 @@ export async function enterTraverse(page, basis?) {
     Moisture: '0',
     Target: '20',
   });
-  await row(page, 'Flow readings').click();
-  for (const point of [1, 2, 3, 4]) await field(page, `Δp ${point}`).fill('100');
+  for (const point of [1, 2, 3, 4]) await fill(page, {[`Δp ${point}`]: '100'});
   await add(page, 'Add a pitot', {Name: 'S1', Coefficient: '0,84'});
   if (basis) await radio(page, basis);
 }

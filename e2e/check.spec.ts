@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {button, enter, field, status, test} from './app';
+import {button, enter, field, fill, reach, status, tab, test} from './app';
 
 const FOUR_POINTS = {Diameter: '1200', Upstream: '8000', Downstream: '8000', Points: '4'};
 async function corrected(page) {
@@ -36,16 +36,17 @@ for (const [Diameter, Upstream, short] of [
 
 test('Discard and Undo keep the plan and its readings', async ({page}) => {
   await enter(page, FOUR_POINTS);
-  await page.getByRole('button', {name: /^Flow readings/}).click();
-  await field(page, 'Δp 1').fill('100');
+  await fill(page, {'Δp 1': '100'});
+  await tab(page, 'Section');
   await button(page, 'Correct automatically').click();
   await button(page, 'Discard').click();
   await expect(status(page)).toHaveText('Draft');
   await button(page, 'Correct automatically').click();
   await button(page, 'Accept').click();
-  await expect(field(page, 'Δp 1')).toHaveValue('');
+  await expect(await reach(page, 'Δp 1')).toHaveValue('');
+  await tab(page, 'Section');
   await button(page, 'Undo').click();
-  await expect(field(page, 'Δp 1')).toHaveValue('100');
+  await expect(await reach(page, 'Δp 1')).toHaveValue('100');
 });
 
 test('mixed failures offer the points only', async ({page}) => {

@@ -104,7 +104,7 @@ for (const percent of [100, 200]) {
     await press('Correct automatically');
     await look('changes', heading('Proposed changes'));
     await press('Accept');
-    await row(page, 'Flow readings').click();
+    await tab(page, 'Traverse');
     await field(page, 'Δp 1').focus();
     for (const reading of [92, 104, 110, 95, 90, 101, 108, 97]) {
       await page.keyboard.type(String(reading));
@@ -120,9 +120,10 @@ for (const percent of [100, 200]) {
       Moisture: '8',
       Target: '20',
     });
+    await tab(page, 'Traverse');
     await look('gas', heading('Pitot and gas'));
     await radio(page, 'At duct conditions');
-    await look('sizing', heading('Nozzle'));
+    await look('sizing', heading('Figures'));
     await press('Save');
     await expect(button(page, 'Share')).toBeVisible();
     await look('result');

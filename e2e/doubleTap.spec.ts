@@ -73,6 +73,7 @@ for (const gapMs of [100, 500]) {
     test('Save in Add a pitot does not save the calculation', async ({page}) => {
       await traverse(page);
       await button(page, 'Edit').click();
+      await tab(page, 'Traverse');
       await button(page, 'Add a pitot').click();
       await fill(page, {Name: 'S2', Coefficient: '0.99'});
       await tapTwice(page, button(page, 'Save'), gapMs, 0.9);
@@ -122,10 +123,10 @@ for (const gapMs of [100, 500]) {
       await expect(seen(page, 'status')).toHaveText(/^Compliant/);
     });
 
-    test('a panel unfolds and stays open', async ({page}) => {
-      await enter(page, DUCT);
-      await tapTwice(page, row(page, 'Flow readings'), gapMs);
-      await expect(row(page, 'Flow readings')).toHaveAttribute('aria-expanded', 'true');
+    test('an explanation unfolds and stays open', async ({page}) => {
+      await enter(page, {...DUCT, Upstream: '1600'});
+      await tapTwice(page, row(page, 'Why this matters'), gapMs);
+      await expect(row(page, 'Why this matters')).toHaveAttribute('aria-expanded', 'true');
     });
 
     test('Save does not change the tab that comes under it', async ({page}) => {
@@ -156,8 +157,8 @@ for (const gapMs of [100, 500]) {
 }
 
 test('the keyboard and a screen reader are never dropped', async ({page}) => {
-  await enter(page, DUCT);
-  const fold = row(page, 'Flow readings');
+  await enter(page, {...DUCT, Upstream: '1600'});
+  const fold = row(page, 'Why this matters');
   await fold.tap();
   for (const press of [() => fold.press('Enter'), () => fold.evaluate(node => node.click())]) {
     for (const open of ['false', 'true']) {

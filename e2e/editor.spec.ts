@@ -10,6 +10,7 @@ import {
   fill,
   pick,
   radio,
+  reach,
   row,
   seen,
   shows,
@@ -32,7 +33,7 @@ test('a dense grid is read a line at a time, and a bad reading on another line i
     Lines: '20',
     'Points per': '10',
   });
-  await row(page, 'Flow readings').click();
+  await tab(page, 'Traverse');
   await expect(field(page, 'Δp')).toHaveCount(10);
   await field(page, 'Δp 10,').fill('12abc');
   await page.keyboard.press('Enter');
@@ -72,8 +73,8 @@ test('picking another duct asks about the measurements', async ({page}) => {
   await enterTraverse(page);
   await pick(page, 'Library duct', 'Boiler 2');
   await button(page, 'Clear the measurements').click();
-  await expect(field(page, 'Δp 1')).toHaveValue('');
-  await expect(field(page, 'Target')).toHaveValue('20');
+  await expect(await reach(page, 'Δp 1')).toHaveValue('');
+  await expect(await reach(page, 'Target')).toHaveValue('20');
 });
 
 test('a recalibrated pitot leaves the saved result alone until its values are taken', async ({
@@ -90,7 +91,9 @@ test('a recalibrated pitot leaves the saved result alone until its values are ta
   await row(page, 'Calculation').click();
   await shows(page, '13.01 m/s');
   await button(page, 'Edit').click();
+  await tab(page, 'Traverse');
   await button(page, 'Use the library’s values').click();
+  await tab(page, 'Nozzle');
   // 13.009 × 0.8 / 0.84
   await shows(page, '12.39 m/s');
 });
@@ -108,5 +111,6 @@ test('a picked nozzle stays, part of a traverse is preliminary, and the basis is
   for (const text of ['15.33 L/min', 'Preliminary: from 3 of 4 readings.']) await shows(page, text);
   await button(page, 'Back').click();
   await enter(page, {});
+  await tab(page, 'Nozzle');
   await expect(page.getByRole('radio', {name: 'At duct conditions'})).toBeChecked();
 });

@@ -22,6 +22,7 @@ async function edit(page) {
   await tab(page, 'Calculate');
   await row(page, 'Calculation').click();
   await button(page, 'Edit').click();
+  await tab(page, 'Nozzle');
 }
 
 test('a nozzle changed in the library is offered, and the picker names the one in use', async ({
@@ -66,5 +67,6 @@ test('a discarded edit does not change the remembered basis', async ({page}) => 
   await button(page, 'Leave').click();
   await button(page, 'Back').click();
   await enter(page, {});
+  await tab(page, 'Nozzle');
   await expect(page.getByRole('radio', {name: 'At duct conditions'})).toBeChecked();
 });

@@ -24,11 +24,16 @@ test('an answer lasts through a restart, and a saved value is not asked about ag
   await enter(page, {...DUCT, 'Distance to the outlet': '60', Static: '-15', Barometric: '760'});
   await shows(page, 'At the site, not at sea level');
   await page.screenshot({path: info.outputPath('questions.png')});
-  for (const answer of ['60 mm', '−15 hPa', '760 hPa']) await button(page, `Use ${answer}`).click();
+  for (const answer of ['−15 hPa', '760 hPa']) await button(page, `Use ${answer}`).click();
+  await tab(page, 'Section');
+  await button(page, 'Use 60 mm').click();
   await page.screenshot({path: info.outputPath('answered.png')});
   await page.reload();
   await button(page, 'Save').click();
   await button(page, 'Edit').click();
+  await expect(field(page, 'Distance to the outlet')).toHaveValue('60');
+  await expect(row(page, 'Use ')).toHaveCount(0);
+  await tab(page, 'Traverse');
   await expect(field(page, 'Static')).toHaveValue('-15');
   await shows(page, '= −1500 Pa');
   await expect(row(page, 'Use ')).toHaveCount(0);

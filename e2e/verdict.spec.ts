@@ -7,11 +7,11 @@ import {
   fill,
   pick,
   radio,
-  row,
   seen,
   shared,
   shows,
   status,
+  tab,
   test,
 } from './app';
 
@@ -19,23 +19,24 @@ const WIDE = {Diameter: '1200', Upstream: '8000', Downstream: '8000'};
 
 async function read(page, ...readings) {
   for (const [place, text] of readings.entries())
-    await field(page, `Δp ${place + 1},`).fill(String(text));
+    await fill(page, {[`Δp ${place + 1},`]: String(text)});
 }
 
 async function enterReadings(page, values, ...readings) {
   await enter(page, values);
-  await row(page, 'Flow readings').click();
   await read(page, ...readings);
 }
 
 test('a failure outlives two changes of grid, until its traverse is deleted', async ({page}) => {
   await enterReadings(page, {...WIDE, Points: '4'}, 100, 0, 100, 100);
+  await tab(page, 'Section');
   await button(page, 'Correct the points only').click();
   await button(page, 'Accept').click();
   await read(page, 100);
   await fill(page, {Points: '12'});
   await expect(status(page)).toHaveText('Noncompliant');
   await expect(seen(page, 'finding-min-pressure')).toContainText('earlier 4-point traverse');
+  await tab(page, 'Traverse');
   await button(page, 'Delete this traverse').first().click();
   await button(page, 'Cancel').click();
   await expect(status(page)).toHaveText('Noncompliant');
@@ -74,9 +75,8 @@ test('a refused reading can be reached after the grid has changed', async ({page
   await expect(button(page, 'Save')).toBeEnabled();
 });
 
-test('the readings stay open while an invalid one is retyped', async ({page}) => {
+test('a field keeps the focus while an invalid reading is retyped', async ({page}) => {
   await enterReadings(page, DUCT, 'x');
-  await row(page, 'Flow readings').click();
   await field(page, 'Δp 1,').fill('3');
   await page.keyboard.type('5');
   await expect(field(page, 'Δp 1,')).toHaveValue('35');

@@ -9,8 +9,9 @@ test('a duct that is picked and then refused leaves the picker as it was', async
   await phone.fill({Name: 'Kiln', ...DUCT, Diameter: '900'});
   await phone.press('Save', /^Calculate/, 'New calculation');
   await phone.fill(DUCT);
-  await phone.press(/^Flow readings/);
+  await phone.press(/^Traverse/);
   await phone.fill({'Δp 1': '100'});
+  await phone.press(/^Section/);
 
   await phone.pick('Library duct', 'Kiln');
   await phone.sees(/Are the measurements from/);

@@ -10,7 +10,7 @@ import {useStore} from 'zustand';
 import {Button} from '../components/base/Button';
 import {Icon, type IconName} from '../components/base/Icon';
 import {colours, fonts} from '../components/theme';
-import {EditorScreen} from '../screens/calculate/EditorScreen';
+import {EditorScreen} from '../screens/calculate/editor/EditorScreen';
 import {HomeScreen} from '../screens/calculate/HomeScreen';
 import {PositionsScreen} from '../screens/calculate/PositionsScreen';
 import {ResultScreen} from '../screens/calculate/ResultScreen';
@@ -23,6 +23,7 @@ import {DuctScreen, NozzleScreen, PitotScreen} from '../screens/libraries/FormSc
 import {LibrariesScreen} from '../screens/libraries/LibrariesScreen';
 import {ReportScreen} from '../screens/reports/ReportScreen';
 import {ReportsScreen} from '../screens/reports/ReportsScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {useServices} from '../screens/shared/services';
 import {hasEditor, stateResuming} from './openEditor';
 import type {Routes} from './routes';
@@ -66,7 +67,22 @@ function Tabs(): ReactElement {
   const tabBarBadge = useStore(useServices().fleet.hasFailedCommand) ? '!' : undefined;
   return (
     <Tab.Navigator>
-      <Tab.Screen name="Calculate" component={HomeScreen} options={tab('calculate')} />
+      <Tab.Screen
+        name="Calculate"
+        component={HomeScreen}
+        options={({navigation}) => ({
+          ...tab('calculate'),
+          headerRight: () => (
+            <Button
+              kind="quiet"
+              icon="settings"
+              iconOnly
+              label="Settings"
+              onPress={() => navigation.navigate('Settings')}
+            />
+          ),
+        })}
+      />
       <Tab.Screen name="Libraries" component={LibrariesScreen} options={tab('libraries')} />
       <Tab.Screen
         name="Instruments"
@@ -108,6 +124,7 @@ export function AppNavigator(): ReactElement {
           component={PositionsScreen}
           options={{title: 'Probe positions'}}
         />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Duct" component={DuctScreen} />
         <Stack.Screen name="Pitot" component={PitotScreen} />
         <Stack.Screen name="Nozzle" component={NozzleScreen} />

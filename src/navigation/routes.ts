@@ -12,6 +12,7 @@ export type Routes = {
   Nozzle: {id?: string};
   Result: {id: string};
   Positions: {id: string};
+  Settings: undefined;
   AddInstrument: undefined;
   /** These three take the instrument's id. */
   Dashboard: {id: string};

@@ -1,10 +1,12 @@
 // One import per icon: the package's index would add over 2 MB of bytecode.
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -22,6 +24,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash';
@@ -43,11 +46,13 @@ const ICONS = {
   corrected: Wrench,
   delete: Trash,
   disconnected: WifiOff,
+  down: ArrowDown,
   download: Download,
   draft: PencilLine,
   expand: ChevronDown,
   fail: CircleX,
   geometry: Ruler,
+  incomplete: CircleDashed,
   info: Info,
   instruments: Gauge,
   libraries: LibraryBig,
@@ -60,6 +65,7 @@ const ICONS = {
   reports: FileText,
   retry: RotateCw,
   search: Search,
+  settings: Settings,
   share: Share2,
   simulated: FlaskConical,
   start: Play,

@@ -6,6 +6,8 @@ import {colours, space, useLargeText} from '../theme';
 import {PageContext, PageController} from './pageController';
 
 type FrameProps = {
+  /** Stays in view above the content. */
+  header?: ReactNode;
   /** Stays in view under the content, above the keyboard. */
   footer?: ReactNode;
   /** The tab bar already clears the home bar. */
@@ -14,7 +16,7 @@ type FrameProps = {
 };
 
 /** A screen whose content scrolls by itself, such as a list. */
-export function Frame({footer, inTab, children}: FrameProps): ReactElement {
+export function Frame({header, footer, inTab, children}: FrameProps): ReactElement {
   const hasLargeText = useLargeText();
   const {bottom, left, right} = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
@@ -26,6 +28,7 @@ export function Frame({footer, inTab, children}: FrameProps): ReactElement {
         keyboardVerticalOffset={headerHeight}
         style={styles.fill}
       >
+        {header}
         <View style={styles.content}>{children}</View>
         {footer ? (
           <View style={[styles.footer, hasLargeText && styles.tight]}>{footer}</View>

@@ -8,7 +8,9 @@ export class PageController {
   private scroller: ScrollViewInstance | null = null;
   private content: ViewInstance | null = null;
   private readonly inputs = new Map<string, TextInputInstance>();
+  private readonly parts = new Map<string, ViewInstance>();
   private awaited: string | undefined;
+  private awaitedPart: string | undefined;
   private reveal: ((field: string) => void) | undefined;
   private focused: ViewInstance | null = null;
   private top = 0;
@@ -53,6 +55,7 @@ export class PageController {
   /** `reveal` is told of a field that is to be focused but is not on screen. Gives the way to stop. */
   whenAbsent(reveal: (field: string) => void): () => void {
     this.reveal = reveal;
+    if (this.awaited !== undefined) reveal(this.awaited);
     return () => (this.reveal = undefined);
   }
 
@@ -68,6 +71,32 @@ export class PageController {
 
   scrollTo(view: ViewInstance | null): void {
     this.measure(view, y => this.scroller?.scrollTo({y, animated: false}));
+  }
+
+  /** Names a part of the page for `scrollToPart`. */
+  registerPart(name: string, view: ViewInstance | null): void {
+    if (!view) {
+      this.parts.delete(name);
+      return;
+    }
+    this.parts.set(name, view);
+    if (this.awaitedPart === name) this.scrollToPart(name);
+  }
+
+  /** A part that is not on screen yet is scrolled to when it appears. */
+  scrollToPart(name: string): void {
+    const view = this.parts.get(name);
+    this.awaitedPart = view ? undefined : name;
+    if (view) this.scrollTo(view);
+  }
+
+  /** For new content: goes to the top, and stops waiting for anything in the old. */
+  reset(): void {
+    this.awaited = undefined;
+    this.awaitedPart = undefined;
+    this.focused = null;
+    this.top = 0;
+    this.scroller?.scrollTo({y: 0, animated: false});
   }
 
   private measure(view: ViewInstance | null, then: (top: number, height: number) => void): void {

@@ -8,6 +8,7 @@ import {
 } from '../../services/en15259';
 import {Badge, type BadgeProps} from '../base/Badge';
 import {Text} from '../base/Text';
+import {useTextScale} from '../theme';
 
 type Look = Pick<BadgeProps, 'tone' | 'icon'>;
 
@@ -18,6 +19,14 @@ const LOOKS: Record<Status, Look> = {
   noncompliant: {tone: 'fail', icon: 'fail'},
 };
 const GEOMETRY_ONLY: Look = {tone: 'accent', icon: 'geometry'};
+
+const LINE = 20;
+const BADGE_TRIM = 8;
+
+/** The height of a one-line badge with `lines` of summary under it. */
+export function useStatusHeight(lines: number): number {
+  return (1 + lines) * LINE * useTextScale() + BADGE_TRIM;
+}
 
 /** The status, and under it what fails and what was not checked, cut to `lines` if given. */
 export function StatusBadge({verdict, lines}: {verdict: Standing; lines?: number}): ReactElement {

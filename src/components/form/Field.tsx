@@ -1,4 +1,11 @@
-import {useContext, useRef, useState, type ReactElement} from 'react';
+import {
+  useContext,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -33,9 +40,17 @@ export type FieldProps<Id extends string> = {
   hideUnit?: boolean;
   /** What the text was read as. It goes under the box. */
   echo?: string;
+  /** A control beside the box. */
+  aside?: ReactNode;
 } & Pick<
   TextInputProps,
-  'keyboardType' | 'autoFocus' | 'autoCapitalize' | 'placeholder' | 'secureTextEntry' | 'multiline'
+  | 'keyboardType'
+  | 'autoFocus'
+  | 'autoCapitalize'
+  | 'placeholder'
+  | 'secureTextEntry'
+  | 'multiline'
+  | 'selectTextOnFocus'
 >;
 
 /** A labelled input with its message. It shows no problem until it has been typed in. */
@@ -53,6 +68,7 @@ export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
     unit,
     hideUnit,
     echo,
+    aside,
     ...input
   } = props;
   const isFigure = unit !== undefined;
@@ -60,10 +76,13 @@ export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
   const whole = useRef<ViewInstance>(null);
   const [focused, setFocused] = useState(false);
   const [touched, setTouched] = useState(false);
-  const register = (instance: TextInputInstance | null): void => {
-    if (instance && isFigure) keepLineBreaks(instance);
-    page?.register(field, instance);
-  };
+  const textInput = useRef<TextInputInstance>(null);
+  // Not in the input's ref, where an awaited focus would arrive before `whole` is set.
+  useLayoutEffect(() => {
+    if (textInput.current && isFigure) keepLineBreaks(textInput.current);
+    page?.register(field, textInput.current);
+    return () => page?.register(field, null);
+  }, [page, field, isFigure]);
 
   const shown = touched || value !== '' ? problem : undefined;
   const isWrong = shown !== undefined && !(shown.unfinished && focused);
@@ -72,8 +91,8 @@ export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
   const beside = isFigure && !hasLargeText;
   return (
     <View ref={whole} collapsable={false} style={styles.field}>
-      <View style={beside ? styles.beside : styles.field}>
-        <View style={beside && styles.words}>
+      <View style={beside ? styles.beside : aside ? styles.withAside : styles.field}>
+        <View style={beside ? styles.words : aside ? styles.wholeLine : undefined}>
           <Text>{label}</Text>
           {hint ? (
             <Text face="small" tone="muted">
@@ -85,6 +104,7 @@ export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
           style={[
             styles.box,
             beside && (hideUnit ? styles.roomForUnit : styles.short),
+            aside !== undefined && styles.roomForAside,
             focused && styles.focused,
             isWrong && styles.wrong,
           ]}
@@ -92,7 +112,7 @@ export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
           <View style={[styles.slot, {height}]}>
             <TextInput
               {...input}
-              ref={register}
+              ref={textInput}
               aria-label={unit ? `${label}, ${unit}` : label}
               aria-invalid={isWrong}
               accessibilityHint={shown?.message ?? echo ?? hint}
@@ -124,6 +144,7 @@ export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
             </Text>
           ) : null}
         </View>
+        {aside}
       </View>
       {echo && !shown ? (
         <Text face="smallStrong" tone="muted" style={styles.echo}>
@@ -162,6 +183,9 @@ const styles = StyleSheet.create({
   field: {gap: space.xs},
   beside: {flexDirection: 'row', alignItems: 'center', gap: space.m},
   words: {flex: 1},
+  withAside: {flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, columnGap: space.s},
+  wholeLine: {width: '100%'},
+  roomForAside: {flexGrow: 1, flexBasis: 220},
   box: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -17,6 +17,8 @@ type Props = {
   /** What to show beside Save, and where a tap on it leads. */
   children?: ReactNode;
   onPress?: () => void;
+  /** Room to keep for the children, so that their arrival does not move the form. */
+  minHeight?: number;
 };
 
 /** Save, and beside it the reason whenever it is disabled. A tap on the reason goes to its field. */
@@ -28,6 +30,7 @@ export function SaveBar({
   onShowProblem,
   children,
   onPress,
+  minHeight,
 }: Props): ReactElement {
   const save = (
     <Button
@@ -41,7 +44,7 @@ export function SaveBar({
   return (
     <>
       <Failure text={failure} />
-      <View style={styles.bar}>
+      <View style={[styles.bar, {minHeight}]}>
         {(problem || children) && (
           <Tappable
             role="button"

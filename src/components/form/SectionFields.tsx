@@ -1,14 +1,23 @@
 import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {Problems} from '../../services/input/form';
+import {
+  fieldAfter,
+  RUN_FIELDS,
+  SECTION_OPTION_FIELDS,
+  SIZE_FIELDS,
+} from '../../services/input/quantities';
+import type {Problem} from '../../services/input/typedNumber';
 import {
   answerRunEnd,
   typeInSection,
   type SectionField,
   type SectionForm,
 } from '../../services/library/duct';
-import type {Problems} from '../../services/input/form';
 import type {Shape} from '../../services/sampling';
 import {Button} from '../base/Button';
 import {Notice} from '../base/Notice';
+import {space, useLargeText} from '../theme';
 import {NumberField} from './NumberField';
 import type {Option} from './Segments';
 import {Select} from './Select';
@@ -18,52 +27,80 @@ const SHAPES: Option<Shape>[] = [
   {value: 'rectangular', label: 'Rectangular'},
 ];
 
+type OnEdit = (edit: (form: SectionForm) => SectionForm) => void;
+
+type InputProps = {
+  field: SectionField;
+  value: string;
+  problem?: Problem;
+  next?: SectionField;
+  autoFocus?: boolean;
+  onEdit: OnEdit;
+};
+
+function SectionInput({field, value, problem, next, autoFocus, onEdit}: InputProps): ReactElement {
+  return (
+    <NumberField<SectionField>
+      {...{field, value, problem, next, autoFocus}}
+      onChange={text => onEdit(old => typeInSection(old, field, text))}
+    />
+  );
+}
+
 type Props = {
   form: SectionForm;
   problems: Problems;
-  onEdit: (edit: (form: SectionForm) => SectionForm) => void;
+  onEdit: OnEdit;
   autoFocus?: boolean;
+  /** Goes beside the shape, so that it is in view while the size is typed. */
+  preview?: ReactNode;
   /** Goes under the downstream length. */
   question?: ReactNode;
 };
 
 /** The duct's shape, size, straight run and ports. */
-export function SectionFields({form, problems, onEdit, autoFocus, question}: Props): ReactElement {
-  const field = (id: SectionField, hint: string, next?: SectionField): ReactElement => (
-    <NumberField<SectionField>
-      key={id}
-      field={id}
-      hint={hint}
-      next={next}
-      value={form.texts[id]}
-      problem={form.endsAtOutlet && id === 'distanceToOutletMm' ? undefined : problems.get(id)}
-      autoFocus={autoFocus && id === 'diameterMm'}
-      onChange={text => onEdit(old => typeInSection(old, id, text))}
-    />
-  );
-  const isAnswered =
-    form.endsAtOutlet || (form.endsAtOutlet === false && form.texts.distanceToOutletMm === '');
+export function SectionFields({
+  form: {shape, texts, endsAtOutlet},
+  problems,
+  onEdit,
+  autoFocus,
+  preview,
+  question,
+}: Props): ReactElement {
+  const hasLargeText = useLargeText();
+  // Next stops at the end of a group. After the last required number, that uncovers the verdict.
+  const inputs = (group: readonly SectionField[]): ReactElement[] =>
+    group.map(field => (
+      <SectionInput
+        key={field}
+        field={field}
+        value={texts[field]}
+        problem={endsAtOutlet && field === 'distanceToOutletMm' ? undefined : problems.get(field)}
+        next={fieldAfter(group, field)}
+        autoFocus={autoFocus && field === 'diameterMm'}
+        onEdit={onEdit}
+      />
+    ));
+  const isAnswered = endsAtOutlet || (endsAtOutlet === false && texts.distanceToOutletMm === '');
   return (
     <>
-      <Select
-        label="Shape"
-        value={form.shape}
-        options={SHAPES}
-        onChange={shape => onEdit(old => ({...old, shape}))}
-      />
-      {form.shape === 'circular'
-        ? field('diameterMm', 'Inside', 'upstreamStraightMm')
-        : [
-            field('widthMm', 'The side with the ports', 'depthMm'),
-            field('depthMm', 'The way the probe goes', 'upstreamStraightMm'),
-          ]}
-      {field('upstreamStraightMm', 'Last disturbance to ports', 'downstreamStraightMm')}
-      {field('downstreamStraightMm', 'Ports to next disturbance')}
+      <View style={hasLargeText ? styles.stacked : styles.sideBySide}>
+        <View style={!hasLargeText && styles.shape}>
+          <Select
+            label="Shape"
+            value={shape}
+            options={SHAPES}
+            onChange={picked => onEdit(old => ({...old, shape: picked}))}
+          />
+        </View>
+        {preview}
+      </View>
+      {inputs([...SIZE_FIELDS[shape], ...RUN_FIELDS])}
       {question}
       {isAnswered && (
         <Notice
           text={
-            form.endsAtOutlet
+            endsAtOutlet
               ? 'This run ends at the open outlet.'
               : 'This run ends at a bend or another disturbance.'
           }
@@ -74,9 +111,13 @@ export function SectionFields({form, problems, onEdit, autoFocus, question}: Pro
           />
         </Notice>
       )}
-      {field('distanceToOutletMm', 'Optional', 'portCount')}
-      {field('portCount', 'Optional', 'portLengthMm')}
-      {field('portLengthMm', 'Optional. Inner wall to the port’s outer face')}
+      {inputs(SECTION_OPTION_FIELDS)}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  sideBySide: {flexDirection: 'row', alignItems: 'center', gap: space.m},
+  stacked: {gap: space.m},
+  shape: {flex: 1},
+});

@@ -25,7 +25,7 @@ export function HomeScreen({navigation}: TabProps): ReactElement {
           icon="add"
           label="New calculation"
           onPress={() =>
-            navigation.navigate('Editor', {opened: newDraft(stamp(), preferences.items[0]?.basis)})
+            navigation.navigate('Editor', {opened: newDraft(stamp(), preferences.items[0])})
           }
         />
       }

@@ -2,13 +2,7 @@ import {z} from 'zod';
 import {sizeOf, spacingOf, type Grid, type Shape} from '../sampling';
 import {dateTime} from '../text/dates';
 import {planOf} from '../calculation/assessment';
-import {
-  basisSchema,
-  nozzleCopySchema,
-  pitotCopySchema,
-  type Inputs,
-  type FlowBasis,
-} from '../calculation/inputs';
+import {basisSchema, nozzleCopySchema, pitotCopySchema, type Inputs} from '../calculation/inputs';
 import {originSchema, sectionForm, sectionFormSchema, shapeSchema} from '../library/duct';
 import {textsOf, textsSchema} from '../input/form';
 import type {Stamps} from '../storage/stamps';
@@ -21,8 +15,14 @@ import {
   turnSchema,
 } from '../calculation/traverse';
 import {textOf} from '../input/typedNumber';
+import {DETAIL_FIELDS} from '../calculation/details';
+import type {Preferences} from '../settings/preferences';
+import {detailsForm} from './detailsForm';
 
 const DRY_AIR_G_MOL = 28.96;
+
+export const STEPS = ['section', 'traverse', 'nozzle'] as const;
+export type Step = (typeof STEPS)[number];
 
 /** `points` is the total for a circle, and the points per line for a rectangle. */
 const gridFormSchema = z.object({lines: z.string(), points: z.string()});
@@ -36,8 +36,12 @@ const sizeSchema = z.discriminatedUnion('shape', [
 const acceptedSchema = z.object({size: sizeSchema, from: gridSchema, to: gridSchema});
 export type AcceptedCorrection = z.infer<typeof acceptedSchema>;
 
+const rowFormSchema = textsSchema(READING_FIELDS).extend({turn: turnSchema});
+export type RowForm = z.infer<typeof rowFormSchema>;
+export const BLANK_ROW: RowForm = rowFormSchema.parse({});
+
 const traverseFormSchema = traverseGridSchema.extend({
-  rows: z.array(textsSchema(READING_FIELDS).extend({turn: turnSchema})),
+  rows: z.array(rowFormSchema),
   typedAt: spacingSchema.optional(),
 });
 export type TraverseForm = z.infer<typeof traverseFormSchema>;
@@ -51,6 +55,9 @@ export const draftSchema = z.object({
   createdAt: z.iso.datetime(),
   name: z.string(),
   givenName: z.string().optional(),
+  /** The step on show. It is here to survive a restart, and is no change to the calculation. */
+  step: z.enum(STEPS).default('section'),
+  details: textsSchema(DETAIL_FIELDS).prefault({}),
   section: sectionFormSchema,
   duct: originSchema.optional(),
   /** Points set by hand. A shape without any follows the suggestion. */
@@ -76,11 +83,16 @@ export function gridForm(shape: Shape, {lines, pointsPerLine}: Grid): GridForm {
   };
 }
 
-export function newDraft({id, createdAt}: Stamps, basis?: FlowBasis): Draft {
+export function newDraft(
+  {id, createdAt}: Stamps,
+  {basis, operator}: Partial<Preferences> = {},
+): Draft {
   return {
     id,
     createdAt,
     name: `Calculation ${dateTime(createdAt)}`,
+    step: 'section',
+    details: detailsForm({operator}),
     section: sectionForm(),
     grids: {},
     accepted: [],
@@ -108,6 +120,8 @@ export function draftOf(calculation: Inputs): Draft {
   const {suggested, setByHand, reverseFlow, pitot, basis, nozzle} = calculation;
   return {
     ...{id, createdAt, name, givenName, duct, reverseFlow, pitot, basis, nozzle},
+    step: 'section',
+    details: detailsForm(calculation.details),
     section: sectionForm(section),
     grids: suggested && !setByHand ? {} : {[section.shape]: gridForm(section.shape, grid)},
     accepted: correctedFrom ? [{size: sizeOf(section), from: correctedFrom, to: grid}] : [],

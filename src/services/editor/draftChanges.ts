@@ -9,7 +9,8 @@ export function hasNewNozzle(opened: Draft, {inputs}: DraftState): boolean {
 }
 
 export function hasChanges(draft: Draft, opened: Draft, state: DraftState): boolean {
-  return hasNewNozzle(opened, state) || JSON.stringify(draft) !== JSON.stringify(opened);
+  const entries = {...draft, step: opened.step};
+  return hasNewNozzle(opened, state) || JSON.stringify(entries) !== JSON.stringify(opened);
 }
 
 /** What Save has to ask about first. */

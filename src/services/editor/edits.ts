@@ -1,5 +1,7 @@
 import type {Grid} from '../sampling';
 import type {ConditionField} from '../calculation/inputs';
+import type {DetailField} from '../calculation/details';
+import type {ReadingQuantity} from '../input/quantities';
 import type {Draft, GridForm} from './draft';
 import {answerRunEnd, sectionForm, type SectionForm} from '../library/duct';
 import type {Duct} from '../library/items';
@@ -9,12 +11,14 @@ import type {TraverseGrid} from '../calculation/traverse';
 import {withoutTraverse, withReading, withReadingsConfirmed} from './traverseEdits';
 
 /** The fields that nothing else in a draft depends on. */
-type Plain = 'duct' | 'swirlDeg' | 'reverseFlow' | 'remarks' | 'pitot' | 'basis' | 'nozzle';
+type Plain =
+  'step' | 'duct' | 'swirlDeg' | 'reverseFlow' | 'remarks' | 'pitot' | 'basis' | 'nozzle';
 
 /** Everything that the user can do to a draft. */
 export type Edit =
   | {type: 'set'; values: Partial<Pick<Draft, Plain>>}
   | {type: 'typeName'; name: string}
+  | {type: 'typeDetail'; field: DetailField; text: string}
   | {type: 'typeCondition'; field: ConditionField; text: string}
   | {type: 'changeSection'; change: (section: SectionForm) => SectionForm}
   | {type: 'answerOutlet'; endsAtOutlet: boolean}
@@ -24,7 +28,13 @@ export type Edit =
   | {type: 'returnToGrid'; grid: TraverseGrid}
   | {type: 'takeDenserGrid'; grid: Grid}
   | {type: 'propose' | 'acceptProposal' | 'discardProposal' | 'undoCorrection'}
-  | {type: 'typeReading'; grid: TraverseGrid; position: number; text: string}
+  | {
+      type: 'typeReading';
+      grid: TraverseGrid;
+      position: number;
+      quantity: ReadingQuantity;
+      text: string;
+    }
   | {type: 'recordReverseFlow'; grid: TraverseGrid; position: number}
   | {type: 'confirmReadings' | 'deleteTraverse'; grid: TraverseGrid};
 
@@ -34,6 +44,8 @@ function apply(draft: Draft, edit: Edit): Draft {
       return {...draft, ...edit.values};
     case 'typeName':
       return {...draft, name: edit.name, givenName: edit.name};
+    case 'typeDetail':
+      return {...draft, details: {...draft.details, [edit.field]: edit.text}};
     case 'typeCondition':
       return {...draft, conditions: {...draft.conditions, [edit.field]: edit.text}};
     case 'changeSection':
@@ -64,9 +76,9 @@ function apply(draft: Draft, edit: Edit): Draft {
     case 'undoCorrection':
       return withCorrectionUndone(draft);
     case 'typeReading':
-      return withReading(draft, edit.grid, edit.position, edit.text);
+      return withReading(draft, edit.grid, edit.position, {[edit.quantity]: edit.text});
     case 'recordReverseFlow':
-      return {...withReading(draft, edit.grid, edit.position, '0'), reverseFlow: true};
+      return {...withReading(draft, edit.grid, edit.position, {deltaPPa: '0'}), reverseFlow: true};
     case 'confirmReadings':
       return withReadingsConfirmed(draft, edit.grid);
     case 'deleteTraverse':

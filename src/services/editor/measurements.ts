@@ -3,7 +3,7 @@ import type {Draft} from './draft';
 
 const MEASURED = CONDITION_FIELDS.filter(field => QUANTITIES[field].measured);
 
-export function hasFlowReadings(draft: Draft): boolean {
+function hasFlowReadings(draft: Draft): boolean {
   return draft.traverses.length > 0 || draft.swirlDeg !== '' || draft.reverseFlow !== undefined;
 }
 

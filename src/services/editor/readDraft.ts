@@ -1,5 +1,5 @@
 import {correct, isCorrectable, type Proposal} from '../en15259';
-import {describeGrid, pointCount, type Plan} from '../sampling';
+import type {Plan} from '../sampling';
 import {assess, planOf, type Assessment} from '../calculation/assessment';
 import {
   hasNoPressure,
@@ -7,22 +7,21 @@ import {
   type Inputs,
   type Conditions,
 } from '../calculation/inputs';
-import type {Draft, TraverseForm} from './draft';
+import type {Draft} from './draft';
 import {FormReader, type Problems} from '../input/form';
 import type {Nozzle} from '../library/items';
-import {CONDITION_FIELDS, QUANTITIES} from '../input/quantities';
+import {CONDITION_FIELDS, METER_FIELDS, QUANTITIES} from '../input/quantities';
 import {readPlanning, type PlanningState} from './readPlanning';
 import {chosenNozzle, pickedNozzle, resultsOf, type Results} from '../calculation/results';
-import {
-  countRead,
-  sameTraverseGrid,
-  type Traverse,
-  type TraverseGrid,
-} from '../calculation/traverse';
+import {countRead, sameTraverseGrid} from '../calculation/traverse';
+import type {Details} from '../calculation/details';
+import {readDetails} from './detailsForm';
+import {readTraverse} from './readTraverse';
 
 /** What a draft's text means. A part is absent whenever any text that it depends on is not valid. */
 export type DraftState = PlanningState & {
   problems: Problems;
+  details?: Details;
   plan?: Plan;
   assessment?: Assessment;
   proposal?: Proposal;
@@ -31,37 +30,10 @@ export type DraftState = PlanningState & {
   inputs?: Inputs;
 };
 
-const fieldPrefix = ({shape, lines, pointsPerLine}: TraverseGrid): string =>
-  `reading-${shape}-${lines}x${pointsPerLine}-`;
-
-export const readingField = (grid: TraverseGrid, position: number): string =>
-  fieldPrefix(grid) + position;
-
-export const isReadingField = (field: string): boolean => field.startsWith('reading-');
-
-/** The position of the reading that a field holds, if it holds one on this grid. */
-export function readingPosition(grid: TraverseGrid, field: string): number | undefined {
-  const prefix = fieldPrefix(grid);
-  return field.startsWith(prefix) ? parseInt(field.slice(prefix.length), 10) : undefined;
-}
-
-function readTraverse(reader: FormReader, form: TraverseForm, isOwn: boolean): Traverse {
-  const whose = isOwn ? '' : ` of the earlier traverse, ${describeGrid(form.shape, form)}`;
-  const rows = Array.from({length: pointCount(form)}, (_, position) => {
-    const {deltaPPa = '', turn = 0} = form.rows[position] ?? {};
-    const field = readingField(form, position);
-    return {
-      deltaPPa: reader.optional('deltaPPa', deltaPPa, field, `Δp ${position + 1}${whose}`),
-      turn,
-    };
-  });
-  return {...form, rows};
-}
-
 function readConditions(reader: FormReader, draft: Draft): Conditions {
   const conditions: Conditions = {};
   for (const field of CONDITION_FIELDS) {
-    if (field === 'meterTempC' && draft.basis !== 'meter-dry') continue;
+    if (METER_FIELDS.some(each => each === field) && draft.basis !== 'meter-dry') continue;
     conditions[field] = reader.optional(field, draft.conditions[field]);
   }
   if (hasNoPressure(conditions)) {
@@ -91,8 +63,9 @@ export function readDraft(draft: Draft, nozzles: readonly Nozzle[] = []): DraftS
     draft.remarks,
     MOST_REMARK_CHARACTERS,
   );
+  const details = readDetails(reader, draft.details);
   if (!planning || surveyProblems > 0)
-    return {...planned, problems, plan: planning && planOf(planning)};
+    return {...planned, problems, details, plan: planning && planOf(planning)};
 
   const {id, createdAt, duct, reverseFlow, pitot, basis} = draft;
   const survey = {...planning, traverses, swirlDeg, reverseFlow};
@@ -100,13 +73,13 @@ export function readDraft(draft: Draft, nozzles: readonly Nozzle[] = []): DraftS
   const {section, plan, verdict} = assessment;
   const proposal =
     draft.proposing && verdict.findings.some(isCorrectable) ? correct(section, plan) : undefined;
-  const checked = {...planned, problems, plan, assessment, proposal};
+  const checked = {...planned, problems, details, plan, assessment, proposal};
   if (samplingProblems > 0) return checked;
 
   const results = resultsOf({pitot, conditions, basis, nozzle: draft.nozzle}, assessment, nozzles);
   if (name === undefined || problems.size > 0) return {...checked, results};
   const inputs = {
-    ...{id, createdAt, name, duct, ...survey, remarks, pitot, conditions, basis},
+    ...{id, createdAt, name, details, duct, ...survey, remarks, pitot, conditions, basis},
     givenName: draft.givenName?.trim() || undefined,
     setByHand: section.shape in draft.grids || undefined,
     nozzle: chosenNozzle(results) ?? pickedNozzle(draft),

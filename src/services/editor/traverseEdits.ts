@@ -1,6 +1,7 @@
 import {pointCount, spacingOf, type Spacing} from '../sampling';
 import {planOf} from '../calculation/assessment';
-import type {Draft, TraverseForm} from './draft';
+import {READING_FIELDS, type ReadingQuantity} from '../input/quantities';
+import {BLANK_ROW, type Draft, type TraverseForm} from './draft';
 import {readPlanning} from './readPlanning';
 import {
   sameTraverseGrid,
@@ -28,15 +29,17 @@ export function withReading(
   draft: Draft,
   grid: TraverseGrid,
   position: number,
-  text: string,
+  texts: Partial<Record<ReadingQuantity, string>>,
 ): Draft {
   const old = traverseOn(draft.traverses, grid);
   const others = withoutTraverse(draft, grid).traverses;
   const turn = Math.max(lastTurn(others) + 1, lastTurn(old ? [old] : []));
-  const rows = Array.from({length: pointCount(grid)}, (_, each) =>
-    each === position ? {deltaPPa: text, turn} : (old?.rows[each] ?? {deltaPPa: '', turn: 0}),
-  );
-  if (rows.every(row => row.deltaPPa === '')) return {...draft, traverses: others};
+  const rows = Array.from({length: pointCount(grid)}, (_, each) => {
+    const row = old?.rows[each] ?? BLANK_ROW;
+    return each === position ? {...row, ...texts, turn} : row;
+  });
+  if (rows.every(row => READING_FIELDS.every(quantity => row[quantity] === '')))
+    return {...draft, traverses: others};
   const typedAt = old?.typedAt ?? spacingNow(draft, grid);
   return {...draft, traverses: [...others, {...traverseGridOf(grid), rows, typedAt}]};
 }

@@ -50,7 +50,7 @@ export function meetsMinimum(size: Size, grid: Grid): boolean {
  * The best grid that meets the minimums and is no smaller than `floor` either way: one that fits
  * the ports if any does, then the fewest points, the squarest cells and the fewest lines.
  */
-export function raiseGrid(section: Section, floor: Grid): Grid {
+export function raiseGrid(section: Size & Pick<Section, 'portCount'>, floor: Grid): Grid {
   const least = minimumFor(section);
   const withLines = (lines: number): Grid => ({
     lines,
@@ -93,7 +93,7 @@ export function denserGrid(section: Section, grid: Grid): Grid | undefined {
 }
 
 /** The grid that a new plan follows until the user sets the points. */
-export function suggestGrid(section: Section): Grid {
+export function suggestGrid(section: Size): Grid {
   const {from, upTo, points} = LIMITS.circular.thin;
   const grid = raiseGrid(section, {lines: 1, pointsPerLine: 1});
   const isThin =

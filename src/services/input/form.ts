@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {QUANTITIES, type QuantityId} from './quantities';
+import {readDay} from './typedDay';
 import {readNumber, textOf, type Problem} from './typedNumber';
 
 export const MOST_NAME_CHARACTERS = 120;
@@ -11,6 +12,8 @@ export type FieldProblem = Problem & {
   field: string;
   /** The same in words that stand alone, for beside a disabled Save. */
   reason: string;
+  /** Nothing is typed in a field that is required. */
+  isBlank?: boolean;
 };
 
 export type Problems = ReadonlyMap<string, FieldProblem>;
@@ -29,7 +32,13 @@ export class FormReader {
 
   private missing(field: string, label: string): undefined {
     const reason = `Enter the ${label.charAt(0).toLowerCase()}${label.slice(1)}`;
-    this.problems.set(field, {field, reason, message: `${reason}.`, unfinished: true});
+    this.problems.set(field, {
+      field,
+      reason,
+      message: `${reason}.`,
+      unfinished: true,
+      isBlank: true,
+    });
     return undefined;
   }
 
@@ -60,6 +69,11 @@ export class FormReader {
     if (trimmed.length <= most) return trimmed || undefined;
     const message = `At most ${most} characters; this has ${trimmed.length}.`;
     return this.refuse(field, label, {message});
+  }
+
+  optionalDay(field: string, label: string, text: string): string | undefined {
+    const {day, problem} = readDay(text);
+    return problem ? this.refuse(field, label, problem) : day;
   }
 
   requiredText(field: string, label: string, text: string): string | undefined {

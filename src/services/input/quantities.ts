@@ -40,20 +40,50 @@ type Group = Record<string, Quantity>;
 
 // A quantity added to a group gets its place in the forms, the stored record, the history and the exports.
 
-/** What every duct needs, for its shape. */
-const SECTION = {
-  diameterMm: {label: 'Diameter', ...SIDE},
-  widthMm: {label: 'Width', ...SIDE},
-  depthMm: {label: 'Depth', ...SIDE},
-  upstreamStraightMm: {label: 'Upstream straight length', ...LENGTH},
-  downstreamStraightMm: {label: 'Downstream straight length', ...LENGTH},
+const CIRCLE = {
+  diameterMm: {label: 'Diameter', hint: 'Inside', ...SIDE},
 } satisfies Group;
+
+const RECTANGLE = {
+  widthMm: {label: 'Width', hint: 'The side with the ports', ...SIDE},
+  depthMm: {label: 'Depth', hint: 'The way the probe goes', ...SIDE},
+} satisfies Group;
+
+/** What every duct needs besides its size. */
+const RUN = {
+  upstreamStraightMm: {
+    label: 'Upstream straight length',
+    hint: 'Last disturbance to ports',
+    ...LENGTH,
+  },
+  downstreamStraightMm: {
+    label: 'Downstream straight length',
+    hint: 'Ports to next disturbance',
+    ...LENGTH,
+  },
+} satisfies Group;
+
+const SECTION = {...CIRCLE, ...RECTANGLE, ...RUN};
 
 /** What a duct may have. */
 const SECTION_OPTIONS = {
-  distanceToOutletMm: {label: 'Distance to the outlet', ...LENGTH},
-  portCount: {label: 'Usable ports', ...COUNT, nouns: ['port', 'ports'], min: 0, max: 30},
-  portLengthMm: {label: 'Port length', ...MILLIMETRES, min: 0, max: 3000, doubtUnder: 10},
+  distanceToOutletMm: {label: 'Distance to the outlet', hint: 'Optional', ...LENGTH},
+  portCount: {
+    label: 'Usable ports',
+    hint: 'Optional',
+    ...COUNT,
+    nouns: ['port', 'ports'],
+    min: 0,
+    max: 30,
+  },
+  portLengthMm: {
+    label: 'Port length',
+    hint: 'Optional. Inner wall to the port’s outer face',
+    ...MILLIMETRES,
+    min: 0,
+    max: 3000,
+    doubtUnder: 10,
+  },
 } satisfies Group;
 
 /** What is read at each point of a traverse. */
@@ -107,7 +137,16 @@ const GAS = {
 /** What the nozzle is sized for. */
 const TARGET = {
   targetFlowLmin: {label: 'Target flow', unit: 'L/min', min: 0.1, max: 2000},
-  meterTempC: {label: 'Meter temperature', ...TEMPERATURE, measured: true},
+} satisfies Group;
+
+/** Asked for only when the target flow is measured at the meter. */
+const METER = {
+  meterTempC: {
+    label: 'Meter temperature',
+    hint: 'At the barometric pressure',
+    ...TEMPERATURE,
+    measured: true,
+  },
 } satisfies Group;
 
 const TABLE = {
@@ -116,6 +155,7 @@ const TABLE = {
   ...READINGS,
   ...GAS,
   ...TARGET,
+  ...METER,
   points: {
     label: 'Points',
     ...COUNT,
@@ -160,11 +200,22 @@ export const QUANTITIES: Record<QuantityId, Quantity> = TABLE;
 
 const fieldsOf = <G extends Group>(group: G): (keyof G & string)[] => Object.keys(group);
 
+export const SIZE_FIELDS = {circular: fieldsOf(CIRCLE), rectangular: fieldsOf(RECTANGLE)};
+export const RUN_FIELDS = fieldsOf(RUN);
 export const SECTION_OPTION_FIELDS = fieldsOf(SECTION_OPTIONS);
 export const SECTION_FIELDS = [...fieldsOf(SECTION), ...SECTION_OPTION_FIELDS];
 export const READING_FIELDS = fieldsOf(READINGS);
 export const GAS_FIELDS = fieldsOf(GAS);
-export const CONDITION_FIELDS = [...GAS_FIELDS, ...fieldsOf(TARGET)];
+export const TARGET_FIELDS = fieldsOf(TARGET);
+export const METER_FIELDS = fieldsOf(METER);
+export const CONDITION_FIELDS = [...GAS_FIELDS, ...TARGET_FIELDS, ...METER_FIELDS];
+
+export type ReadingQuantity = (typeof READING_FIELDS)[number];
+
+/** Where the Next key goes. Undefined at the end of the list. */
+export function fieldAfter<Id>(fields: readonly Id[], field: Id): Id | undefined {
+  return fields[fields.indexOf(field) + 1];
+}
 
 export function accepts(quantity: Quantity, value: number): boolean {
   return (

@@ -99,7 +99,7 @@ export function typeInSection(form: SectionForm, field: SectionField, text: stri
     : answerRunEnd(typed, true);
 }
 
-function readSize(reader: FormReader, {shape, texts}: SectionForm): Size | undefined {
+export function readSize(reader: FormReader, {shape, texts}: SectionForm): Size | undefined {
   if (shape === 'circular') {
     const diameterMm = reader.required('diameterMm', texts.diameterMm);
     return diameterMm === undefined ? undefined : {shape, diameterMm};

@@ -17,7 +17,7 @@ export const type = (field, text) =>
 export const points = (total, lines = '2') => edit('typeGrid', {form: {lines, points: total}});
 export const accept = [edit('propose'), edit('acceptProposal')];
 export const readAt = (position, text) => draft =>
-  edit('typeReading', {grid: readDraft(draft).grid, position, text})(draft);
+  edit('typeReading', {grid: readDraft(draft).grid, position, quantity: 'deltaPPa', text})(draft);
 export const read = (...texts) => texts.map((text, position) => readAt(position, String(text)));
 export const readAll = (count, text) => read(...Array(count).fill(text));
 

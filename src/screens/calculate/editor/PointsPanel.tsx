@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
-import {Button} from '../../components/base/Button';
-import {Notice} from '../../components/base/Notice';
-import {Panel} from '../../components/base/Panel';
-import {SuggestedMoves} from '../../components/check/PlanNotices';
-import {NumberField} from '../../components/form/NumberField';
-import {Segments} from '../../components/form/Segments';
-import {gridForm, type GridForm} from '../../services/editor/draft';
-import {correctionSetAside} from '../../services/editor/readingNotices';
+import {Button} from '../../../components/base/Button';
+import {Notice} from '../../../components/base/Notice';
+import {Panel} from '../../../components/base/Panel';
+import {SuggestedMoves} from '../../../components/check/PlanNotices';
+import {NumberField} from '../../../components/form/NumberField';
+import {Segments} from '../../../components/form/Segments';
+import {gridForm, type GridForm} from '../../../services/editor/draft';
+import {correctionSetAside} from '../../../services/editor/readingNotices';
 import {ReadingNotices} from './ReadingNotices';
 import type {DraftProps} from './useDraft';
 
@@ -30,6 +30,7 @@ export function PointsPanel({draft, state, dispatch}: DraftProps): ReactElement 
       key={id}
       field={id}
       hint={byHand ? 'Set by hand' : 'Suggested'}
+      next={id === 'lines' ? 'pointsPerLine' : undefined}
       value={form[part]}
       problem={problems.get(id)}
       onChange={text => set({[part]: text})}

@@ -1,24 +1,26 @@
-import type {ReactElement, Ref} from 'react';
-import type {ViewInstance} from 'react-native';
-import {Failure} from '../../components/base/Notice';
-import {Panel} from '../../components/base/Panel';
-import {Text} from '../../components/base/Text';
-import {CompliancePanel} from '../../components/check/CompliancePanel';
-import {DeviationStatement} from '../../components/check/DeviationStatement';
-import {Field} from '../../components/form/Field';
-import {statementOf} from '../../services/calculation/assessment';
+import {useContext, type ReactElement} from 'react';
+import {Failure} from '../../../components/base/Notice';
+import {PageContext} from '../../../components/base/pageController';
+import {Panel} from '../../../components/base/Panel';
+import {Text} from '../../../components/base/Text';
+import {CompliancePanel} from '../../../components/check/CompliancePanel';
+import {DeviationStatement} from '../../../components/check/DeviationStatement';
+import {Field} from '../../../components/form/Field';
+import {statementOf} from '../../../services/calculation/assessment';
 import {Corrections} from './Corrections';
 import type {DraftProps} from './useDraft';
-import {useShareStatement} from './useShareStatement';
+import {useShareStatement} from '../useShareStatement';
+
+export const CHECK_PART = 'check';
 
 export function CheckPanel({
   draft,
-  state: {assessment, proposal, problems},
+  state: {assessment, proposal, problems, details},
   dispatch,
-  ref,
-}: DraftProps & {ref: Ref<ViewInstance>}): ReactElement {
+}: DraftProps): ReactElement {
+  const page = useContext(PageContext);
   const {share, failure} = useShareStatement(draft);
-  const statement = assessment && statementOf(draft, assessment);
+  const statement = assessment && statementOf({...draft, details}, assessment);
   const remarks = (
     <Field
       multiline
@@ -31,7 +33,7 @@ export function CheckPanel({
     />
   );
   return (
-    <Panel ref={ref} title="EN 15259 check">
+    <Panel ref={view => page?.registerPart(CHECK_PART, view)} title="EN 15259 check">
       {assessment ? (
         <CompliancePanel
           section={assessment.section}

@@ -1,10 +1,10 @@
 import {useState, type ReactElement} from 'react';
-import {Dialog} from '../../components/base/Dialog';
-import {OUTLET_QUESTION, OUTLET_QUESTION_REASON} from '../../services/en15259';
-import type {Draft} from '../../services/editor/draft';
-import {openQuestion} from '../../services/editor/draftChanges';
-import {reduceDraft, type Edit} from '../../services/editor/edits';
-import {readDraft} from '../../services/editor/readDraft';
+import {Dialog} from '../../../components/base/Dialog';
+import {OUTLET_QUESTION, OUTLET_QUESTION_REASON} from '../../../services/en15259';
+import type {Draft} from '../../../services/editor/draft';
+import {openQuestion} from '../../../services/editor/draftChanges';
+import {reduceDraft, type Edit} from '../../../services/editor/edits';
+import {readDraft} from '../../../services/editor/readDraft';
 
 type Props = {draft: Draft; onAnswered: (answers: Edit[]) => void; onClose: () => void};
 

@@ -1,10 +1,10 @@
 import {useState, type ReactElement} from 'react';
-import {Dialog} from '../../components/base/Dialog';
-import {Select} from '../../components/form/Select';
-import type {Duct} from '../../services/library/items';
-import {hasMeasurements} from '../../services/editor/measurements';
-import {useServices} from '../shared/services';
-import {useRecords} from '../shared/useRecord';
+import {Dialog} from '../../../components/base/Dialog';
+import {Select} from '../../../components/form/Select';
+import type {Duct} from '../../../services/library/items';
+import {hasMeasurements} from '../../../services/editor/measurements';
+import {useServices} from '../../shared/services';
+import {useRecords} from '../../shared/useRecord';
 import {NONE, useLibraryOptions} from './useLibraryOptions';
 import type {DraftProps} from './useDraft';
 

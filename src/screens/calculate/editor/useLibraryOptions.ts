@@ -1,7 +1,7 @@
-import type {Option} from '../../components/form/Segments';
-import {describeOrigin, type Origin} from '../../services/library/duct';
-import type {LibraryItem} from '../../services/library/items';
-import {distinctLabels} from '../../services/library/search';
+import type {Option} from '../../../components/form/Segments';
+import {describeOrigin, type Origin} from '../../../services/library/duct';
+import type {LibraryItem} from '../../../services/library/items';
+import {distinctLabels} from '../../../services/library/search';
 
 export const NONE = 'none';
 const COPY = 'copy';

@@ -1,11 +1,11 @@
 import {useReducer} from 'react';
-import type {Draft} from '../../services/editor/draft';
-import {hasChanges} from '../../services/editor/draftChanges';
-import {reduceDraft, type Edit} from '../../services/editor/edits';
-import {readDraft, type DraftState} from '../../services/editor/readDraft';
-import {useServices} from '../shared/services';
-import {useRecords} from '../shared/useRecord';
-import {useKeptDraft} from './useKeptDraft';
+import type {Draft} from '../../../services/editor/draft';
+import {hasChanges} from '../../../services/editor/draftChanges';
+import {reduceDraft, type Edit} from '../../../services/editor/edits';
+import {readDraft, type DraftState} from '../../../services/editor/readDraft';
+import {useServices} from '../../shared/services';
+import {useRecords} from '../../shared/useRecord';
+import {useKeptDraft} from '../useKeptDraft';
 
 export type Dispatch = (edit: Edit) => void;
 export type DraftProps = {draft: Draft; state: DraftState; dispatch: Dispatch};

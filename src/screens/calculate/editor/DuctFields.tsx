@@ -1,13 +1,14 @@
 import type {ReactElement} from 'react';
-import {Button} from '../../components/base/Button';
-import {Panel} from '../../components/base/Panel';
-import {OutletQuestion} from '../../components/check/OutletQuestion';
-import {SectionFields} from '../../components/form/SectionFields';
-import {OUTLET_QUESTION_REASON, relocation, verdictAwaitsRunEnd} from '../../services/en15259';
-import {isSameSection} from '../../services/library/duct';
-import type {Section} from '../../services/sampling';
-import {useServices} from '../shared/services';
-import {useRecord} from '../shared/useRecord';
+import {Button} from '../../../components/base/Button';
+import {OutletQuestion} from '../../../components/check/OutletQuestion';
+import {SectionPreview} from '../../../components/diagram/SectionPreview';
+import {SectionFields} from '../../../components/form/SectionFields';
+import {OUTLET_QUESTION_REASON, relocation, verdictAwaitsRunEnd} from '../../../services/en15259';
+import {previewOf} from '../../../services/editor/preview';
+import {isSameSection} from '../../../services/library/duct';
+import type {Section} from '../../../services/sampling';
+import {useServices} from '../../shared/services';
+import {useRecord} from '../../shared/useRecord';
 import {DuctPicker} from './DuctPicker';
 import {LibraryDiffers} from './LibraryDiffers';
 import type {DraftProps} from './useDraft';
@@ -15,13 +16,8 @@ import {useNewItem} from './useNewItem';
 
 type Props = DraftProps & {autoFocus: boolean; onAddDuct: (id: string, section?: Section) => void};
 
-export function DuctPanel({
-  draft,
-  state: {section, problems},
-  dispatch,
-  autoFocus,
-  onAddDuct,
-}: Props): ReactElement {
+export function DuctFields({draft, state, dispatch, autoFocus, onAddDuct}: Props): ReactElement {
+  const {section, problems} = state;
   const {ducts} = useServices().database;
   const inLibrary = useRecord(ducts, draft.duct?.libraryId);
   const newDuctId = useNewItem(ducts, ({id, name}) =>
@@ -30,13 +26,14 @@ export function DuctPanel({
   // Where a length fails, the question is asked with the advice that it would change.
   const asksHere = section && !relocation(section) && verdictAwaitsRunEnd(section);
   return (
-    <Panel title="Duct">
+    <>
       <DuctPicker draft={draft} dispatch={dispatch} />
       <SectionFields
         form={draft.section}
         problems={problems}
         onEdit={change => dispatch({type: 'changeSection', change})}
         autoFocus={autoFocus}
+        preview={<SectionPreview shape={draft.section.shape} {...previewOf(draft, state)} />}
         question={
           asksHere && (
             <OutletQuestion
@@ -60,6 +57,6 @@ export function DuctPanel({
           onPress={() => onAddDuct(newDuctId(), section)}
         />
       )}
-    </Panel>
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent, useState} from 'react';
-import {stamp} from '../../services/storage/stamps';
-import type {Collection} from '../../services/storage/collection';
+import {stamp} from '../../../services/storage/stamps';
+import type {Collection} from '../../../services/storage/collection';
 
 /** Gives a function that makes the id for a library form to save under. `onSaved` is called if it does. */
 export function useNewItem<T extends {id: string}>(

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {Button, ButtonRow} from '../../components/base/Button';
-import {Notice} from '../../components/base/Notice';
-import {Text} from '../../components/base/Text';
-import {ChangeList} from '../../components/check/ChangeList';
-import {correct, isCorrectable, portsNeededNote, type Proposal} from '../../services/en15259';
-import type {Assessment} from '../../services/calculation/assessment';
-import {readingsAfter} from '../../services/editor/readingNotices';
+import {Button, ButtonRow} from '../../../components/base/Button';
+import {Notice} from '../../../components/base/Notice';
+import {Text} from '../../../components/base/Text';
+import {ChangeList} from '../../../components/check/ChangeList';
+import {correct, isCorrectable, portsNeededNote, type Proposal} from '../../../services/en15259';
+import type {Assessment} from '../../../services/calculation/assessment';
+import {readingsAfter} from '../../../services/editor/readingNotices';
 import type {Dispatch} from './useDraft';
 
 type Props = {assessment: Assessment; proposal?: Proposal; dispatch: Dispatch};

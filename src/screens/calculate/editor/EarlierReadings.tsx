@@ -1,13 +1,14 @@
 import {useState, type ReactElement} from 'react';
-import {Button, ButtonRow} from '../../components/base/Button';
-import {Dialog} from '../../components/base/Dialog';
-import {EarlierTraverse} from '../../components/check/PlanNotices';
-import type {TraverseForm} from '../../services/editor/draft';
-import type {Problems} from '../../services/input/form';
-import {readingField} from '../../services/editor/readDraft';
-import {traverseGridOf} from '../../services/calculation/traverse';
-import {describeGrid} from '../../services/sampling';
-import {counted} from '../../services/text/words';
+import {Button, ButtonRow} from '../../../components/base/Button';
+import {Dialog} from '../../../components/base/Dialog';
+import {EarlierTraverse} from '../../../components/check/PlanNotices';
+import type {TraverseForm} from '../../../services/editor/draft';
+import type {Problems} from '../../../services/input/form';
+import {READING_FIELDS} from '../../../services/input/quantities';
+import {readingField} from '../../../services/editor/readingFields';
+import {traverseGridOf} from '../../../services/calculation/traverse';
+import {describeGrid} from '../../../services/sampling';
+import {counted} from '../../../services/text/words';
 import {ReadingField} from './ReadingField';
 import type {Dispatch} from './useDraft';
 
@@ -17,24 +18,34 @@ type Props = {traverse: TraverseForm; problems: Problems; dispatch: Dispatch};
 export function EarlierReadings({traverse, problems, dispatch}: Props): ReactElement {
   const grid = traverseGridOf(traverse);
   const texts = traverse.rows.map(row => row.deltaPPa);
-  const problemAt = (position: number): ReturnType<Problems['get']> =>
-    problems.get(readingField(grid, position));
+  const cells = traverse.rows.flatMap((row, position) =>
+    READING_FIELDS.map(quantity => ({
+      ...{position, quantity},
+      field: readingField(grid, position, quantity),
+      text: row[quantity],
+    })),
+  );
   // A field stays once shown, or it would vanish at the first valid digit.
-  const [shown, setShown] = useState<number[]>([]);
-  const wrong = [...texts.keys()].filter(each => problemAt(each) && !shown.includes(each));
+  const [shown, setShown] = useState<string[]>([]);
+  const wrong = cells
+    .map(({field}) => field)
+    .filter(field => problems.has(field) && !shown.includes(field));
   if (wrong.length > 0) setShown([...shown, ...wrong]);
   const [deleting, setDeleting] = useState(false);
   return (
     <EarlierTraverse grid={grid} readings={texts}>
-      {shown.map(position => (
-        <ReadingField
-          key={position}
-          {...{grid, position, dispatch}}
-          label={`Earlier Δp ${position + 1}`}
-          text={texts[position] ?? ''}
-          problem={problemAt(position)}
-        />
-      ))}
+      {cells
+        .filter(({field}) => shown.includes(field))
+        .map(({field, ...cell}) => (
+          <ReadingField
+            key={field}
+            isEarlier
+            {...grid}
+            {...cell}
+            problem={problems.get(field)}
+            dispatch={dispatch}
+          />
+        ))}
       <ButtonRow>
         <Button
           grow
