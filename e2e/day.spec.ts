@@ -72,6 +72,10 @@ for (const percent of [100, 200]) {
 
     await shows(page, 'No calculations yet');
     await look('empty');
+    await press('Settings');
+    await fill(page, {Operator: 'A. Berg'});
+    await look('settings');
+    await press('Back');
     await addNozzles(page, '5', '5,5', '6');
     await tab(page, 'Libraries');
     await press('Add nozzle');
@@ -100,6 +104,9 @@ for (const percent of [100, 200]) {
     await enter(page, {});
     await pick(page, 'Library duct', 'Rotary kiln A, after the electrostatic precipitator');
     await look('editor');
+    await fill(page, {Client: 'Northern Cement', Date: '04/05/2026'});
+    await look('details', heading('Date of measurement'));
+    await press('Use 4 May 2026');
     await fill(page, {Points: '4'});
     await press('Correct automatically');
     await look('changes', heading('Proposed changes'));

@@ -6,13 +6,13 @@ import {
   type Details,
 } from '../calculation/details';
 import type {FormReader} from '../input/form';
+import {dayInWords} from '../input/typedDay';
 
 export type DetailsForm = Record<DetailField, string>;
 
 export function detailsForm(details: Details = {}): DetailsForm {
-  return Object.fromEntries(
-    DETAIL_FIELDS.map(field => [field, details[field] ?? '']),
-  ) as DetailsForm;
+  const texts = {...details, measuredOn: details.measuredOn && dayInWords(details.measuredOn)};
+  return Object.fromEntries(DETAIL_FIELDS.map(field => [field, texts[field] ?? ''])) as DetailsForm;
 }
 
 function readDetail(reader: FormReader, field: DetailField, text: string): string | undefined {
