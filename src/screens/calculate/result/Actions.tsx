@@ -13,14 +13,15 @@ type Props = {calculation: Calculation; onEdit: (opened: Draft) => void; onDelet
 
 /** Edit, Duplicate and Delete. */
 export function Actions({calculation, onEdit, onDeleted}: Props): ReactElement {
-  const {calculations, pitots} = useServices().database;
+  const {calculations, pitots, preferences} = useServices().database;
   const [asking, setAsking] = useState<'duplicate' | 'delete'>();
   const close = (): void => setAsking(undefined);
   const edit = (opened: Draft): void => {
     close();
     onEdit(opened);
   };
-  const startNewVisit = (): void => edit(draftForNewVisit(calculation, pitots.items));
+  const startNewVisit = (): void =>
+    edit(draftForNewVisit(calculation, pitots.items, preferences.items[0]?.operator));
   const duplicate = (): void =>
     hasMeasurements(draftOf(calculation)) ? setAsking('duplicate') : startNewVisit();
   return (
