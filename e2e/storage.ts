@@ -4,8 +4,7 @@ function put(
   page: Page,
   database: string,
   store: string,
-  key: string,
-  text: string,
+  texts: Record<string, string>,
 ): Promise<void> {
   return page.evaluate(
     entry =>
@@ -14,20 +13,25 @@ function put(
         opening.onupgradeneeded = () => opening.result.createObjectStore(entry.store);
         opening.onsuccess = () => {
           const writing = opening.result.transaction(entry.store, 'readwrite');
-          writing.objectStore(entry.store).put(entry.text, entry.key);
+          for (const [key, text] of Object.entries(entry.texts))
+            writing.objectStore(entry.store).put(text, key);
           writing.oncomplete = () => resolve();
           writing.onerror = () => reject(writing.error);
         };
       }),
-    {database, store, key, text},
+    {database, store, texts},
   );
 }
 
 /** Puts text under one of the app's keys, where async-storage keeps it in a browser. */
 export function putStored(page: Page, key: string, text: string): Promise<void> {
-  return put(page, 'isokinetic', 'entries', key, text);
+  return putAllStored(page, {[key]: text});
+}
+
+export function putAllStored(page: Page, texts: Record<string, string>): Promise<void> {
+  return put(page, 'isokinetic', 'entries', texts);
 }
 
 export function putReportFile(page: Page, name: string, text: string): Promise<void> {
-  return put(page, 'isokinetic-reports', 'files', name, text);
+  return put(page, 'isokinetic-reports', 'files', {[name]: text});
 }

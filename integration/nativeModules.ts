@@ -116,7 +116,10 @@ export function fakeNativeModules(native) {
       createAsyncStorage: () => ({
         getItem: async key => values.get(key) ?? null,
         setItem: async (key, text) => void values.set(key, text),
-        removeItem: async key => void values.delete(key),
+        getMany: async keys => Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
+        setMany: async entries =>
+          Object.entries(entries).forEach(([key, text]) => values.set(key, text)),
+        removeMany: async keys => keys.forEach(key => values.delete(key)),
         getAllKeys: async () => [...values.keys()],
       }),
     }),

@@ -1,7 +1,8 @@
 import type {z} from 'zod';
 import {instrumentSchema, type Instrument} from './instruments/instrument';
-import type {KeyValueStore} from './platform/types';
-import type {Calculation} from './calculation/calculation';
+import type {Device} from './platform/types';
+import type {Calculations} from './calculation/store';
+import {SUMMARY_VERSION, summaryOf} from './calculation/summary';
 import {storedCalculationSchema} from './calculation/format';
 import {preferencesSchema, type Preferences} from './settings/preferences';
 import {openEditorSchema, type OpenEditor} from './editor/openEditor';
@@ -15,11 +16,14 @@ import {
 } from './library/items';
 import {reportSchema, type Report} from './reports/report';
 import {Collection} from './storage/collection';
+import {IndexedCollection} from './storage/indexed/indexedCollection';
 import {MIGRATIONS} from './storage/migrations';
-import {createQueue} from './storage/queue';
+import {Storage} from './storage/storage';
 
 export type Database = {
-  calculations: Collection<Calculation>;
+  /** Changes several collections at once, or none. */
+  transact: Storage['transact'];
+  calculations: Calculations;
   editor: Collection<OpenEditor>;
   ducts: Collection<Duct>;
   pitots: Collection<Pitot>;
@@ -30,16 +34,25 @@ export type Database = {
 };
 
 /** Reads every collection. Never rejects: each one shows its own trouble. */
-export async function openDatabase(store: KeyValueStore): Promise<Database> {
-  const queue = createQueue();
+export async function openDatabase({
+  store,
+  tabs,
+}: Pick<Device, 'store' | 'tabs'>): Promise<Database> {
+  const storage = new Storage(store, tabs);
   const collection = <T extends {id: string}>(
     key: keyof typeof MIGRATIONS,
     schema: z.ZodType<T>,
     label: string = key,
-  ): Collection<T> =>
-    new Collection(store, queue, {key, label, schema, migrations: MIGRATIONS[key]});
-  const database = {
-    calculations: collection('calculations', storedCalculationSchema),
+  ): Collection<T> => new Collection(storage, {key, label, schema, migrations: MIGRATIONS[key]});
+  const collections = {
+    calculations: new IndexedCollection(storage, {
+      key: 'calculations',
+      label: 'calculations',
+      schema: storedCalculationSchema,
+      migrations: MIGRATIONS.calculations,
+      summaryOf,
+      summaryVersion: SUMMARY_VERSION,
+    }),
     editor: collection('editor', openEditorSchema, 'editor contents'),
     ducts: collection('ducts', ductSchema),
     pitots: collection('pitots', pitotSchema),
@@ -48,6 +61,6 @@ export async function openDatabase(store: KeyValueStore): Promise<Database> {
     instruments: collection('instruments', instrumentSchema),
     reports: collection('reports', reportSchema),
   };
-  await Promise.all(Object.values(database).map(each => each.load()));
-  return database;
+  await Promise.all(Object.values(collections).map(each => each.load()));
+  return {...collections, transact: job => storage.transact(job)};
 }

@@ -23,15 +23,25 @@ export async function startServices(
 ): Promise<Services> {
   // If this fails, the next download tries again and shows why.
   device.files.tidy().catch(() => undefined);
-  const database = await openDatabase(device.store);
+  const database = await openDatabase(device);
   const fleet = new Fleet(database.instruments, dial, device.wifi);
   const archive = new Archive(database.reports, device.files);
   reverifyMarkedReports(archive);
+  const editorKeeper = await EditorKeeper.start(
+    database.editor,
+    database.calculations,
+    device.tabs,
+  );
   device.onForeground(() => fleet.resume());
+  // Each of these may follow the freeing of space.
+  const storeDrafts = (): void => editorKeeper.retry();
+  database.calculations.state.subscribe(storeDrafts);
+  database.reports.state.subscribe(storeDrafts);
+  device.onForeground(storeDrafts);
   return {
     device,
     database,
-    editorKeeper: new EditorKeeper(database.editor),
+    editorKeeper,
     fleet,
     archive,
     downloads: new Downloads(archive),

@@ -10,7 +10,7 @@ import {space, TARGET} from '../theme';
 type Props = {
   /** What stands in the way of saving. */
   problem: FieldProblem | undefined;
-  failure: string | undefined;
+  failure?: string;
   busy: boolean;
   onSave: () => void;
   onShowProblem: (field: string) => void;

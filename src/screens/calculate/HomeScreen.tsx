@@ -1,21 +1,22 @@
 import type {ReactElement} from 'react';
 import {Button} from '../../components/base/Button';
-import {EmptyState} from '../../components/base/EmptyState';
-import {List} from '../../components/base/List';
 import {Frame} from '../../components/base/Page';
 import type {TabProps} from '../../navigation/routes';
-import type {Calculation} from '../../services/calculation/calculation';
 import {newDraft} from '../../services/editor/draft';
+import type {OpenEditor} from '../../services/editor/openEditor';
 import {stamp} from '../../services/storage/stamps';
-import {CalculationRow} from '../shared/CalculationRow';
+import {CalculationList} from '../shared/CalculationList';
 import {useServices} from '../shared/services';
 import {StorageNotice} from '../shared/StorageNotice';
-import {useRecords} from '../shared/useRecord';
+import {LeftDrafts} from './LeftDrafts';
 
 export function HomeScreen({navigation}: TabProps): ReactElement {
-  const {calculations, editor, preferences} = useServices().database;
-  const items = useRecords(calculations);
-  const open = ({id}: Calculation): void => navigation.navigate('Result', {id});
+  const {database, editorKeeper} = useServices();
+  const {calculations, editor, preferences} = database;
+  const resume = (left: OpenEditor): void => {
+    editorKeeper.resume(left);
+    navigation.navigate('Editor', {opened: left.opened, resumed: left.draft});
+  };
   return (
     <Frame
       inTab
@@ -30,24 +31,15 @@ export function HomeScreen({navigation}: TabProps): ReactElement {
         />
       }
     >
-      <List
-        data={items}
-        renderItem={({item}) => <CalculationRow calculation={item} onPress={open} />}
-        ListHeaderComponent={
-          <>
-            <StorageNotice of={calculations} />
-            <StorageNotice of={editor} />
-            <StorageNotice of={preferences} />
-          </>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="calculate"
-            title="No calculations yet"
-            text="Enter a duct and its straight lengths to check it against EN 15259."
-          />
-        }
-      />
+      <CalculationList
+        whenEmpty="Enter a duct and its straight lengths to check it against EN 15259."
+        onPress={id => navigation.navigate('Result', {id})}
+      >
+        <StorageNotice of={calculations} />
+        <StorageNotice of={editor} />
+        <StorageNotice of={preferences} />
+        <LeftDrafts onResume={resume} />
+      </CalculationList>
     </Frame>
   );
 }

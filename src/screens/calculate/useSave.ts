@@ -1,16 +1,18 @@
 import {useState} from 'react';
-import {recordOf} from '../../services/calculation/calculation';
+import {saveCalculation, type Saved} from '../../services/calculation/store';
 import type {Draft} from '../../services/editor/draft';
 import {readDraft} from '../../services/editor/readDraft';
 import {remember} from '../../services/settings/preferences';
 import {useServices} from '../shared/services';
 import {useAction} from '../shared/useAction';
 
-type Saving = {
+export type Saving = {
   save: (draft: Draft) => void;
   busy: boolean;
   failure?: string;
-  /** The calculation's id, once it is written. */
+  /** Set from a Save that kept two versions until the user has been told. */
+  keptBoth?: Saved & {acknowledge: () => void};
+  /** The calculation's id, once it is written and there is nothing more to tell. */
   savedId?: string;
 };
 
@@ -18,21 +20,29 @@ export function useSave(opened: Draft): Saving {
   const {database, editorKeeper} = useServices();
   const {calculations, nozzles, preferences} = database;
   const {run, busy, failure} = useAction();
-  const [savedId, setSavedId] = useState<string>();
+  const [saved, setSaved] = useState<Saved>();
   const save = (draft: Draft): void => {
     const {inputs} = readDraft(draft, nozzles.items);
     if (!inputs) return;
-    const {id, basis, details} = inputs;
+    const {basis, details} = inputs;
     const operator = preferences.items[0]?.operator ?? details?.operator;
     const signature = {at: new Date().toISOString(), operator};
     run('Not saved.', async () => {
-      await calculations.save(recordOf(inputs, signature, calculations.find(id)));
+      const result = await saveCalculation(
+        calculations,
+        inputs,
+        signature,
+        editorKeeper.open?.seenRevision,
+      );
       // The calculation is safe by now, and a basis that is not remembered is only asked for again.
       if (basis && basis !== opened.basis)
         await remember(preferences, {basis}).catch(() => undefined);
       await editorKeeper.forget();
-      setSavedId(id);
+      setSaved(result);
     });
   };
-  return {save, busy, failure, savedId};
+  if (saved?.besideName === undefined)
+    return {save, busy: busy || Boolean(saved), failure, savedId: saved?.id};
+  const acknowledge = (): void => setSaved({...saved, besideName: undefined});
+  return {save, busy: true, keptBoth: {...saved, acknowledge}};
 }

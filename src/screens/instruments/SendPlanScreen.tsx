@@ -1,8 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {Dialog} from '../../components/base/Dialog';
-import {EmptyState} from '../../components/base/EmptyState';
 import {Figure} from '../../components/base/Figure';
-import {List} from '../../components/base/List';
 import {Frame} from '../../components/base/Page';
 import {Cautions} from '../../components/check/ResultFigures';
 import {StatusBadge} from '../../components/check/StatusBadge';
@@ -14,9 +12,10 @@ import type {Calculation} from '../../services/calculation/calculation';
 import {describeNozzle} from '../../services/library/items';
 import {chosenNozzle} from '../../services/calculation/results';
 import {describeGrid} from '../../services/sampling';
-import {CalculationRow} from '../shared/CalculationRow';
+import {CalculationList} from '../shared/CalculationList';
+import {MissingRecord} from '../shared/MissingRecord';
 import {useServices} from '../shared/services';
-import {useRecords} from '../shared/useRecord';
+import {useStoredRecord} from '../shared/useStoredRecord';
 import {CommandNotice} from './CommandNotice';
 import {LinkNotice} from './LinkNotice';
 import {useDialogCommand} from './useDialogCommand';
@@ -57,25 +56,32 @@ function SendDialog({calculation, connection, onSent, onClose}: DialogProps): Re
   );
 }
 
+function PickedDialog({
+  id,
+  ...props
+}: Omit<DialogProps, 'calculation'> & {id: string}): ReactElement | null {
+  const reading = useStoredRecord(useServices().database.calculations, id);
+  if (reading.kind === 'loading') return null;
+  if (reading.kind === 'whole') return <SendDialog calculation={reading.record} {...props} />;
+  return (
+    <Dialog title="It cannot be sent" actions={[]} closeLabel="Close" onClose={props.onClose}>
+      <MissingRecord noun="calculation" reading={reading} />
+    </Dialog>
+  );
+}
+
 export function SendPlanScreen({navigation, route}: StackProps<'SendPlan'>): ReactElement {
-  const {fleet, database} = useServices();
-  const [picked, pick] = useState<Calculation>();
+  const {fleet} = useServices();
+  const [picked, pick] = useState<string>();
   return (
     <Frame>
-      <List
-        data={useRecords(database.calculations)}
-        renderItem={({item}) => <CalculationRow calculation={item} onPress={pick} />}
-        ListEmptyComponent={
-          <EmptyState
-            icon="calculate"
-            title="No calculations yet"
-            text="Save one under Calculate, then send it from here."
-          />
-        }
+      <CalculationList
+        whenEmpty="Save one under Calculate, then send it from here."
+        onPress={pick}
       />
       {picked && (
-        <SendDialog
-          calculation={picked}
+        <PickedDialog
+          id={picked}
           connection={fleet.connection(route.params.id)}
           onSent={() => navigation.isFocused() && navigation.goBack()}
           onClose={() => pick(undefined)}

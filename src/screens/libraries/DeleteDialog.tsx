@@ -1,14 +1,14 @@
 import {useState, type ComponentProps, type ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {Dialog} from '../../components/base/Dialog';
-import type {Calculation} from '../../services/calculation/calculation';
 import {
   awaitingDuplicate,
-  usesLibraryItem,
-  withInlineDuplicates,
-  withValuesKept,
+  duplicateInline,
+  keepValues,
+  usersOf,
 } from '../../services/calculation/inlineValues';
-import type {CollectionState} from '../../services/storage/collection';
+import type {CalculationSummary} from '../../services/calculation/summary';
+import type {IndexedState} from '../../services/storage/indexed/indexedCollection';
 import {counted, listedFirst} from '../../services/text/words';
 import {useServices} from '../shared/services';
 import {useAction} from '../shared/useAction';
@@ -19,33 +19,30 @@ type Props = {id: string; name: string; remove: () => Promise<void>; onClose: ()
 type Step = Pick<ComponentProps<typeof Dialog>, 'title' | 'text' | 'actions' | 'closeLabel'>;
 
 /** Who uses the item, or undefined while some calculations cannot be read. */
-function usersOf(
-  {items, locked, setAside}: CollectionState<Calculation>,
+function knownUsers(
+  {summaries, locked, setAside}: IndexedState<CalculationSummary>,
   id: string,
-): Calculation[] | undefined {
-  return locked || setAside.length > 0
-    ? undefined
-    : items.filter(each => usesLibraryItem(each, id));
+): CalculationSummary[] | undefined {
+  return locked || setAside.length > 0 ? undefined : usersOf(summaries, id);
 }
 
 /** A library item is deleted only when it is known that no calculation refers to it. */
 export function DeleteDialog({id, name, remove, onClose}: Props): ReactElement {
   const {calculations} = useServices().database;
   const state = useStore(calculations.state);
-  const users = usersOf(state, id);
-  const canDuplicate = awaitingDuplicate(state.items, id).length > 0;
+  const users = knownUsers(state, id);
+  const canDuplicate = awaitingDuplicate(state.summaries, id).length > 0;
   const [keeping, setKeeping] = useState(false);
   const {busy, failure, run} = useAction();
 
   const duplicate = (): void =>
-    run('Not duplicated.', () => calculations.update(items => withInlineDuplicates(items, id)));
-  const keep = (): void =>
-    run('Nothing was changed.', () => calculations.update(items => withValuesKept(items, id)));
+    run('Not all were duplicated.', () => duplicateInline(calculations, id));
+  const keep = (): void => run('Not all were changed.', () => keepValues(calculations, id));
   const removeIfUnused = (): void =>
     run('Not deleted.', async () => {
       // Another browser tab may have started to use the item.
       await calculations.load();
-      if (usersOf(calculations.state.getState(), id)?.length !== 0) return;
+      if (knownUsers(calculations.state.getState(), id)?.length !== 0) return;
       await remove();
       onClose();
     });

@@ -14,10 +14,10 @@ import {
   readPitot,
 } from '../../services/library/items';
 import {QUANTITIES} from '../../services/input/quantities';
-import {stamp} from '../../services/storage/stamps';
 import {textOf} from '../../services/input/typedNumber';
 import {useServices} from '../shared/services';
 import {ItemForm} from './ItemForm';
+import {useEditedItem} from './useEditedItem';
 
 const TYPES = [
   {value: 'S', label: 'Type S'},
@@ -26,12 +26,12 @@ const TYPES = [
 
 export function DuctScreen({route: {params}}: StackProps<'Duct'>): ReactElement {
   const {ducts} = useServices().database;
-  const old = ducts.find(params.id);
+  const {old, save} = useEditedItem(ducts, params.id);
   return (
     <ItemForm
       initial={{name: old?.name ?? '', section: sectionForm(old?.section ?? params.section)}}
       read={readDuct}
-      save={value => ducts.save({...value, ...stamp(old ?? params)})}
+      save={save}
     >
       {({form, problems, edit, bind}) => (
         <>
@@ -49,7 +49,7 @@ export function DuctScreen({route: {params}}: StackProps<'Duct'>): ReactElement 
 
 export function PitotScreen({route}: StackProps<'Pitot'>): ReactElement {
   const {pitots} = useServices().database;
-  const old = pitots.find(route.params.id);
+  const {old, save} = useEditedItem(pitots, route.params.id);
   const initial = {
     name: old?.name ?? '',
     type: old?.type ?? 'S',
@@ -57,11 +57,7 @@ export function PitotScreen({route}: StackProps<'Pitot'>): ReactElement {
     serial: old?.serial ?? '',
   };
   return (
-    <ItemForm
-      initial={initial}
-      read={readPitot}
-      save={value => pitots.save({...value, ...stamp(old ?? route.params)})}
-    >
+    <ItemForm initial={initial} read={readPitot} save={save}>
       {({form, edit, bind}) => (
         <>
           <Field {...bind('name')} label="Name" value={form.name} next="coefficientKp" />
@@ -84,17 +80,13 @@ export function PitotScreen({route}: StackProps<'Pitot'>): ReactElement {
 
 export function NozzleScreen({route}: StackProps<'Nozzle'>): ReactElement {
   const {nozzles} = useServices().database;
-  const old = nozzles.find(route.params.id);
+  const {old, save} = useEditedItem(nozzles, route.params.id);
   const initial = {
     nozzleMm: textOf(old?.diameterMm, QUANTITIES.nozzleMm),
     label: (old && ownLabelOf(old)) ?? '',
   };
   return (
-    <ItemForm
-      initial={initial}
-      read={readNozzle}
-      save={value => nozzles.save({...value, ...stamp(old ?? route.params)})}
-    >
+    <ItemForm initial={initial} read={readNozzle} save={save}>
       {({form, bind}) => (
         <>
           <NumberField {...bind('nozzleMm')} value={form.nozzleMm} next="label" />

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
+import {Dialog} from '../../components/base/Dialog';
 import {Page, usePageController} from '../../components/base/Page';
 import {Panel} from '../../components/base/Panel';
 import {SaveBar} from '../../components/form/SaveBar';
@@ -24,7 +25,7 @@ type Parts<Form> = {
 type Props<Form, Value> = {
   initial: Form;
   read: (form: Form) => FormResult<Value>;
-  save: (value: Value) => Promise<void>;
+  save: (value: Value) => Promise<{keptBoth: boolean}>;
   children: (parts: Parts<Form>) => ReactNode;
 };
 
@@ -39,6 +40,7 @@ export function ItemForm<Form, Value>({
   const page = usePageController();
   const [form, edit] = useState(initial);
   const [saved, setSaved] = useState(false);
+  const [keptBoth, setKeptBoth] = useState(false);
   const {busy, failure, run} = useAction();
   const {value, problems} = read(form);
   const guard = useLeaveGuard(!saved && JSON.stringify(form) !== JSON.stringify(initial));
@@ -51,7 +53,11 @@ export function ItemForm<Form, Value>({
     onChange: text => edit(old => ({...old, [field]: text})),
   });
   const onSave = (): void =>
-    run('Not saved.', async () => value && save(value).then(() => setSaved(true)));
+    run(
+      'Not saved.',
+      async () =>
+        value && save(value).then(result => (result.keptBoth ? setKeptBoth(true) : setSaved(true))),
+    );
   return (
     <Page
       controller={page}
@@ -59,13 +65,22 @@ export function ItemForm<Form, Value>({
         <SaveBar
           problem={[...problems.values()][0]}
           failure={failure}
-          busy={busy || saved}
+          busy={busy || saved || keptBoth}
           onSave={onSave}
           onShowProblem={field => page.focus(field)}
         />
       }
     >
       <Panel>{children({form, problems, edit, bind})}</Panel>
+      {keptBoth && !saved && (
+        <Dialog
+          title="Both versions are kept"
+          text="This item was changed after you opened it, and stays as it is. Yours has been added to the library beside it."
+          actions={[]}
+          closeLabel="OK"
+          onClose={() => setSaved(true)}
+        />
+      )}
       {guard}
     </Page>
   );

@@ -8,6 +8,7 @@ import {useServices} from '../shared/services';
 import {StorageNotice} from '../shared/StorageNotice';
 import {useRecords} from '../shared/useRecord';
 import {ReportRow} from './ReportRow';
+import {UnlistedFiles} from './UnlistedFiles';
 
 export function ReportsScreen({navigation}: TabProps): ReactElement {
   const {reports} = useServices().database;
@@ -23,7 +24,12 @@ export function ReportsScreen({navigation}: TabProps): ReactElement {
             onOpen={id => navigation.navigate('Report', {id})}
           />
         )}
-        ListHeaderComponent={<StorageNotice of={reports} />}
+        ListHeaderComponent={
+          <>
+            <StorageNotice of={reports} />
+            <UnlistedFiles />
+          </>
+        }
         ListEmptyComponent={
           <EmptyState
             icon="reports"

@@ -11,16 +11,14 @@ import {Text} from '../../components/base/Text';
 import {colours} from '../../components/theme';
 import {messageOf} from '../../services/text/words';
 import {useServices} from './services';
-import {useAction} from './useAction';
+import {useShareDraft} from './useShareDraft';
 
 /** Stands in for the whole app after a render error. The draft may be the cause, so it can be given up. */
 export function CrashScreen({error, resetErrorBoundary}: FallbackProps): ReactElement {
-  const {editorKeeper, device} = useServices();
-  const {failure, run} = useAction();
+  const {editorKeeper} = useServices();
+  const {failure, share} = useShareDraft();
   const [discarding, setDiscarding] = useState(false);
-  const draft = editorKeeper.open?.draft;
-  const share = (): void =>
-    run('Not shared.', () => device.sharing.shareText(JSON.stringify(draft, null, 2), 'draft.txt'));
+  const [draft] = useState(() => editorKeeper.open?.draft);
   const discard = (): void => void editorKeeper.forget().then(() => resetErrorBoundary());
   return (
     <SafeAreaView edges={['top']} style={styles.screen}>
@@ -42,7 +40,7 @@ export function CrashScreen({error, resetErrorBoundary}: FallbackProps): ReactEl
           <Panel title="If it happens again">
             <Text>Share the draft to keep what you typed, then discard it.</Text>
             <Failure text={failure} />
-            <Button icon="share" label="Share the draft" onPress={share} />
+            <Button icon="share" label="Share the draft" onPress={() => share(draft)} />
             <Button kind="danger" label="Discard the draft" onPress={() => setDiscarding(true)} />
           </Panel>
         )}

@@ -1,18 +1,16 @@
 import {useState, type ReactElement} from 'react';
-import {useStore} from 'zustand';
+import {useStore, type StoreApi} from 'zustand';
 import {Button, ButtonRow} from '../../components/base/Button';
 import {Dialog} from '../../components/base/Dialog';
 import {Failure, Notice} from '../../components/base/Notice';
-import type {Collection} from '../../services/storage/collection';
+import type {Recoverable, Trouble} from '../../services/storage/trouble';
 import {useServices} from './services';
 import {useAction} from './useAction';
 
+type Props<State> = {of: Recoverable & {state: StoreApi<State>}};
+
 /** Says what went wrong with a collection's stored text, and offers the ways out. */
-export function StorageNotice<T extends {id: string}>({
-  of,
-}: {
-  of: Collection<T>;
-}): ReactElement | null {
+export function StorageNotice<State extends Trouble>({of}: Props<State>): ReactElement | null {
   const {sharing} = useServices().device;
   const locked = useStore(of.state, state => state.locked);
   const damaged = useStore(of.state, state => state.setAside.length > 0);

@@ -1,6 +1,8 @@
 import type {Calculation} from './calculation';
 import {MOST_NAME_CHARACTERS} from '../input/form';
 import {stamp} from '../storage/stamps';
+import type {Calculations} from './store';
+import type {CalculationSummary} from './summary';
 
 const COPY_SUFFIX = /( \(copy(?: \d+)?\))+$/;
 
@@ -16,11 +18,14 @@ export function copyName(name: string, taken: ReadonlySet<string> = new Set()): 
   }
 }
 
-export function usesLibraryItem({duct, pitot, nozzle}: Calculation, libraryId: string): boolean {
-  return [duct, pitot, nozzle].some(copy => copy?.libraryId === libraryId);
+export function usersOf(
+  summaries: readonly CalculationSummary[],
+  libraryId: string,
+): CalculationSummary[] {
+  return summaries.filter(({libraryIds}) => libraryIds.includes(libraryId));
 }
 
-/** The same calculation, with its id, name and dates, that no longer refers to the library item. */
+/** The same calculation, with its id, name, dates, outcome and history, that no longer refers to the item. */
 function withValuesInline(calculation: Calculation, libraryId: string): Calculation {
   const unlinked = <T extends {libraryId?: string}>(copy: T | undefined): T | undefined =>
     copy?.libraryId === libraryId ? {...copy, libraryId: undefined} : copy;
@@ -28,46 +33,60 @@ function withValuesInline(calculation: Calculation, libraryId: string): Calculat
   return {...calculation, duct: unlinked(duct), pitot: unlinked(pitot), nozzle: unlinked(nozzle)};
 }
 
-export function withValuesKept(
-  calculations: readonly Calculation[],
-  libraryId: string,
-): Calculation[] {
-  return calculations.map(each =>
-    usesLibraryItem(each, libraryId) ? withValuesInline(each, libraryId) : each,
-  );
-}
-
-/** What a calculation and its duplicate have in common. */
-function contentOf(calculation: Calculation): string {
-  return JSON.stringify({...calculation, id: undefined, name: undefined, updatedAt: undefined});
-}
-
 /** The calculations that use the item and have no duplicate with its values inline yet. */
 export function awaitingDuplicate(
-  calculations: readonly Calculation[],
+  summaries: readonly CalculationSummary[],
   libraryId: string,
-): Calculation[] {
-  const present = new Set(calculations.map(contentOf));
-  return calculations.filter(each => {
-    if (!usesLibraryItem(each, libraryId)) return false;
-    const content = contentOf(withValuesInline(each, libraryId));
-    if (present.has(content)) return false;
-    present.add(content);
+): CalculationSummary[] {
+  const keyOnceInline = ({createdAt, contentChecksum, libraryIds}: CalculationSummary): string =>
+    [createdAt, contentChecksum, ...libraryIds.filter(id => id !== libraryId)].join();
+  const others = summaries.filter(({libraryIds}) => !libraryIds.includes(libraryId));
+  const present = new Set(others.map(keyOnceInline));
+  return usersOf(summaries, libraryId).filter(user => {
+    const key = keyOnceInline(user);
+    if (present.has(key)) return false;
+    present.add(key);
     return true;
   });
 }
 
-/** Adds the missing duplicates, readings and date included. Doing it again adds nothing. */
-export function withInlineDuplicates(
-  calculations: readonly Calculation[],
-  libraryId: string,
-): Calculation[] {
-  const names = new Set(calculations.map(each => each.name));
-  const duplicates = awaitingDuplicate(calculations, libraryId).map(original => {
+const CALCULATIONS_PER_WRITE = 200;
+
+/** The oldest first, a part at a time, so that thousands are never in memory together. */
+async function changeEach(
+  calculations: Calculations,
+  summaries: readonly CalculationSummary[],
+  change: (stored: Calculation) => Calculation,
+): Promise<void> {
+  const ids = summaries.map(({id}) => id).reverse();
+  while (ids.length > 0) {
+    const part = ids.splice(0, CALCULATIONS_PER_WRITE);
+    let isWhole = true;
+    await calculations.update(part, stored => {
+      isWhole = stored.size === part.length;
+      return [...stored.values()].map(change);
+    });
+    if (isWhole) continue;
+    // Reading takes the damaged ones off the list, and raises the notice about them.
+    await calculations.readMany(part);
+    throw new Error('Some calculations could not be opened.');
+  }
+}
+
+/** Removes every link to the item. After a failure, doing it again does the rest. */
+export function keepValues(calculations: Calculations, libraryId: string): Promise<void> {
+  return changeEach(calculations, usersOf(calculations.summaries, libraryId), stored =>
+    withValuesInline(stored, libraryId),
+  );
+}
+
+/** Adds the missing duplicates, readings and date included. Doing it again adds nothing twice. */
+export function duplicateInline(calculations: Calculations, libraryId: string): Promise<void> {
+  const {summaries} = calculations;
+  const names = new Set(summaries.map(({name}) => name));
+  return changeEach(calculations, awaitingDuplicate(summaries, libraryId), original => {
     const name = copyName(original.name, names);
     names.add(name);
-    const {createdAt} = original;
-    return {...withValuesInline(original, libraryId), ...stamp({createdAt}), name};
+    return {...withValuesInline(original, libraryId), id: stamp().id, name};
   });
-  return [...duplicates, ...calculations];
 }

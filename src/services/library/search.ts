@@ -23,6 +23,12 @@ function sorted<T extends LibraryItem>(items: readonly T[], nameOf: NameOf<T>): 
     .map(({item}) => item);
 }
 
+/** Tells whether text that is already folded holds every word of the query, in any order. */
+export function matcherOf(query: string): (foldedText: string) => boolean {
+  const words = folded(query).split(/\s+/);
+  return text => words.every(word => text.includes(word));
+}
+
 /** Sorts once, and gives a search of names and serial numbers that takes words in any order. */
 export function indexByName<T extends LibraryItem>(
   items: readonly T[],
@@ -33,8 +39,8 @@ export function indexByName<T extends LibraryItem>(
     key: folded(`${nameOf(item)} ${('serial' in item && item.serial) || ''}`),
   }));
   return query => {
-    const words = folded(query).split(/\s+/);
-    return entries.filter(({key}) => words.every(word => key.includes(word))).map(({item}) => item);
+    const matches = matcherOf(query);
+    return entries.filter(({key}) => matches(key)).map(({item}) => item);
   };
 }
 

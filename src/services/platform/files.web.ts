@@ -1,4 +1,4 @@
-import {createStore, del, get, set} from 'idb-keyval';
+import {createStore, del, get, keys, set} from 'idb-keyval';
 import type {Files} from './types';
 
 const store = createStore('isokinetic-reports', 'files');
@@ -6,6 +6,7 @@ const store = createStore('isokinetic-reports', 'files');
 export const files: Files = {
   // A download stays in memory, and a write is one transaction, so nothing partial is ever stored.
   tidy: async () => undefined,
+  list: () => keys<string>(store),
   async read(name) {
     const text = await get<string>(name, store);
     if (text === undefined) throw new Error('Its file is missing.');

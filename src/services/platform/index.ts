@@ -4,11 +4,13 @@ import {download} from './download';
 import {files} from './files';
 import {request} from './request';
 import {sharing} from './sharing';
+import {tabs} from './tabs';
 import type {Device} from './types';
 import {wifi} from './wifi';
 
 export const device: Device = {
   store: createAsyncStorage('isokinetic'),
+  tabs,
   sharing,
   files,
   download,

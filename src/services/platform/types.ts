@@ -1,6 +1,25 @@
 export type KeyValueStore = {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  /** One transaction: all are written, or none. */
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+};
+
+/** The other copies of the app that use the same store, which only a browser has. */
+export type Tabs = {
+  /** Runs the job while no other tab runs one. */
+  exclusively<T>(job: () => Promise<T>): Promise<T>;
+  /** Tells the other tabs which keys were written. */
+  announce(keys: string[]): void;
+  onAnnounced(then: (keys: string[]) => void): void;
+  /** Marks a name as in use until the tab closes or the function given back is called. */
+  claim(name: string): () => void;
+  /** The names in use in any tab. Empty where the browser cannot tell. */
+  claims(): Promise<string[]>;
+  released(name: string): Promise<void>;
 };
 
 export type SharedFile = {name: string; mimeType: string; text: string};
@@ -14,6 +33,7 @@ export type Sharing = {
 
 /** Text files that the app keeps, under names that it makes. */
 export type Files = {
+  list(): Promise<string[]>;
   read(name: string): Promise<string>;
   /** The file appears whole or not at all. The name must be new: iOS does not replace. */
   write(name: string, text: string): Promise<void>;
@@ -61,6 +81,7 @@ export type Wifi = {
 /** Everything that the app needs from the device. */
 export type Device = {
   store: KeyValueStore;
+  tabs: Tabs;
   sharing: Sharing;
   files: Files;
   download: Download;

@@ -30,17 +30,25 @@ const storedReportSchema = headingSchema.extend({
 });
 export type StoredReport = z.infer<typeof storedReportSchema>;
 
-const fileSchema = z.object({version: z.literal(FILE_VERSION), report: storedReportSchema});
+const fileSchema = z.object({
+  version: z.literal(FILE_VERSION),
+  report: storedReportSchema /** Only read to restore a file whose record is lost. */,
+  instrument: z.unknown().optional(),
+});
 
 export class DamagedFile extends Error {}
 
 /** Equal reports give equal text. Throws rather than make a file that could not be opened. */
-export function toFileText(report: StoredReport): string {
-  return JSON.stringify(fileSchema.parse({version: FILE_VERSION, report}));
+export function toFileText(report: StoredReport, instrument?: object): string {
+  return JSON.stringify(fileSchema.parse({version: FILE_VERSION, report, instrument}));
+}
+
+export function decodeFile(text: string): z.infer<typeof fileSchema> {
+  const file = fileSchema.safeParse(parseJson(text)).data;
+  if (!file) throw new DamagedFile('Its file is damaged, or from a newer version of the app.');
+  return file;
 }
 
 export function fromFileText(text: string): StoredReport {
-  const file = fileSchema.safeParse(parseJson(text)).data;
-  if (!file) throw new DamagedFile('Its file is damaged, or from a newer version of the app.');
-  return file.report;
+  return decodeFile(text).report;
 }

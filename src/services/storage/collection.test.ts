@@ -1,21 +1,20 @@
 import {z} from 'zod';
+import {memoryDevice} from '../testing/device';
+import {failing} from '../testing/storedData';
 import {Collection} from './collection';
-import {createQueue} from './queue';
+import {Storage} from './storage';
 
 const schema = z.object({id: z.string()});
 const stored = (...items) => JSON.stringify({version: 1, items});
 
 async function open(values, failAt = -1, format = {schema, migrations: []}) {
-  let calls = 0;
-  const step = async job => {
-    if (calls++ === failAt) throw new Error('disk');
-    return job();
-  };
-  const store = {
-    getItem: key => step(() => values[key] ?? null),
-    setItem: (key, text) => step(() => void (values[key] = text)),
-  };
-  const collection = new Collection(store, createQueue(), {key: 'k', label: 'things', ...format});
+  const {store, tabs} = memoryDevice({values});
+  failing(store, Object.keys(store), call => call === failAt);
+  const collection = new Collection(new Storage(store, tabs), {
+    key: 'k',
+    label: 'things',
+    ...format,
+  });
   await collection.load();
   return collection;
 }
@@ -83,4 +82,14 @@ describe('a collection at version 3', () => {
 
 test('the size limit counts UTF-8 bytes', async () => {
   await expect((await open({})).save({id: 'é'.repeat(950_000)})).rejects.toThrow('1.9 MB');
+});
+
+test('an edit of a record that has changed since it was seen keeps both', async () => {
+  const format = {schema: schema.extend({name: z.string()}), migrations: []};
+  const seen = {id: 'a', name: 'old'};
+  const values = {k: stored(seen)};
+  const [first, second] = [await open(values, -1, format), await open(values, -1, format)];
+  expect(await first.saveEdit({id: 'a', name: 'first'}, seen)).toEqual({keptBoth: false});
+  expect(await second.saveEdit({id: 'a', name: 'second'}, seen)).toEqual({keptBoth: true});
+  expect(second.items).toMatchObject([{name: 'second'}, {id: 'a', name: 'first'}]);
 });

@@ -1,36 +1,43 @@
 import {v4 as uuid} from 'uuid';
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import type {KeyValueStore} from '../platform/types';
-import {byteLength, messageOf} from '../text/words';
-import {decode, encode, MOST_BYTES, type Contents, type Format} from './envelope';
-import type {Queue} from './queue';
+import {decode, encode, type Contents, type Format} from './envelope';
+import type {Batch, Storage} from './storage';
+import {
+  isTooLarge,
+  MOST_BYTES,
+  newerError,
+  newSetAsideKey,
+  unreadableError,
+  type Recoverable,
+  type Trouble,
+} from './trouble';
 
-export type CollectionState<T> = Contents<T> & {
-  /** Set while the key must not be written: it could not be read, or a newer version wrote it. */
-  locked?: 'unreadable' | 'newer';
-};
+export type CollectionState<T> = Contents<T> & Trouble;
 
-type Definition<T> = Format<T> & {
-  key: string;
-  /** Plural, for messages. */
-  label: string;
-};
+type Definition<T> = Format<T> & {key: string; label: string};
+type Change<T> = (items: readonly T[]) => readonly T[];
 
 const EMPTY = {items: [], setAside: [], locked: undefined};
 
+function withItem<T extends {id: string}>(items: readonly T[], item: T): T[] {
+  return items.some(({id}) => id === item.id)
+    ? items.map(old => (old.id === item.id ? item : old))
+    : [item, ...items];
+}
+
 /** The records under one key. `state` only ever shows what has been read or written. */
-export class Collection<T extends {id: string}> {
+export class Collection<T extends {id: string}> implements Recoverable {
   readonly state: StoreApi<CollectionState<T>> = createStore<CollectionState<T>>(() => EMPTY);
   readonly label: string;
   /** The text that `state` stands for. */
   private text: string | null | undefined;
 
   constructor(
-    private readonly store: KeyValueStore,
-    private readonly queue: Queue,
+    private readonly storage: Storage,
     private readonly definition: Definition<T>,
   ) {
     this.label = definition.label;
+    storage.tabs.onAnnounced(keys => keys.includes(definition.key) && this.load());
   }
 
   get items(): readonly T[] {
@@ -41,26 +48,25 @@ export class Collection<T extends {id: string}> {
     return this.items.find(item => item.id === id);
   }
 
-  /** Never rejects: a failure shows in `state`. */
   load(): Promise<void> {
-    return this.queue(() => this.read()).catch(() => this.lock('unreadable'));
+    return this.storage.inTurn(() => this.read()).catch(() => this.lock('unreadable'));
   }
 
   /** Adds the record at the front, or replaces the one with its id. */
   save(item: T): Promise<void> {
-    return this.update(items =>
-      items.some(({id}) => id === item.id)
-        ? items.map(old => (old.id === item.id ? item : old))
-        : [item, ...items],
-    );
+    return this.update(items => withItem(items, item));
   }
 
-  /** Changes one record as it is stored now. Rejects if it has been deleted. */
-  replace(id: string, change: (stored: T) => T): Promise<void> {
-    return this.update(items => {
-      if (!items.some(item => item.id === id)) throw new Error('It has been deleted.');
-      return items.map(item => (item.id === id ? change(item) : item));
+  /** Saves an edit of `seen`. If the stored record has changed since, the edit gets an id of its own. */
+  async saveEdit(item: T, seen: T | undefined): Promise<{keptBoth: boolean}> {
+    const textOf = (record: T): string => JSON.stringify(this.definition.schema.parse(record));
+    let keptBoth = false;
+    await this.update(items => {
+      const stored = items.find(({id}) => id === item.id);
+      keptBoth = stored !== undefined && (!seen || textOf(stored) !== textOf(seen));
+      return withItem(items, keptBoth ? {...item, id: uuid()} : item);
     });
+    return {keptBoth};
   }
 
   remove(...ids: string[]): Promise<void> {
@@ -68,56 +74,55 @@ export class Collection<T extends {id: string}> {
   }
 
   /** Rejects, with nothing changed, unless the new records were written. */
-  update(change: (items: readonly T[]) => readonly T[]): Promise<void> {
-    return this.change(({items, setAside}) => {
-      const known = new Set(items);
-      const checked = change(items).map(item =>
-        known.has(item) ? item : this.definition.schema.parse(item),
-      );
-      return {items: checked, setAside};
-    });
+  update(change: Change<T>): Promise<void> {
+    return this.storage.transact(batch => this.updateIn(batch, change));
   }
 
-  /** Ends the notice about damaged text. The text itself stays where it was put. */
+  /** The same, as part of a batch that also changes other collections. */
+  async updateIn(batch: Batch, change: Change<T>): Promise<void> {
+    const {items, setAside} = await this.readForWriting();
+    const known = new Set(items);
+    const checked = change(items).map(item =>
+      known.has(item) ? item : this.definition.schema.parse(item),
+    );
+    this.addTo(batch, {items: checked, setAside});
+  }
+
   dismissSetAside(): Promise<void> {
-    return this.change(({items}) => ({items, setAside: []}));
+    return this.storage.transact(async batch =>
+      this.addTo(batch, {...(await this.readForWriting()), setAside: []}),
+    );
   }
 
   async setAsideText(): Promise<string> {
-    const texts = await Promise.all(
-      this.state.getState().setAside.map(key => this.store.getItem(key)),
-    );
-    return texts.join('\n\n');
+    return [...(await this.storage.read(this.state.getState().setAside)).values()].join('\n\n');
   }
 
-  /** Writes over a locked key, after setting aside its text if that can be read. */
   startAfresh(): Promise<void> {
-    return this.queue(async () => {
-      const text = await this.store.getItem(this.definition.key).catch(() => null);
-      await this.write({items: [], setAside: text === null ? [] : [await this.putAside(text)]});
+    return this.storage.transact(async batch => {
+      const text = await this.storage.store.getItem(this.definition.key).catch(() => null);
+      this.addTo(batch, {items: [], setAside: text === null ? [] : [await this.putAside(text)]});
     });
   }
 
-  private change(next: (contents: Contents<T>) => Contents<T>): Promise<void> {
-    return this.queue(async () => {
-      // Another browser tab may have written since the last read.
-      await this.read().catch(error => {
-        throw new Error(`The saved ${this.label} could not be read (${messageOf(error)}).`);
-      });
-      const state = this.state.getState();
-      if (state.locked)
-        throw new Error(`The saved ${this.label} are from a newer version of the app.`);
-      await this.write(next(state));
+  /** Another browser tab may have written since the last read. */
+  private async readForWriting(): Promise<Contents<T>> {
+    await this.read().catch(error => {
+      throw unreadableError(this.label, error);
     });
+    const state = this.state.getState();
+    if (state.locked) throw newerError(this.label);
+    return state;
   }
 
-  private lock(locked: CollectionState<T>['locked']): void {
+  private lock(locked: Trouble['locked']): void {
     this.text = undefined;
     this.state.setState({...EMPTY, locked});
   }
 
   private async read(): Promise<void> {
-    const text = await this.store.getItem(this.definition.key);
+    const {key, migrations} = this.definition;
+    const text = await this.storage.store.getItem(key);
     if (text === this.text) return;
     const decoded = decode(text, this.definition);
     if (decoded.kind === 'newer') return this.lock('newer');
@@ -127,26 +132,29 @@ export class Collection<T extends {id: string}> {
       items: decoded.items,
       setAside: [...decoded.setAside, await this.putAside(text ?? '')],
     };
+    const mended = encode(rescued, migrations);
     // The damaged text is safe by now, so the good records can be used even if this write fails.
-    await this.write(rescued).catch(() => this.show(text, rescued));
+    await this.storage.write([[key, mended]]).then(
+      () => this.show(mended, rescued),
+      () => this.show(text, rescued),
+    );
   }
 
   private async putAside(text: string): Promise<string> {
-    const key = `${this.definition.key}.set-aside.${uuid()}`;
-    await this.store.setItem(key, text);
+    const key = newSetAsideKey(this.definition.key);
+    await this.storage.write([[key, text]]);
     return key;
   }
 
-  private async write(contents: Contents<T>): Promise<void> {
-    const text = encode(contents, this.definition.migrations);
-    // A UTF-16 unit is at most three bytes, which spares small writes the count.
-    if (text.length * 3 > MOST_BYTES && byteLength(text) > MOST_BYTES) {
+  private addTo(batch: Batch, contents: Contents<T>): void {
+    const {key, migrations} = this.definition;
+    const text = encode(contents, migrations);
+    if (isTooLarge(text)) {
       throw new Error(
         `The saved ${this.label} have reached the limit of ${MOST_BYTES / 1e6} MB. Share and delete some old ones.`,
       );
     }
-    await this.store.setItem(this.definition.key, text);
-    this.show(text, contents);
+    batch.add(key, [[key, text]], () => this.show(text, contents));
   }
 
   private show(text: string | null, {items, setAside}: Contents<T>): void {

@@ -1,18 +1,13 @@
 import {z} from 'zod';
 import {parseJson} from '../text/json';
 import {migrate, versionAfter, type Migration} from './migrations/migration';
-
-/** Android stores a value over about 2 MB and then cannot read it back. */
-export const MOST_BYTES = 1_900_000;
+import {wholeRecordsIn} from './rescue';
+import type {Trouble} from './trouble';
 
 /** How one kind of record is stored: today's schema, and the steps that lead to it. */
 export type Format<T> = {schema: z.ZodType<T>; migrations: readonly Migration[]};
 
-export type Contents<T> = {
-  items: readonly T[];
-  /** Keys that hold damaged text which the user has not yet dismissed. */
-  setAside: readonly string[];
-};
+export type Contents<T> = {items: readonly T[]} & Pick<Trouble, 'setAside'>;
 
 export type Decoded<T> =
   | {kind: 'newer'}
@@ -20,30 +15,40 @@ export type Decoded<T> =
   /** `items` are the records that could still be read. */
   | ({kind: 'damaged'} & Contents<T>);
 
-const versionSchema = z.object({version: z.int().min(1)});
+export const versionSchema = z.object({version: z.int().min(1)});
 const envelopeSchema = versionSchema.extend({
   items: z.array(z.unknown()),
   setAside: z.array(z.string()).catch([]),
 });
 
+export function isNewer(json: unknown, migrations: readonly Migration[]): boolean {
+  return (versionSchema.safeParse(json).data?.version ?? 0) > versionAfter(migrations);
+}
+
+/** A stored record of `version` as today's type. Undefined if it is damaged. */
+export function recordFrom<T>(stored: unknown, version: number, format: Format<T>): T | undefined {
+  return format.schema.safeParse(migrate(stored, version, format.migrations)).data;
+}
+
+function rescuedEnvelope(text: string): z.infer<typeof envelopeSchema> {
+  const version = Number(/^\{?\s*"version":\s*([1-9]\d*)/.exec(text)?.[1] ?? 1);
+  return {version, items: wholeRecordsIn(text), setAside: []};
+}
+
 /** Older records are migrated as they are read. The stored text changes only at the next write. */
-export function decode<T extends {id: string}>(
-  text: string | null,
-  {schema, migrations}: Format<T>,
-): Decoded<T> {
+export function decode<T extends {id: string}>(text: string | null, format: Format<T>): Decoded<T> {
   if (text === null) return {kind: 'whole', items: [], setAside: []};
   const json = parseJson(text);
-  if ((versionSchema.safeParse(json).data?.version ?? 0) > versionAfter(migrations))
-    return {kind: 'newer'};
-  const envelope = envelopeSchema.safeParse(json).data;
-  if (!envelope) return {kind: 'damaged', items: [], setAside: []};
+  if (isNewer(json, format.migrations)) return {kind: 'newer'};
+  const intact = envelopeSchema.safeParse(json).data;
+  const envelope = intact ?? rescuedEnvelope(text);
 
   const byId = new Map<string, T>();
-  for (const stored of envelope.items) {
-    const item = schema.safeParse(migrate(stored, envelope.version, migrations)).data;
+  for (const stored of isNewer(envelope, format.migrations) ? [] : envelope.items) {
+    const item = recordFrom(stored, envelope.version, format);
     if (item && !byId.has(item.id)) byId.set(item.id, item);
   }
-  const kind = byId.size === envelope.items.length ? 'whole' : 'damaged';
+  const kind = byId.size === intact?.items.length ? 'whole' : 'damaged';
   return {kind, items: [...byId.values()], setAside: envelope.setAside};
 }
 

@@ -1,14 +1,45 @@
+import {tabs} from '../platform/tabs';
+import {createQueue} from '../storage/queue';
+import {memoryStore} from './memoryStore';
+
+/** One browser's store. Each call of `openTab` gives a device on it, with a `close`. */
+export function memoryBrowser(values = {}) {
+  const exclusively = createQueue();
+  const open = new Set();
+  const claims = new Map();
+  function openTab() {
+    const tab = {listeners: [], releases: []};
+    open.add(tab);
+    const own = {
+      exclusively,
+      announce: keys =>
+        open.forEach(other => other !== tab && other.listeners.forEach(listener => listener(keys))),
+      onAnnounced: listener => tab.listeners.push(listener),
+      claim(name) {
+        let release;
+        claims.set(name, new Promise(resolve => (release = () => resolve(claims.delete(name)))));
+        tab.releases.push(release);
+        return release;
+      },
+      claims: async () => [...claims.keys()],
+      released: async name => claims.get(name),
+    };
+    const close = () => [open.delete(tab), tab.releases.forEach(release => release())];
+    return memoryDevice({values, tabs: own, close});
+  }
+  return {values, openTab};
+}
+
 /** A device in memory. Its `values` and `texts` can be handed to another, as across a restart. */
 export function memoryDevice({values = {}, texts = {}, ...more} = {}) {
   const listeners = [];
   return {
     values,
     texts,
-    store: {
-      getItem: async key => values[key] ?? null,
-      setItem: async (key, text) => void (values[key] = text),
-    },
+    store: memoryStore(values),
+    tabs,
     files: {
+      list: async () => Object.keys(texts),
       tidy: async () => undefined,
       read: async name => texts[name] ?? Promise.reject(new Error('Its file is missing.')),
       write: async (name, text) => void (texts[name] = text),

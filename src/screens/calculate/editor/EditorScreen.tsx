@@ -15,20 +15,19 @@ import {SaveQuestions} from './SaveQuestions';
 import {SectionStep} from './SectionStep';
 import {TraverseStep} from './TraverseStep';
 import {useDraft} from './useDraft';
+import {SaveNotices} from '../SaveNotices';
 import {useSave} from '../useSave';
-
-const NOT_STORED = 'This form could not be stored, so it would not survive a restart.';
 
 export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>): ReactElement {
   const {opened} = params;
-  const {changed, isNotStored, ...editing} = useDraft(opened, params.resumed);
+  const {changed, ...editing} = useDraft(opened, params.resumed);
   const {draft, state, dispatch} = editing;
   const {assessment, problems} = state;
   const statusHeight = useStatusHeight(2);
   const page = usePageController();
   const {savedId, ...saving} = useSave(opened);
   const [asking, setAsking] = useState(false);
-  const guard = useLeaveGuard(changed && !savedId);
+  const guard = useLeaveGuard(changed && !savedId, {offersDraft: true});
 
   useEffect(() => {
     if (savedId) navigation.popTo('Result', {id: savedId});
@@ -55,17 +54,19 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
 
   const [problem] = problems.values();
   const footer = (
-    <SaveBar
-      problem={problem}
-      failure={saving.failure ?? (isNotStored ? NOT_STORED : undefined)}
-      busy={saving.busy}
-      minHeight={statusHeight}
-      onSave={() => (openQuestion(state) ? setAsking(true) : save([]))}
-      onShowProblem={showField}
-      onPress={showCheck}
-    >
-      {assessment && <StatusBadge verdict={assessment.verdict} lines={problem ? 1 : 2} />}
-    </SaveBar>
+    <>
+      <SaveNotices {...saving} />
+      <SaveBar
+        problem={problem}
+        busy={saving.busy}
+        minHeight={statusHeight}
+        onSave={() => (openQuestion(state) ? setAsking(true) : save([]))}
+        onShowProblem={showField}
+        onPress={showCheck}
+      >
+        {assessment && <StatusBadge verdict={assessment.verdict} lines={problem ? 1 : 2} />}
+      </SaveBar>
+    </>
   );
   return (
     <Page

@@ -11,14 +11,11 @@ export type Dispatch = (edit: Edit) => void;
 export type DraftProps = {draft: Draft; state: DraftState; dispatch: Dispatch};
 
 /** The editor's draft and what it means. */
-export function useDraft(
-  opened: Draft,
-  resumed = opened,
-): DraftProps & {changed: boolean; isNotStored: boolean} {
+export function useDraft(opened: Draft, resumed = opened): DraftProps & {changed: boolean} {
   const {database} = useServices();
   const nozzles = useRecords(database.nozzles);
   const [draft, dispatch] = useReducer(reduceDraft, resumed);
-  const {isNotStored} = useKeptDraft(draft, opened);
+  useKeptDraft(draft, opened);
   const state = readDraft(draft, nozzles);
-  return {draft, state, dispatch, isNotStored, changed: hasChanges(draft, opened, state)};
+  return {draft, state, dispatch, changed: hasChanges(draft, opened, state)};
 }

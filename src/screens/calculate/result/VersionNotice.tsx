@@ -19,7 +19,9 @@ export function VersionNotice({calculation}: {calculation: Calculation}): ReactE
   if (differences.length === 0) return null;
   const recalculate = (): void => {
     const signature = {at: new Date().toISOString(), operator: preferences.items[0]?.operator};
-    run('Not changed.', () => calculations.save(recordOf(calculation, signature, calculation)));
+    run('Not changed.', () =>
+      calculations.replace(calculation.id, stored => recordOf(stored, signature, stored)),
+    );
   };
   return (
     <Notice

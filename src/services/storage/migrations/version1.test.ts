@@ -1,12 +1,14 @@
 import {assess} from '../../calculation/assessment';
 import {readDraft} from '../../editor/readDraft';
 import {memoryDevice} from '../../testing/device';
+import {allRecords} from '../../testing/storedData';
 import {openDatabase} from '../../database';
 import fixture from '../testing/format-1.json';
 
 async function open(key, item) {
   const values = {[key]: JSON.stringify({version: 1, items: [item]})};
-  return (await openDatabase(memoryDevice({values}).store))[key].items[0];
+  const collection = (await openDatabase(memoryDevice({values})))[key];
+  return (collection.items ?? (await allRecords(collection)))[0];
 }
 
 const [editor] = fixture.values.editor.items;

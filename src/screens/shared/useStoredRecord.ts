@@ -1,0 +1,33 @@
+import {useEffect, useState} from 'react';
+import type {IndexedCollection} from '../../services/storage/indexed/indexedCollection';
+import type {Identified, Stored} from '../../services/storage/indexed/layout';
+import {messageOf} from '../../services/text/words';
+
+export type Reading<T> =
+  Stored<T> | {kind: 'loading'} | {kind: 'unreadable'; failure: string; retry: () => void};
+
+const LOADING = {kind: 'loading'} as const;
+
+/** Reads one record, and again whenever it is written in any tab. */
+export function useStoredRecord<T extends Identified, Summary extends Identified>(
+  collection: IndexedCollection<T, Summary>,
+  id: string,
+): Reading<T> {
+  const [last, setLast] = useState<{id: string; reading: Reading<T>}>();
+  useEffect(() => {
+    let isShown = true;
+    const show = (reading: Reading<T>): void => void (isShown && setLast({id, reading}));
+    function read(): void {
+      collection
+        .read(id)
+        .then(show, error => show({kind: 'unreadable', failure: messageOf(error), retry: read}));
+    }
+    read();
+    const stopWatching = collection.watch(id, read);
+    return () => {
+      isShown = false;
+      stopWatching();
+    };
+  }, [collection, id]);
+  return last?.id === id ? last.reading : LOADING;
+}

@@ -1,0 +1,36 @@
+import type {IndexedCollection} from '../storage/indexed/indexedCollection';
+import {stamp} from '../storage/stamps';
+import {recordOf, type Calculation, type Signature} from './calculation';
+import {copyName} from './inlineValues';
+import type {Inputs} from './inputs';
+import {revisionOf, type CalculationSummary} from './summary';
+
+export type Calculations = IndexedCollection<Calculation, CalculationSummary>;
+
+/** `besideName` names the version that the user had not seen, if this one was saved beside it. */
+export type Saved = {id: string; name: string; besideName?: string};
+
+/**
+ * Saves an edit of the revision `seen`, which is null for a new calculation and undefined where it
+ * is not known. Any other stored revision stays, and the edit becomes a calculation of its own.
+ */
+export async function saveCalculation(
+  calculations: Calculations,
+  inputs: Inputs,
+  signature: Signature,
+  seen: string | null | undefined,
+): Promise<Saved> {
+  let saved: Saved = {id: inputs.id, name: inputs.name};
+  await calculations.update([inputs.id], records => {
+    const stored = records.get(inputs.id);
+    const edited = recordOf(inputs, signature, stored);
+    if (!stored || seen === undefined) return [edited];
+    if ([seen, revisionOf(edited)].includes(revisionOf(stored))) return [edited];
+
+    const taken = new Set(calculations.summaries.map(({name}) => name));
+    const name = inputs.name === stored.name ? copyName(inputs.name, taken) : inputs.name;
+    saved = {id: stamp().id, name, besideName: stored.name};
+    return [recordOf({...inputs, id: saved.id, name}, signature)];
+  });
+  return saved;
+}

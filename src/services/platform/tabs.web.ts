@@ -1,0 +1,49 @@
+import {createStore} from 'idb-keyval';
+import type {Tabs} from './types';
+
+const NAME = 'isokinetic-storage';
+const channel = new BroadcastChannel(NAME);
+
+/** Browsers give Web Locks only to HTTPS and localhost. */
+const locks: LockManager | undefined = navigator.locks;
+
+const withLockStore = createStore('isokinetic-lock', 'lock');
+
+/** IndexedDB runs one writing transaction at a time across tabs, and keeps it open while it has requests. */
+function insideTransaction<T>(job: () => Promise<T>): Promise<T> {
+  return withLockStore(
+    'readwrite',
+    store =>
+      new Promise<T>((resolve, reject) => {
+        let isRunning = true;
+        const keepOpen = (): void => {
+          if (isRunning) store.count().onsuccess = keepOpen;
+        };
+        const turn = store.count();
+        turn.onerror = () => reject(turn.error);
+        turn.onsuccess = () => {
+          keepOpen();
+          job()
+            .then(resolve, reject)
+            .finally(() => (isRunning = false));
+        };
+      }),
+  );
+}
+
+export const tabs: Tabs = {
+  exclusively: async job => (locks ? locks.request(NAME, job) : insideTransaction(job)),
+  announce: keys => channel.postMessage(keys),
+  onAnnounced: then => channel.addEventListener('message', ({data}) => then(data)),
+  claim(name) {
+    let release = (): void => undefined;
+    const released = new Promise<void>(resolve => (release = resolve));
+    locks?.request(name, () => released);
+    return release;
+  },
+  async claims() {
+    const held = (await locks?.query())?.held ?? [];
+    return held.flatMap(({name, mode}) => (name && mode === 'exclusive' ? name : []));
+  },
+  released: async name => locks?.request(name, {mode: 'shared'}, () => undefined),
+};

@@ -1,0 +1,94 @@
+import type {KeyValueStore, Tabs} from '../platform/types';
+import {messageOf} from '../text/words';
+import {createQueue} from './queue';
+
+/** SQLite on Android 10 and older takes at most 999 keys in one call. */
+export const KEYS_PER_CALL = 500;
+
+/** A batch cannot remove a key, so it writes this, and the key is removed afterwards. */
+export const DELETED = '{"deleted":true}';
+
+export class StorageFull extends Error {
+  constructor() {
+    super('The storage is full. Free some space, or share and delete old calculations or reports.');
+  }
+}
+
+/** async-storage passes on only an error's message. Chromium's for a full quota is empty. */
+const FULL_MESSAGE = /^$|quota|disk is full|SQLITE_FULL|no space/i;
+
+export function chunksOf<T>(items: readonly T[], size = KEYS_PER_CALL): T[][] {
+  return Array.from({length: Math.ceil(items.length / size)}, (_, number) =>
+    items.slice(number * size, (number + 1) * size),
+  );
+}
+
+/** Changes to one or more collections that are written together or not at all. */
+export class Batch {
+  readonly texts = new Map<string, string>();
+  /** By collection: what shows its change, once that is written. */
+  readonly effects = new Map<string, () => void>();
+
+  add(collection: string, texts: Iterable<[string, string]>, effect: () => void): void {
+    // A second change would be worked out from the stored state, and so undo the first.
+    if (this.effects.has(collection)) throw new Error(`One batch changed ${collection} twice.`);
+    this.effects.set(collection, effect);
+    for (const [key, text] of texts) this.texts.set(key, text);
+  }
+}
+
+/** The key-value store, shared in turns between collections and between browser tabs. */
+export class Storage {
+  private readonly queue = createQueue();
+
+  constructor(
+    readonly store: KeyValueStore,
+    readonly tabs: Tabs,
+  ) {}
+
+  /** Nothing else reads or writes during the job, which therefore must not ask for a turn itself. */
+  inTurn<R>(job: () => Promise<R>): Promise<R> {
+    return this.queue(() => this.tabs.exclusively(job));
+  }
+
+  /** Rejects, with nothing changed, unless all that the job added to the batch was written. */
+  transact<R>(job: (batch: Batch) => Promise<R>): Promise<R> {
+    return this.inTurn(async () => {
+      const batch = new Batch();
+      const result = await job(batch);
+      await this.write([...batch.texts]);
+      batch.effects.forEach(effect => effect());
+      return result;
+    });
+  }
+
+  /** Keys that hold nothing are left out. */
+  async read(keys: readonly string[]): Promise<Map<string, string>> {
+    const texts = new Map<string, string>();
+    for (const chunk of chunksOf(keys))
+      for (const [key, text] of Object.entries(await this.store.getMany(chunk)))
+        if (text !== null && text !== DELETED) texts.set(key, text);
+    return texts;
+  }
+
+  /** All or nothing. Only for use during a turn. */
+  async write(entries: readonly [string, string][]): Promise<void> {
+    const [first, second] = entries;
+    if (!first) return;
+    try {
+      await (second
+        ? this.store.setMany(Object.fromEntries(entries))
+        : this.store.setItem(...first));
+    } catch (error) {
+      throw FULL_MESSAGE.test(messageOf(error)) ? new StorageFull() : error;
+    }
+    this.tabs.announce(entries.map(([key]) => key));
+    const deleted = entries.flatMap(([key, text]) => (text === DELETED ? key : []));
+    // A key that stays reads as absent all the same.
+    await this.remove(deleted).catch(() => undefined);
+  }
+
+  async remove(keys: readonly string[]): Promise<void> {
+    for (const chunk of chunksOf(keys)) await this.store.removeMany(chunk);
+  }
+}
