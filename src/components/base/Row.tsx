@@ -29,7 +29,7 @@ export function Row({title, detail, onPress, trailing, below, children}: Props):
     </>
   );
   return (
-    <View style={styles.entry}>
+    <View testID="list-row" style={styles.entry}>
       <View style={styles.row}>
         {onPress ? (
           <Tappable

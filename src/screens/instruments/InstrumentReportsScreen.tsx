@@ -43,11 +43,13 @@ export function InstrumentReportsScreen({
     finishedRuns,
   );
   const [speed, setSpeed] = useState<(typeof SPEEDS)[number]['value']>('normal');
-  const entries =
-    instrument &&
-    entriesOf(instrument, listing.value?.filter(entry => entry !== null) ?? [], reports);
   if (!instrument) return null;
 
+  const entries = entriesOf(
+    instrument,
+    listing.value?.filter(entry => entry !== null) ?? [],
+    reports,
+  );
   const unreadable = listing.value?.filter(entry => entry === null).length ?? 0;
   const header = (
     <Panel>

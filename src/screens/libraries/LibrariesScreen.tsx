@@ -87,9 +87,8 @@ function Library<T extends LibraryItem>({
     >
       <List
         data={found}
-        // By place, so that a search rewrites the rows on screen and does not build new ones.
-        keyExtractor={(_, place) => String(place)}
         renderItem={row}
+        reusesRows
         ListEmptyComponent={empty}
         ListHeaderComponent={
           <Panel>

@@ -40,12 +40,10 @@ function Sheet(props: {instrument: Identity; content: StoredReport}): ReactEleme
     <List
       // The column names are the first row, so that they can stay in view.
       data={[null, ...content.points]}
-      stickyHeaderIndices={hasLargeText ? undefined : [1]}
+      stickyHeaderIndices={hasLargeText ? undefined : [0]}
       renderItem={row}
-      initialNumToRender={12}
-      // Rows are short and cheap, so a flick passes many.
-      maxToRenderPerBatch={60}
-      windowSize={9}
+      keyExtractor={(_, position) => String(position)}
+      reusesRows
       ListHeaderComponent={<ReportHeader {...props} />}
     />
   );

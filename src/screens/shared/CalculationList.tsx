@@ -34,6 +34,7 @@ export function CalculationList({whenEmpty, onPress, children}: Props): ReactEle
     <List
       data={found}
       renderItem={row}
+      reusesRows
       ListHeaderComponent={
         <>
           {children}
