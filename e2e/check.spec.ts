@@ -92,7 +92,7 @@ test('a calculation is edited, duplicated and deleted', async ({page}, info) => 
   await button(page, 'Edit').click();
   await field(page, 'Port length').fill('100');
   await button(page, 'Save').click();
-  await expect(page.getByTestId('table-row').first()).toHaveText('1180180');
+  await expect(page.getByTestId('table-row').first()).toHaveText('11A80180');
   await button(page, 'Duplicate').click();
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', {name: /\(copy\)/})).toBeVisible();

@@ -6,7 +6,7 @@ test('acceptance 7: a tapped point shows the depth in the table', async ({page},
   await button(page, 'Correct automatically').click();
   await button(page, 'Accept').click();
   await button(page, 'Save').click();
-  await expect(page.getByTestId('table-row').nth(2)).toHaveText('31900');
+  await expect(page.getByTestId('table-row').nth(2)).toHaveText('31A900');
   await button(page, 'View positions').click();
   const numbers = page.getByTestId('probe-diagram').locator('text');
   await expect(numbers).toHaveCount(8);

@@ -5,10 +5,17 @@ import {Text} from './Text';
 
 const LEAST_WIDTH = 140;
 
-type Props = {label: string; value: string; tone?: Tone; large?: boolean; testID?: string};
+type Props = {
+  label: string;
+  value: string;
+  tone?: Tone;
+  large?: boolean;
+  /** Under the value. */ note?: string;
+  testID?: string;
+};
 
 /** A value under its label. */
-export function Figure({label, value, tone, large, testID}: Props): ReactElement {
+export function Figure({label, value, tone, large, note, testID}: Props): ReactElement {
   const minWidth = LEAST_WIDTH * useTextScale();
   return (
     <View accessible style={[styles.figure, {minWidth}]}>
@@ -18,6 +25,7 @@ export function Figure({label, value, tone, large, testID}: Props): ReactElement
       <Text face={large ? 'display' : 'figure'} tone={tone} testID={testID}>
         {value}
       </Text>
+      {note ? <Text face="cell">{note}</Text> : null}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {
   cautionsOf,
   describeFigure,
+  describeRange,
   figuresOf,
   type Figure as Result,
 } from '../../services/calculation/figures';
@@ -20,6 +21,7 @@ export function Figures({figures}: {figures: readonly Result[]}): ReactElement[]
       key={each.id}
       label={each.label}
       value={describeFigure(each)}
+      note={describeRange(each)}
       large={each.id === 'flowToSetLmin'}
     />
   ));

@@ -1,11 +1,17 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {probeMarkMm, type ProbePoint, type Section} from '../../services/sampling';
+import {
+  accessTo,
+  portLetter,
+  type Plan,
+  type ProbePoint,
+  type Section,
+} from '../../services/sampling';
 import {figure, mm} from '../../services/text/numbers';
 import {Text} from '../base/Text';
 import {space} from '../theme';
 
-type Props = {section: Section; point: ProbePoint; number: number; count: number};
+type Props = {section: Section; plan: Plan; point: ProbePoint; number: number};
 type BigLengthProps = {name: string; valueMm: number; testID: string};
 
 function BigLength({name, valueMm, testID}: BigLengthProps): ReactElement {
@@ -19,12 +25,12 @@ function BigLength({name, valueMm, testID}: BigLengthProps): ReactElement {
 }
 
 /** Where the probe goes for one point. The figure to act on is the biggest. */
-export function PointReadout({section, point, number, count}: Props): ReactElement {
-  const {line, depthMm, offsetMm} = point;
-  const markMm = probeMarkMm(section, point);
+export function PointReadout({section, plan, point, number}: Props): ReactElement {
+  const {line, offsetMm} = point;
+  const {port, depthMm, markMm} = accessTo(section, plan, point);
   return (
     <View accessible aria-live="polite">
-      <Text face="strong">{`Point ${number} of ${count} · line ${line}`}</Text>
+      <Text face="strong">{`Point ${number} of ${plan.points.length} · line ${line} · port ${portLetter(port)}`}</Text>
       {markMm === undefined ? (
         <BigLength name="Depth" valueMm={depthMm} testID="depth" />
       ) : (

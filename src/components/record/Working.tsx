@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
-import type {Step} from '../../services/calculation/working';
+import type {Step} from '../../services/calculation/steps';
 import {Button} from '../base/Button';
 import {Heading, Text} from '../base/Text';
 

@@ -49,7 +49,7 @@ function Positions({calculation}: {calculation: Calculation}): ReactElement | nu
     <Page footer={footer}>
       <Panel>
         <View style={styles.point}>
-          <PointReadout section={section} point={point} number={selected + 1} count={count} />
+          <PointReadout section={section} plan={plan} point={point} number={selected + 1} />
           <ProbeDiagram size={section} plan={plan} selected={selected} onSelect={select} />
           {/* Under the diagram, so that a warning never moves it from under the finger. */}
           <PointWarnings size={section} plan={plan} point={point} />
@@ -60,7 +60,7 @@ function Positions({calculation}: {calculation: Calculation}): ReactElement | nu
       </Panel>
       <Panel title={`${describeSize(section)}, ${describeGrid(section.shape, plan)}`}>
         <Text face="small" tone="muted">
-          {positionsKey(section)}
+          {positionsKey(section, calculation.outcome.results)}
         </Text>
       </Panel>
     </Page>

@@ -4,18 +4,28 @@ import {
   listChanges,
   verdictOn,
   type Correction,
+  type TraverseReadings,
   type Verdict,
 } from '../en15259';
 import {layOut, type Plan, type Section} from '../sampling';
 import {noonOn} from '../text/dates';
+import {pointTemperatures} from './gas';
 import type {Inputs} from './inputs';
-import {isSuperseded, latestFirst, readingsOf, traverseOn, type Traverse} from './traverse';
+import {
+  countRead,
+  isSuperseded,
+  latestFirst,
+  readingsOf,
+  traverseOn,
+  type Traverse,
+} from './traverse';
 
 /** What decides where the points are. */
 export type Planning = Pick<Inputs, 'section' | 'grid' | 'suggested' | 'correctedFrom'>;
 
 /** The part of a calculation that the EN 15259 check looks at. */
-export type Survey = Planning & Pick<Inputs, 'traverses' | 'swirlDeg' | 'reverseFlow'>;
+export type Survey = Planning &
+  Pick<Inputs, 'traverses' | 'swirlDeg' | 'reverseFlow' | 'conditions'>;
 
 export type Assessment = {
   section: Section;
@@ -47,18 +57,22 @@ export function traversesOf({
 }
 
 export function assess(survey: Survey): Assessment {
-  const {section, grid, correctedFrom, traverses, swirlDeg, reverseFlow} = survey;
+  const {section, grid, correctedFrom, traverses, swirlDeg, reverseFlow, conditions} = survey;
   const plan = planOf(survey);
   const before = layOut(section, correctedFrom ?? grid);
   const changes = listChanges(section, before, plan);
   const corrections = correctedFrom ? changes : [];
 
   const {own, earlier} = traversesOf(survey);
+  const readingsIn = (traverse?: Traverse): TraverseReadings => ({
+    deltaPPa: readingsOf(traverse),
+    tempC: pointTemperatures(conditions, traverse),
+  });
   const flow = {
-    deltaPPa: readingsOf(own),
+    ...readingsIn(own),
     earlier: earlier
-      .filter(traverse => !isSuperseded(traverse, traverses))
-      .map(traverse => ({deltaPPa: readingsOf(traverse)})),
+      .filter(each => countRead(each) > 0 && !isSuperseded(each, traverses))
+      .map(readingsIn),
     swirlDeg,
     reverseFlow,
   };

@@ -27,6 +27,7 @@ export const CALCULATION_TERMS: Terms = {
   name: {label: 'Name'},
   duct: {label: 'Library duct'},
   shape: {label: 'Shape', words: capitalised},
+  portsOnBothSides: {label: 'Ports on both sides', words: YES_NO},
   endsAtOutlet: {label: 'Run ends at the open outlet', words: YES_NO},
   correctedFrom: {label: 'Points before the accepted correction'},
   reverseFlow: {label: 'Reverse flow', words: {true: 'Seen', false: 'None'}},

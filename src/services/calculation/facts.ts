@@ -17,6 +17,7 @@ function sectionFacts({section, duct, grid, correctedFrom}: Inputs): Fact[] {
     duct: duct?.name,
     shape: section.shape,
     ...Object.fromEntries(SECTION_FIELDS.map(field => [field, numbers[field]])),
+    portsOnBothSides: section.portsOnBothSides,
     endsAtOutlet: section.endsAtOutlet,
     points: pointCount(grid),
     lines: grid.lines,

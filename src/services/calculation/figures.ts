@@ -1,6 +1,12 @@
 import {QUANTITIES} from '../input/quantities';
 import {ownLabelOf} from '../library/items';
-import {describeGrid, NORMAL, NOZZLE_TOLERANCE_PCT, pointCount} from '../sampling';
+import {
+  describeGrid,
+  LEAST_DUST_NOZZLE_MM,
+  NORMAL,
+  NOZZLE_TOLERANCE_PCT,
+  pointCount,
+} from '../sampling';
 import {decimalsApart, figure} from '../text/numbers';
 import {listed} from '../text/words';
 import type {FlowBasis} from './inputs';
@@ -19,6 +25,7 @@ export const BASIS_WORDS: Record<FlowBasis, string> = {
 type FigureKind = {label: string; unit: string; decimals?: number};
 
 export const FIGURES = {
+  dryMolarMass: {label: 'Molar mass, dry, from O₂ and CO₂', unit: 'g/mol', decimals: 2},
   densityKgM3: {label: 'Gas density, wet at duct conditions', unit: 'kg/m³', decimals: 3},
   velocityMs: {label: 'Mean velocity in the duct', unit: 'm/s', decimals: 2},
   flowM3h: {label: 'Flow, wet at duct conditions', unit: 'm³/h', decimals: 0},
@@ -39,14 +46,19 @@ export const FIGURES = {
   },
   idealMm: {label: 'Ideal nozzle', unit: 'mm', decimals: 2},
   chosenMm: {label: 'Chosen nozzle', unit: 'mm'},
-  flowToSetLmin: {label: 'Flow to set', unit: 'L/min', decimals: 2},
+  flowToSetLmin: {label: 'Flow to set, mean of the points', unit: 'L/min', decimals: 2},
 } satisfies Record<string, FigureKind>;
 export type FigureId = keyof typeof FIGURES;
 
-export type Figure = FigureKind & {id: FigureId; value: number};
+export type Figure = FigureKind & {
+  id: FigureId;
+  value: number;
+  /** The lowest and highest at a point, for a figure that is a mean. */
+  range?: [number, number];
+};
 
 export function isAboutNozzle({id}: Figure): boolean {
-  return !['densityKgM3', 'velocityMs', 'flowM3h', 'normalDryFlowM3h'].includes(id);
+  return !['dryMolarMass', 'densityKgM3', 'velocityMs', 'flowM3h', 'normalDryFlowM3h'].includes(id);
 }
 
 export function rounded({value, decimals}: Pick<Figure, 'value' | 'decimals'>): number {
@@ -57,13 +69,35 @@ export function describeFigure({value, decimals, unit}: Omit<Figure, 'id' | 'lab
   return `${figure(value, decimals)} ${unit}`;
 }
 
+export const rangeOf = (values: readonly number[]): [number, number] => [
+  Math.min(...values),
+  Math.max(...values),
+];
+
+/** "17.14 to 20.90 L/min". Undefined for a figure that is the same at every point. */
+export function describeRange({
+  range,
+  decimals,
+  unit,
+}: Pick<Figure, 'range' | 'decimals' | 'unit'>): string | undefined {
+  const [lowest, highest] = range?.map(each => figure(each, decimals)) ?? [];
+  return lowest === highest ? undefined : `${lowest} to ${highest} ${unit}`;
+}
+
 /** The results as they are shown and exported, each labelled with its conditions. */
-export function figuresOf({densityKgM3, flow, sizing}: Results): Figure[] {
+export function figuresOf({gas, densityKgM3, flow, sizing}: Results): Figure[] {
   const figures: Figure[] = [];
-  const add = (id: FigureId, value: number | undefined, detail?: string): void => {
+  const add = (
+    id: FigureId,
+    value: number | undefined,
+    detail?: string,
+    atPoints?: number[],
+  ): void => {
     const label = [FIGURES[id].label, detail].filter(Boolean).join(', ');
-    if (value !== undefined) figures.push({...FIGURES[id], id, label, value});
+    if (value !== undefined)
+      figures.push({...FIGURES[id], id, label, value, range: atPoints && rangeOf(atPoints)});
   };
+  if (gas?.molarMassFrom === 'analysis') add('dryMolarMass', gas.molarMass);
   add('densityKgM3', densityKgM3);
   add('velocityMs', flow?.velocityMs);
   add('flowM3h', flow?.flowM3h);
@@ -76,7 +110,7 @@ export function figuresOf({densityKgM3, flow, sizing}: Results): Figure[] {
     const {basis, idealMm, chosen} = sizing;
     add('idealMm', idealMm, `target ${BASIS_WORDS[basis]}`);
     add('chosenMm', chosen?.nozzle.diameterMm, chosen && ownLabelOf(chosen.nozzle));
-    add('flowToSetLmin', chosen?.flowToSetLmin, BASIS_WORDS[basis]);
+    add('flowToSetLmin', chosen?.flowToSetLmin, BASIS_WORDS[basis], chosen?.pointFlowsLmin);
   }
   return figures;
 }
@@ -95,8 +129,9 @@ function describePreliminary({read, grid, isEarlier}: Preliminary): string {
 }
 
 /** What has to be read with the figures. */
-export function cautionsOf({preliminary, sizing, missing}: Results): string[] {
-  const offPct = sizing?.kind === 'sized' ? (sizing.chosen?.deviationPct ?? 0) : 0;
+export function cautionsOf({gas, preliminary, sizing, missing}: Results): string[] {
+  const chosen = sizing?.kind === 'sized' ? sizing.chosen : undefined;
+  const offPct = chosen?.deviationPct ?? 0;
   const off = Math.abs(offPct);
   return [
     preliminary && describePreliminary(preliminary),
@@ -104,6 +139,11 @@ export function cautionsOf({preliminary, sizing, missing}: Results): string[] {
     sizing?.kind === 'sized' && !sizing.chosen && 'No nozzle is chosen.',
     off > NOZZLE_TOLERANCE_PCT &&
       `The nozzle is ${figure(off, decimalsApart(off, [NOZZLE_TOLERANCE_PCT], 1))} % ${offPct > 0 ? 'over' : 'under'} the ideal diameter, more than ${NOZZLE_TOLERANCE_PCT} %.`,
+    chosen &&
+      chosen.nozzle.diameterMm < LEAST_DUST_NOZZLE_MM &&
+      `Dust methods commonly ask for a nozzle of ${LEAST_DUST_NOZZLE_MM} mm or more.`,
+    gas?.molarMassFrom === 'air' &&
+      `Molar mass ${figure(gas.molarMass)} g/mol, air assumed. O₂ and CO₂ together give the gas’s own.`,
     missing.length > 0 && `Still to enter: ${listed(missing.map(describeMissing))}.`,
   ].filter((caution): caution is string => Boolean(caution));
 }

@@ -2,23 +2,17 @@ import {describeGrid} from '../sampling';
 import {traversesOf} from './assessment';
 import type {Calculation} from './calculation';
 import type {Results} from './results';
-import type {Table} from './table';
+import {tableOf, type Table} from './table';
 import {sameTraverseGrid, type Traverse} from './traverse';
 
-function tableOf({rows}: Traverse, flow: Results['flow']): Table {
+function traverseTable({rows}: Traverse, flow: Results['flow']): Table {
   const velocities = new Map(flow?.points.map(each => [each.number, each.velocityMs]));
-  return {
-    columns: [
-      {name: 'Point'},
-      {name: 'Δp', unit: 'Pa'},
-      ...(flow ? [{name: 'Velocity', unit: 'm/s', decimals: 2}] : []),
-    ],
-    rows: rows.map(({deltaPPa}, position) => [
-      position + 1,
-      deltaPPa,
-      ...(flow ? [velocities.get(position + 1)] : []),
-    ]),
-  };
+  return tableOf(rows, [
+    {name: 'Point', of: (_, position) => position + 1},
+    {name: 'Δp', unit: 'Pa', of: row => row.deltaPPa},
+    {name: 'Gas', unit: '°C', of: row => row.pointTempC},
+    {name: 'Velocity', unit: 'm/s', decimals: 2, of: (_, position) => velocities.get(position + 1)},
+  ]);
 }
 
 /** Each traverse, the plan's own first. The one that the results come from has its velocities. */
@@ -30,6 +24,6 @@ export function readingTables(calculation: Calculation): (Table & {title: string
   return [...(own ? [own] : []), ...earlier].map(traverse => ({
     title:
       traverse === own ? 'Traverse' : `Earlier traverse, ${describeGrid(traverse.shape, traverse)}`,
-    ...tableOf(traverse, isInUse(traverse) ? flow : undefined),
+    ...traverseTable(traverse, isInUse(traverse) ? flow : undefined),
   }));
 }

@@ -55,6 +55,7 @@ function sizing(deltaPPa) {
   return resultsOf(
     {pitot: {coefficientKp: 0.84}, conditions, basis: 'meter-dry'},
     assess({
+      conditions,
       section,
       grid,
       traverses: [

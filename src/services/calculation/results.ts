@@ -1,31 +1,19 @@
 import {z} from 'zod';
-import {CONDITION_FIELDS, GAS_FIELDS} from '../input/quantities';
+import {CONDITION_FIELDS} from '../input/quantities';
+import type {Nozzle} from '../library/items';
 import {
   absoluteHPa,
   areaM2,
-  wetMolarMass,
   densityKgM3,
   ductFlow,
   expansion,
-  idealNozzleMm,
-  nearestNozzle,
   NORMAL,
-  nozzleDeviationPct,
-  nozzleFlowLmin,
-  type Gas,
+  wetMolarMass,
 } from '../sampling';
 import type {Assessment} from './assessment';
-import {
-  basisSchema,
-  nozzleCopySchema,
-  type ConditionField,
-  type Conditions,
-  type FlowBasis,
-  type Inputs,
-  type NozzleCopy,
-} from './inputs';
-import type {Nozzle} from '../library/items';
-import {copyOfNozzle} from './libraryCopies';
+import {gasOf, MOLAR_MASS_SOURCES, molarMassOf} from './gas';
+import type {NozzleCopy} from './inputs';
+import {sizingOf, sizingSchema, type Sampling} from './sizing';
 import {
   countRead,
   isComplete,
@@ -34,25 +22,6 @@ import {
   traverseGridSchema,
   type Traverse,
 } from './traverse';
-
-export type Sampling = Pick<Inputs, 'pitot' | 'conditions' | 'basis' | 'nozzle'>;
-
-const sizingSchema = z.discriminatedUnion('kind', [
-  z.object({kind: z.literal('no-velocity')}),
-  // The target flow could mean either, so both diameters are given and no nozzle is chosen.
-  z.object({kind: z.literal('no-basis'), atDuctMm: z.number(), normalDryMm: z.number()}),
-  z.object({
-    kind: z.literal('sized'),
-    basis: basisSchema,
-    /** Litres in the duct for each litre of the target flow. */
-    expansion: z.number(),
-    idealMm: z.number(),
-    chosen: z
-      .object({nozzle: nozzleCopySchema, deviationPct: z.number(), flowToSetLmin: z.number()})
-      .optional(),
-  }),
-]);
-type Sizing = z.infer<typeof sizingSchema>;
 
 /** The traverse that the figures come from, while that is not the plan's own, complete. */
 const preliminarySchema = z.object({
@@ -65,19 +34,37 @@ export type Preliminary = z.infer<typeof preliminarySchema>;
 const missingSchema = z.enum([...CONDITION_FIELDS, 'readings', 'pitot', 'basis']);
 export type MissingInput = z.infer<typeof missingSchema>;
 
+/** At the traverse's mean temperature, as the density is. */
+const gasSchema = z.object({
+  tempC: z.number(),
+  molarMass: z.number(),
+  molarMassFrom: z.enum(MOLAR_MASS_SOURCES),
+  absoluteHPa: z.number(),
+  wetMolarMass: z.number(),
+  expansion: z.number(),
+});
+
+const pointSchema = z.object({
+  number: z.int(),
+  deltaPPa: z.number(),
+  tempC: z.number(),
+  densityKgM3: z.number(),
+  velocityMs: z.number(),
+  expansion: z.number(),
+});
+
 /** The figures, with the steps on the way to them. */
 export const resultsSchema = z.object({
   areaM2: z.number(),
-  gas: z
-    .object({absoluteHPa: z.number(), wetMolarMass: z.number(), expansion: z.number()})
-    .optional(),
+  gas: gasSchema.optional(),
   densityKgM3: z.number().optional(),
   flow: z
     .object({
       velocityMs: z.number(),
       flowM3h: z.number(),
       normalDryFlowM3h: z.number(),
-      points: z.array(z.object({number: z.int(), deltaPPa: z.number(), velocityMs: z.number()})),
+      /** The points that have a Δp. */
+      points: z.array(pointSchema),
     })
     .optional(),
   preliminary: preliminarySchema.optional(),
@@ -86,66 +73,20 @@ export const resultsSchema = z.object({
 });
 export type Results = z.infer<typeof resultsSchema>;
 
-export function isGas(conditions: Conditions): conditions is Conditions & Gas {
-  return GAS_FIELDS.every(field => conditions[field] !== undefined);
-}
-
 /** The plan's own traverse once it is complete or as full as any other; else the fullest. Never two. */
 function traverseInUse({own, earlier}: Assessment): Traverse | undefined {
   if (own && isComplete(own)) return own;
-  return earlier.reduce((best, each) => (countRead(each) > countRead(best) ? each : best), own);
+  const fullest = earlier.reduce(
+    (best, each) => (countRead(each) > countRead(best) ? each : best),
+    own,
+  );
+  return countRead(fullest) > 0 ? fullest : undefined;
 }
 
 function preliminaryOf(traverse: Traverse, isOwn: boolean): Preliminary | undefined {
   return isOwn && isComplete(traverse)
     ? undefined
     : {read: countRead(traverse), grid: traverseGridOf(traverse), isEarlier: !isOwn};
-}
-
-/** Litres in the duct for each litre of the target flow. */
-function expansionOn(basis: FlowBasis, gas: Conditions & Gas): number | undefined {
-  if (basis === 'duct') return 1;
-  if (basis === 'normal-dry') return expansion(gas, NORMAL);
-  return gas.meterTempC === undefined
-    ? undefined
-    : expansion(gas, {tempC: gas.meterTempC, pressureHPa: gas.baroHPa});
-}
-
-/** A picked nozzle stays. Given a library, the app's own choice is made again from it. */
-function nozzleFor(
-  idealMm: number,
-  sampling: Sampling,
-  library: readonly Nozzle[] | undefined,
-): NozzleCopy | undefined {
-  if (!library || pickedNozzle(sampling)) return sampling.nozzle;
-  const nearest = nearestNozzle(library, idealMm);
-  return nearest && {...copyOfNozzle(nearest), isNearest: true};
-}
-
-function size(
-  sampling: Sampling,
-  gas: Conditions & Gas,
-  velocityMs: number,
-  library: readonly Nozzle[] | undefined,
-): Sizing | undefined {
-  const {basis} = sampling;
-  const {targetFlowLmin} = gas;
-  if (velocityMs === 0) return {kind: 'no-velocity'};
-  if (targetFlowLmin === undefined) return undefined;
-  const idealAt = (factor: number): number => idealNozzleMm(targetFlowLmin * factor, velocityMs);
-  if (!basis)
-    return {kind: 'no-basis', atDuctMm: idealAt(1), normalDryMm: idealAt(expansion(gas, NORMAL))};
-
-  const factor = expansionOn(basis, gas);
-  if (factor === undefined) return undefined;
-  const idealMm = idealAt(factor);
-  const nozzle = nozzleFor(idealMm, sampling, library);
-  const chosen = nozzle && {
-    nozzle,
-    deviationPct: nozzleDeviationPct(nozzle.diameterMm, idealMm),
-    flowToSetLmin: nozzleFlowLmin(nozzle.diameterMm, velocityMs) / factor,
-  };
-  return {kind: 'sized', basis, expansion: factor, idealMm, chosen};
 }
 
 /** Whatever can be worked out so far. A saved calculation needs no library: it holds its nozzle. */
@@ -156,39 +97,58 @@ export function resultsOf(
 ): Results {
   const {pitot, conditions, basis} = sampling;
   const traverse = traverseInUse(assessment);
-  const needed: ConditionField[] = [...GAS_FIELDS, 'targetFlowLmin'];
-  if (basis === 'meter-dry') needed.push('meterTempC');
-  const missing: MissingInput[] = [
-    ...(traverse ? [] : (['readings'] as const)),
-    ...(pitot ? [] : (['pitot'] as const)),
-    ...needed.filter(field => conditions[field] === undefined),
-    ...(basis ? [] : (['basis'] as const)),
-  ];
+  const {gas, missing: missingGas} = gasOf(conditions, traverse);
+  const missing = (
+    [
+      !traverse && 'readings',
+      !pitot && 'pitot',
+      ...missingGas,
+      conditions.targetFlowLmin === undefined && 'targetFlowLmin',
+      basis === 'meter-dry' && conditions.meterTempC === undefined && 'meterTempC',
+      !basis && 'basis',
+    ] as const
+  ).filter(input => input !== false);
   const ofDuct = {areaM2: areaM2(assessment.section), missing};
-  if (!isGas(conditions)) return ofDuct;
-  const gas = {
-    absoluteHPa: absoluteHPa(conditions),
-    wetMolarMass: wetMolarMass(conditions),
-    expansion: expansion(conditions, NORMAL),
+  if (!gas) return ofDuct;
+  const steps = {
+    tempC: gas.tempC,
+    molarMass: gas.molarMass,
+    molarMassFrom: molarMassOf(conditions).source,
+    absoluteHPa: absoluteHPa(gas),
+    wetMolarMass: wetMolarMass(gas),
+    expansion: expansion(gas, NORMAL),
   };
-  const ofGas = {...ofDuct, gas, densityKgM3: densityKgM3(conditions)};
+  const ofGas = {...ofDuct, gas: steps, densityKgM3: densityKgM3(gas)};
   if (!pitot || !traverse) return ofGas;
 
-  const preliminary = preliminaryOf(traverse, traverse === assessment.own);
   const flow = ductFlow(assessment.section, {
-    ...conditions,
+    ...gas,
     coefficientKp: pitot.coefficientKp,
     deltaPPa: readingsOf(traverse),
+    pointTempC: traverse.rows.map(row => row.pointTempC ?? conditions.tempC ?? null),
   });
-  const sizing = size(sampling, conditions, flow.velocityMs, library);
-  return {...ofGas, flow, preliminary, sizing};
-}
-
-/** The nozzle that the user picked, or kept when it left the library. */
-export function pickedNozzle({nozzle}: Pick<Sampling, 'nozzle'>): NozzleCopy | undefined {
-  return nozzle?.isNearest && nozzle.libraryId !== undefined ? undefined : nozzle;
+  return {
+    ...ofGas,
+    flow,
+    preliminary: preliminaryOf(traverse, traverse === assessment.own),
+    sizing: sizingOf(sampling, gas, flow.points, library),
+  };
 }
 
 export function chosenNozzle({sizing}: Results): NozzleCopy | undefined {
   return sizing?.kind === 'sized' ? sizing.chosen?.nozzle : undefined;
+}
+
+export type PointFigures = {velocityMs: number; flowToSetLmin?: number};
+
+/** The figures of the plan's points, by running number. None while the results come from another grid. */
+export function pointFigures({flow, preliminary, sizing}: Results): Map<number, PointFigures> {
+  const flows = sizing?.kind === 'sized' ? sizing.chosen?.pointFlowsLmin : undefined;
+  const points = preliminary?.isEarlier ? [] : (flow?.points ?? []);
+  return new Map(
+    points.map(({number, velocityMs}, place) => [
+      number,
+      {velocityMs, flowToSetLmin: flows?.[place]},
+    ]),
+  );
 }

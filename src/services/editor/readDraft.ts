@@ -12,7 +12,8 @@ import {FormReader, type Problems} from '../input/form';
 import type {Nozzle} from '../library/items';
 import {CONDITION_FIELDS, METER_FIELDS, QUANTITIES} from '../input/quantities';
 import {readPlanning, type PlanningState} from './readPlanning';
-import {chosenNozzle, pickedNozzle, resultsOf, type Results} from '../calculation/results';
+import {chosenNozzle, resultsOf, type Results} from '../calculation/results';
+import {pickedNozzle} from '../calculation/sizing';
 import {countRead, sameTraverseGrid} from '../calculation/traverse';
 import type {Details} from '../calculation/details';
 import {readDetails} from './detailsForm';
@@ -68,7 +69,7 @@ export function readDraft(draft: Draft, nozzles: readonly Nozzle[] = []): DraftS
     return {...planned, problems, details, plan: planning && planOf(planning)};
 
   const {id, createdAt, duct, reverseFlow, pitot, basis} = draft;
-  const survey = {...planning, traverses, swirlDeg, reverseFlow};
+  const survey = {...planning, traverses, swirlDeg, reverseFlow, conditions};
   const assessment = assess(survey);
   const {section, plan, verdict} = assessment;
   const proposal =
@@ -79,7 +80,7 @@ export function readDraft(draft: Draft, nozzles: readonly Nozzle[] = []): DraftS
   const results = resultsOf({pitot, conditions, basis, nozzle: draft.nozzle}, assessment, nozzles);
   if (name === undefined || problems.size > 0) return {...checked, results};
   const inputs = {
-    ...{id, createdAt, name, details, duct, ...survey, remarks, pitot, conditions, basis},
+    ...{id, createdAt, name, details, duct, ...survey, remarks, pitot, basis},
     givenName: draft.givenName?.trim() || undefined,
     setByHand: section.shape in draft.grids || undefined,
     nozzle: chosenNozzle(results) ?? pickedNozzle(draft),

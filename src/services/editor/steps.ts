@@ -1,5 +1,4 @@
 import {assess} from '../calculation/assessment';
-import {isComplete} from '../calculation/traverse';
 import {isFlowRule, isHeldForAnswer} from '../en15259';
 import {CONDITION_FIELDS, GAS_FIELDS} from '../input/quantities';
 import type {Draft, Step} from './draft';
@@ -17,17 +16,15 @@ export function stepOfField(field: string): Step {
 
 function sectionProgress({assessment, planning}: DraftState): StepProgress {
   // A refused reading withholds the verdict, but takes nothing from the section's part of it.
-  const verdict = (assessment ?? (planning && assess({...planning, traverses: []})))?.verdict;
+  const verdict = (assessment ?? (planning && assess({...planning, traverses: [], conditions: {}})))
+    ?.verdict;
   if (!verdict || isHeldForAnswer(verdict)) return 'incomplete';
   return verdict.failed.every(isFlowRule) ? 'complete' : 'failing';
 }
 
-function traverseProgress({assessment}: DraftState, {pitot, conditions}: Draft): StepProgress {
+function traverseProgress({assessment, results}: DraftState): StepProgress {
   if (assessment?.verdict.failed.some(isFlowRule)) return 'failing';
-  const hasGas = GAS_FIELDS.every(field => conditions[field].trim() !== '');
-  return pitot && hasGas && assessment?.own && isComplete(assessment.own)
-    ? 'complete'
-    : 'incomplete';
+  return results?.flow && !results.preliminary ? 'complete' : 'incomplete';
 }
 
 function nozzleProgress({results}: DraftState): StepProgress {
@@ -42,6 +39,6 @@ export function progressOf(step: Step, draft: Draft, state: DraftState): StepPro
   const isShown = step === draft.step;
   if (problems.some(({isBlank, unfinished}) => !isBlank && !(unfinished && isShown)))
     return 'invalid';
-  const progress = PROGRESS[step](state, draft);
+  const progress = PROGRESS[step](state);
   return progress === 'complete' && problems.length > 0 ? 'incomplete' : progress;
 }

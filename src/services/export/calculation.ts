@@ -19,7 +19,7 @@ import type {Calculation} from '../calculation/calculation';
 import {detailFacts, settingFacts} from '../calculation/facts';
 import {cautionsOf, figuresOf} from '../calculation/figures';
 import {savedAssessment} from '../calculation/outcome';
-import {positionsKey, positionsOf} from '../calculation/positions';
+import {positionsKey, positionsOf, reachNote} from '../calculation/positions';
 import {readingTables} from '../calculation/readingTable';
 import {assumptionsOf, workingOf} from '../calculation/working';
 import {describeDuct} from '../library/duct';
@@ -93,8 +93,8 @@ export function calculationParts(calculation: Calculation): Part[] {
     {
       title: 'Positions',
       rows: [
-        ...tableRows(positionsOf(section, plan)),
-        ...noteRows(positionsKey(section), sharedSpotNote(plan)),
+        ...tableRows(positionsOf(section, plan, results)),
+        ...noteRows(positionsKey(section, results), reachNote(section, plan), sharedSpotNote(plan)),
       ],
     },
     ...readingTables(calculation).map(table => ({title: table.title, rows: tableRows(table)})),

@@ -1,8 +1,8 @@
 import {changeRow, describeEntry, factRow, type Terms} from '../calculation/factWords';
-import {rounded, type Figure} from '../calculation/figures';
+import {describeRange, rounded, type Figure} from '../calculation/figures';
 import type {Fact, HistoryEntry} from '../calculation/history';
 import type {Table} from '../calculation/table';
-import type {Step} from '../calculation/working';
+import type {Step} from '../calculation/steps';
 import {columnTitle, type Cell, type Part} from './document';
 
 export const noteRows = (...notes: (string | undefined)[]): Cell[][] =>
@@ -16,10 +16,18 @@ export function factRows(facts: readonly Fact[], terms?: Terms): Cell[][] {
 }
 
 export function figureRows(figures: readonly Omit<Figure, 'id'>[]): Cell[][] {
-  return figures.map(figure => [figure.label, rounded(figure), figure.unit]);
+  return figures.map(figure => {
+    const range = describeRange(figure);
+    return [
+      figure.label,
+      rounded(figure),
+      figure.unit,
+      ...(range ? [`at the points, ${range}`] : []),
+    ];
+  });
 }
 
-export function tableRows({columns, rows}: Table): Cell[][] {
+export function tableRows({columns, rows, flag}: Table): Cell[][] {
   const cells = rows.map(row =>
     row.map((value, column) =>
       typeof value === 'number'
@@ -27,7 +35,13 @@ export function tableRows({columns, rows}: Table): Cell[][] {
         : (value ?? ''),
     ),
   );
-  return [columns.map(columnTitle), ...cells];
+  const titles = columns.map(columnTitle);
+  if (!flag || flag.rows.length === 0) return [titles, ...cells];
+  const noted = cells.map((row, position) => [
+    ...row,
+    flag.rows.includes(position) ? flag.word : '',
+  ]);
+  return [[...titles, 'Note'], ...noted];
 }
 
 export function workingParts(steps: readonly Step[], assumptions: readonly string[]): Part[] {

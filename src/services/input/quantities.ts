@@ -34,6 +34,7 @@ const MILLIMETRES = {unit: 'mm', mistakenFor: ['m']} as const;
 const SIDE = {...MILLIMETRES, min: 50, max: 10_000};
 const LENGTH = {...MILLIMETRES, min: 0, max: 1_000_000, doubtUnder: 50};
 const TEMPERATURE = {unit: '°C', min: -40, max: 1200} as const;
+const SHARE = {unit: '% vol', min: 0, max: 100, measured: true} as const;
 const COUNT = {unit: '', min: 1, whole: true} as const;
 
 type Group = Record<string, Quantity>;
@@ -84,11 +85,19 @@ const SECTION_OPTIONS = {
     max: 3000,
     doubtUnder: 10,
   },
+  probeLengthMm: {
+    label: 'Probe length',
+    hint: 'Optional. Tip to the furthest mark',
+    ...MILLIMETRES,
+    min: 100,
+    max: 15_000,
+  },
 } satisfies Group;
 
 /** What is read at each point of a traverse. */
 const READINGS = {
   deltaPPa: {label: 'Δp', unit: 'Pa', min: 0, max: 10_000},
+  pointTempC: {label: 'Temperature', ...TEMPERATURE},
 } satisfies Group;
 
 /** The gas in the duct. */
@@ -115,6 +124,8 @@ const GAS = {
     doubtUnder: 800,
     measured: true,
   },
+  o2Pct: {label: 'O₂, dry', noun: 'O₂', hint: 'Optional', ...SHARE},
+  co2Pct: {label: 'CO₂, dry', noun: 'CO₂', hint: 'Optional', ...SHARE},
   molarMass: {
     label: 'Molar mass, dry',
     noun: 'molar mass',

@@ -26,6 +26,7 @@ const run = {
   downstreamStraightMm: numberSchema('downstreamStraightMm'),
   ...optionalNumbers(SECTION_OPTION_FIELDS),
   endsAtOutlet: z.boolean().optional(),
+  portsOnBothSides: z.boolean().optional(),
 };
 
 export const sectionSchema = z.discriminatedUnion('shape', [
@@ -64,6 +65,7 @@ export const sectionFormSchema = z.object({
   shape: shapeSchema,
   texts: textsSchema(SECTION_FIELDS),
   endsAtOutlet: z.boolean().optional(),
+  portsOnBothSides: z.boolean().optional(),
 });
 export type SectionForm = z.infer<typeof sectionFormSchema>;
 
@@ -80,7 +82,12 @@ export function sectionForm(section?: Section): SectionForm {
   const texts = textsOf(SECTION_FIELDS, section ?? {});
   if (section && outletIsTooNear(section))
     texts.distanceToOutletMm = confirmed(texts.distanceToOutletMm);
-  return {shape: section?.shape ?? 'circular', texts, endsAtOutlet: section?.endsAtOutlet};
+  return {
+    shape: section?.shape ?? 'circular',
+    texts,
+    endsAtOutlet: section?.endsAtOutlet,
+    portsOnBothSides: section?.portsOnBothSides,
+  };
 }
 
 /** Yes makes the downstream length the outlet distance; taking it back clears that distance. */
@@ -137,7 +144,7 @@ function readOutlet(
 }
 
 export function readSection(reader: FormReader, form: SectionForm): Section | undefined {
-  const {texts, endsAtOutlet} = form;
+  const {texts, endsAtOutlet, portsOnBothSides} = form;
   const problemsBefore = reader.problems.size;
   const size = readSize(reader, form);
   const upstreamStraightMm = reader.required('upstreamStraightMm', texts.upstreamStraightMm);
@@ -151,5 +158,12 @@ export function readSection(reader: FormReader, form: SectionForm): Section | un
   if (!size || upstreamStraightMm === undefined || downstreamStraightMm === undefined)
     return undefined;
   if (reader.problems.size > problemsBefore) return undefined;
-  return {...optional, ...size, upstreamStraightMm, downstreamStraightMm, endsAtOutlet};
+  return {
+    ...optional,
+    ...size,
+    upstreamStraightMm,
+    downstreamStraightMm,
+    endsAtOutlet,
+    portsOnBothSides,
+  };
 }

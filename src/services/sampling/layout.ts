@@ -1,6 +1,6 @@
 import {withoutNoise} from '../text/numbers';
 import {counted} from '../text/words';
-import type {Section, Shape, Size} from './section';
+import type {Shape, Size} from './section';
 
 export type Grid = {lines: number; pointsPerLine: number};
 export type ProbePoint = {line: number; index: number; depthMm: number; offsetMm?: number};
@@ -86,11 +86,4 @@ export function spacingOf({points}: Plan): Spacing {
     depthsMm: points.flatMap(point => (point.line === 1 ? point.depthMm : [])),
     offsetsMm: points.flatMap(point => (point.index === 1 ? (point.offsetMm ?? []) : [])),
   };
-}
-
-/** Where to tape the probe: depth + port length. Undefined until the port length is known. */
-export function probeMarkMm(section: Section, point: ProbePoint): number | undefined {
-  return section.portLengthMm === undefined
-    ? undefined
-    : withoutNoise(point.depthMm + section.portLengthMm);
 }

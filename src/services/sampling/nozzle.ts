@@ -5,6 +5,9 @@ const LMIN_PER_M3S = 60_000;
 /** A nozzle further than this from the ideal diameter gets a warning. */
 export const NOZZLE_TOLERANCE_PCT = 5;
 
+/** Dust methods commonly ask for at least this. */
+export const LEAST_DUST_NOZZLE_MM = 6;
+
 /** d = √(4·Q / (π·v)), with Q at duct conditions. 20 L/min at 13.0 m/s gives 5.71 mm. */
 export function idealNozzleMm(ductLmin: number, velocityMs: number): number {
   return 1000 * Math.sqrt((4 * ductLmin) / LMIN_PER_M3S / (Math.PI * velocityMs));

@@ -5,7 +5,7 @@ import {Select} from '../../../components/form/Select';
 import type {NozzleCopy} from '../../../services/calculation/inputs';
 import {describeNozzle} from '../../../services/library/items';
 import {copyOfNozzle, sameNozzle} from '../../../services/calculation/libraryCopies';
-import {pickedNozzle} from '../../../services/calculation/results';
+import {pickedNozzle} from '../../../services/calculation/sizing';
 import {useServices} from '../../shared/services';
 import {useRecord, useRecords} from '../../shared/useRecord';
 import {LibraryDiffers} from './LibraryDiffers';

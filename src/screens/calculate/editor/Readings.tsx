@@ -46,7 +46,7 @@ export function Readings({grid, rows, section, plan, problems, dispatch}: Props)
           key={field}
           {...grid}
           {...{position, quantity, dispatch}}
-          hint={section && point && describePlace(section, point)}
+          hint={section && plan && point && describePlace(section, plan, point)}
           text={(rows?.[position] ?? BLANK_ROW)[quantity]}
           problem={problems.get(field)}
         />

@@ -13,12 +13,13 @@ type Props = {calculation: Calculation};
 
 export function PositionsPanel({calculation}: Props): ReactElement {
   const assessment = savedAssessment(calculation);
-  const table = positionsOf(assessment.section, assessment.plan);
+  const {results} = calculation.outcome;
+  const table = positionsOf(assessment.section, assessment.plan, results);
   return (
     <Panel title="Probe positions">
       <Table testID="positions" columns={table.columns} rows={shownRows(table)} />
       <Text face="small" tone="muted">
-        {positionsKey(assessment.section)}
+        {positionsKey(assessment.section, results)}
       </Text>
       <SuggestedMoves assessment={assessment} />
     </Panel>

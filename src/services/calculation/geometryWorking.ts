@@ -1,0 +1,67 @@
+import {hydraulicDiameterMm, type Section} from '../sampling';
+import {mm} from '../text/numbers';
+import type {Outcome} from './outcome';
+import {term, type Step} from './steps';
+
+export function sizeSteps(section: Section, {results, verdict}: Outcome): Step[] {
+  const area = {label: 'Area', result: `${term(results.areaM2)} m²`};
+  const diameter = term(hydraulicDiameterMm(section));
+  const required = verdict.findings.flatMap(({rule, facts}) =>
+    rule === 'upstream' || rule === 'downstream'
+      ? {
+          label: `Recommended ${rule} length`,
+          formula: `${facts.requiredDh}·Dh, rounded up`,
+          numbers: `${facts.requiredDh} × ${diameter}`,
+          result: mm(facts.requiredMm),
+        }
+      : [],
+  );
+  if (section.shape === 'circular') {
+    const numbers = `π × ${term(section.diameterMm / 1000)}² / 4`;
+    return [...required, {...area, formula: 'A = π·D² / 4', numbers}];
+  }
+  const {widthMm, depthMm} = section;
+  const [width, depth] = [term(widthMm), term(depthMm)];
+  return [
+    {
+      label: 'Hydraulic diameter',
+      formula: 'Dh = 2·width·depth / (width + depth)',
+      numbers: `2 × ${width} × ${depth} / (${width} + ${depth})`,
+      result: `${diameter} mm`,
+    },
+    ...required,
+    {
+      ...area,
+      formula: 'A = width·depth',
+      numbers: `${term(widthMm / 1000)} × ${term(depthMm / 1000)}`,
+    },
+  ];
+}
+
+export function depthSteps(section: Section, {plan, corrections, suggestedMoves}: Outcome): Step[] {
+  const [first] = plan.points;
+  if (!first || plan.points.length === 1) return [];
+  const count = plan.pointsPerLine;
+  const moved = [...corrections, ...suggestedMoves].find(
+    move => move.field === 'depthMm' && move.numbers.includes(1),
+  );
+  const result = moved ? `${mm(moved.oldValue)}, moved to ${mm(first.depthMm)}` : mm(first.depthMm);
+  const label = 'Depth of point 1';
+  return section.shape === 'circular'
+    ? [
+        {
+          label,
+          formula: 'D/2·(1 ∓ √(|2i − 1 − n| / n)), for point i of n on a line',
+          numbers: `${term(section.diameterMm)}/2 × (1 − √(${count - 1} / ${count}))`,
+          result,
+        },
+      ]
+    : [
+        {
+          label,
+          formula: 'depth·(2i − 1) / 2n, for point i of n on a line',
+          numbers: `${term(section.depthMm)} × 1 / ${2 * count}`,
+          result,
+        },
+      ];
+}
