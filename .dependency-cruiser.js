@@ -2,6 +2,26 @@ const TESTS = '\\.test\\.tsx?$|/testing/';
 
 const PURE = 'text|sampling|en15259|input|library|calculation|editor';
 
+/** Lowest first. A folder imports only from those before it, types included, so they form no cycle. */
+const SERVICE_FOLDERS = [
+  'text',
+  'timing',
+  'platform',
+  'storage',
+  'sampling',
+  'en15259',
+  'drawing',
+  'input',
+  'library',
+  'runs',
+  'calculation',
+  'settings',
+  'editor',
+  'instruments',
+  'reports',
+  'export',
+];
+
 const forbid = (name, from, to) => ({
   name,
   severity: 'error',
@@ -12,6 +32,23 @@ const forbid = (name, from, to) => ({
 module.exports = {
   forbidden: [
     forbid('no-cycles', {}, {circular: true, viaOnly: {dependencyTypesNot: ['type-only']}}),
+    forbid(
+      'no-development-packages',
+      {path: '^(src/|App|index)'},
+      {dependencyTypes: ['npm-dev', 'npm-no-pkg', 'npm-unknown'], pathNot: '^node_modules/@types/'},
+    ),
+    ...SERVICE_FOLDERS.map((folder, place) =>
+      forbid(
+        `${folder}-imports-only-lower-service-folders`,
+        {path: `^src/services/${folder}/`},
+        {path: `^src/services/(?!(${SERVICE_FOLDERS.slice(0, place + 1).join('|')})/)`},
+      ),
+    ),
+    forbid(
+      'service-folders-are-listed',
+      {path: `^src/services/(?!(${SERVICE_FOLDERS.join('|')})/)[^/]+/`},
+      {},
+    ),
     forbid('services-are-lowest', {path: '^src/services'}, {path: '^src/(?!services)'}),
     forbid(
       'components-below-screens',

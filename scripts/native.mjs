@@ -58,7 +58,7 @@ function reactNative(command) {
 const hasNativeCode = name =>
   readdirSync(join('node_modules', name)).some(entry => /^(android|ios)$|\.podspec$/.test(entry));
 
-const libraries = Object.keys(JSON.parse(read('package.json')).devDependencies).filter(
+const libraries = Object.keys(JSON.parse(read('package.json')).dependencies).filter(
   name => name !== 'react-native' && hasNativeCode(name),
 );
 const linked = JSON.parse(reactNative('config')).dependencies;
