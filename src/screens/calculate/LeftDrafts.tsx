@@ -34,7 +34,7 @@ export function LeftDrafts({
             title={`Unsaved draft: ${name}`}
             text={
               isUnstored
-                ? `It could not be stored, so keep the app open. ${storeFailure}`
+                ? `It could not be stored, so keep the app open. ${storeFailure} Deleting old calculations or reports frees space.`
                 : undefined
             }
           >

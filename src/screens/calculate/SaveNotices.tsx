@@ -1,8 +1,10 @@
 import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {Button} from '../../components/base/Button';
 import {Dialog} from '../../components/base/Dialog';
-import {Failure, Notice} from '../../components/base/Notice';
+import {Failure} from '../../components/base/Notice';
+import {useLargeText} from '../../components/theme';
 import {useServices} from '../shared/services';
 import {useShareDraft} from '../shared/useShareDraft';
 import type {Saving} from './useSave';
@@ -13,6 +15,7 @@ type Props = Pick<Saving, 'failure' | 'keptBoth'>;
 export function SaveNotices({failure, keptBoth}: Props): ReactElement | null {
   const {editorKeeper} = useServices();
   const draftFailure = useStore(editorKeeper.state, state => state.failure);
+  const hasLargeText = useLargeText();
   const sharing = useShareDraft();
   if (keptBoth) {
     return (
@@ -26,13 +29,23 @@ export function SaveNotices({failure, keptBoth}: Props): ReactElement | null {
     );
   }
   if (draftFailure === undefined && failure === undefined) return null;
-  const unstored = 'This form could not be stored, so it would not survive a restart.';
-  const sentences = failure ? [failure, draftFailure && unstored] : [unstored, draftFailure];
+  const unstored = 'This form could not be stored.';
+  const causes = failure ? [failure, draftFailure && unstored] : [unstored, draftFailure];
+  // Large text would leave no room for the form.
+  const advice = !hasLargeText && 'Back lets you keep it as a draft.';
+  const text = sharing.failure ?? [...causes, advice].filter(Boolean).join(' ');
   const share = (): void => editorKeeper.open && sharing.share(editorKeeper.open.draft);
   return (
-    <Notice tone="fail" text={sentences.filter(Boolean).join(' ')}>
-      <Button icon="share" label="Share the draft" onPress={share} />
-      <Failure text={sharing.failure} />
-    </Notice>
+    <View style={styles.row}>
+      <View style={styles.message}>
+        <Failure text={text} />
+      </View>
+      <Button kind="quiet" icon="share" iconOnly label="Share the draft" onPress={share} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center'},
+  message: {flex: 1},
+});

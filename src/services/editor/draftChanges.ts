@@ -8,9 +8,12 @@ export function hasNewNozzle(opened: Draft, {inputs}: DraftState): boolean {
   return inputs !== undefined && !sameNozzle(inputs.nozzle, opened.nozzle);
 }
 
+export function hasNewEntries(draft: Draft, opened: Draft): boolean {
+  return JSON.stringify({...draft, step: opened.step}) !== JSON.stringify(opened);
+}
+
 export function hasChanges(draft: Draft, opened: Draft, state: DraftState): boolean {
-  const entries = {...draft, step: opened.step};
-  return hasNewNozzle(opened, state) || JSON.stringify(entries) !== JSON.stringify(opened);
+  return hasNewNozzle(opened, state) || hasNewEntries(draft, opened);
 }
 
 /** What Save has to ask about first. */

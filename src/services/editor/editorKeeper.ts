@@ -1,10 +1,12 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
+import {shallow} from 'zustand/vanilla/shallow';
 import type {Calculations} from '../calculation/store';
 import type {Tabs} from '../platform/types';
 import type {Collection} from '../storage/collection';
 import {stamp} from '../storage/stamps';
 import {messageOf} from '../text/words';
 import type {Draft} from './draft';
+import {hasNewEntries} from './draftChanges';
 import type {OpenEditor} from './openEditor';
 
 type KeeperState = {
@@ -16,7 +18,6 @@ type KeeperState = {
 };
 
 const claimName = (id: string): string => `draft.${id}`;
-const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
 
 /** Stores this tab's open editor, and knows the drafts that were left. */
 export class EditorKeeper {
@@ -153,7 +154,7 @@ export class EditorKeeper {
   private showFailure(failure: string | undefined): void {
     const unstoredIds = failure === undefined ? [] : [...this.unwritten.keys()];
     const shown = this.state.getState();
-    if (failure !== shown.failure || !isSame(unstoredIds, shown.unstoredIds))
+    if (failure !== shown.failure || !shallow(unstoredIds, shown.unstoredIds))
       this.state.setState({failure, unstoredIds});
     this.showLeft();
   }
@@ -173,12 +174,10 @@ export class EditorKeeper {
 
   private showLeft(): void {
     const hasAbandonedChanges = ({id, draft, opened}: OpenEditor): boolean =>
-      this.abandoned.has(id) && !isSame({...draft, step: opened.step}, opened);
+      this.abandoned.has(id) && hasNewEntries(draft, opened);
     const left = this.withUnwritten(this.collection.items).filter(
       editor => editor.id !== this.open?.id && (editor.isLeft || hasAbandonedChanges(editor)),
     );
-    const shown = this.state.getState().left;
-    if (left.length !== shown.length || left.some((editor, place) => editor !== shown[place]))
-      this.state.setState({left});
+    if (!shallow(left, this.state.getState().left)) this.state.setState({left});
   }
 }

@@ -10,7 +10,7 @@ export const DELETED = '{"deleted":true}';
 
 export class StorageFull extends Error {
   constructor() {
-    super('The storage is full. Free some space, or share and delete old calculations or reports.');
+    super('The storage is full.');
   }
 }
 

@@ -1,5 +1,3 @@
-/* eslint-disable no-bitwise */
-
 /** 32-bit FNV-1a over UTF-16 units. It notices accidents; it is no defence against forgery. */
 export function checksum(text: string): number {
   let sum = 0x811c9dc5 | 0;
