@@ -17,16 +17,22 @@ export type AdviceActions = {
 
 type Props = AdviceActions & {section: Section; advice: PortAdvice};
 
+function TodayStep({number, text}: {number: number; text: string}): ReactElement {
+  return (
+    <View style={styles.step}>
+      <Text face="smallStrong">{`${number}.`}</Text>
+      <Text face="small" style={styles.words}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 function Today({section, advice: {today, denser}, onTakeDenser}: Props): ReactElement {
   return (
     <Box title="What can be done today" testID="today">
       {today.map((step, place) => (
-        <View key={step} style={styles.step}>
-          <Text face="smallStrong">{`${place + 1}.`}</Text>
-          <Text face="small" style={styles.words}>
-            {step}
-          </Text>
-        </View>
+        <TodayStep key={step} number={place + 1} text={step} />
       ))}
       {denser && onTakeDenser && (
         <Button

@@ -28,14 +28,21 @@ export function useStatusHeight(lines: number): number {
   return (1 + lines) * LINE * useTextScale() + BADGE_TRIM;
 }
 
+type Props = {
+  verdict: Standing;
+  lines?: number;
+  /** Takes the summary's place. */
+  failure?: string;
+};
+
 /** The status, and under it what fails and what was not checked, cut to `lines` if given. */
-export function StatusBadge({verdict, lines}: {verdict: Standing; lines?: number}): ReactElement {
+export function StatusBadge({verdict, lines, failure}: Props): ReactElement {
   const look = isGeometryOnly(verdict) ? GEOMETRY_ONLY : LOOKS[verdict.status];
   return (
     <>
       <Badge testID="status" label={statusLabel(verdict)} {...look} />
-      <Text face="small" tone="muted" numberOfLines={lines}>
-        {summaryOf(verdict)}
+      <Text face="small" tone={failure ? 'fail' : 'muted'} numberOfLines={lines}>
+        {failure || summaryOf(verdict)}
       </Text>
     </>
   );

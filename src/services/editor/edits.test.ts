@@ -169,7 +169,7 @@ test('a change of depths under readings is pointed out, until it is undone or co
   const wider = after(reopen(after(duct('800'), readAll(4, 100))), type('diameterMm', '900'));
   // (1 − √½) / 2 of 800 and of 900
   expect(notice(movedUnderReadings, wider)).toContain('point 1: 117 → 132 mm');
-  for (const step of [type('diameterMm', '800'), edit('confirmReadings', {grid: circle(2)})])
+  for (const step of [type('diameterMm', '800'), edit('confirmReadings')])
     expect(notice(movedUnderReadings, after(wider, step))).toBeUndefined();
   const wallMoved = after(duct('400'), points('8'), readAll(8, 100), accept);
   expect(notice(movedUnderReadings, wallMoved)).toBeUndefined();

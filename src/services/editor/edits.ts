@@ -36,7 +36,8 @@ export type Edit =
       text: string;
     }
   | {type: 'recordReverseFlow'; grid: TraverseGrid; position: number}
-  | {type: 'confirmReadings' | 'deleteTraverse'; grid: TraverseGrid};
+  | {type: 'confirmReadings'}
+  | {type: 'deleteTraverse'; grid: TraverseGrid};
 
 function apply(draft: Draft, edit: Edit): Draft {
   switch (edit.type) {
@@ -80,7 +81,7 @@ function apply(draft: Draft, edit: Edit): Draft {
     case 'recordReverseFlow':
       return {...withReading(draft, edit.grid, edit.position, {deltaPPa: '0'}), reverseFlow: true};
     case 'confirmReadings':
-      return withReadingsConfirmed(draft, edit.grid);
+      return withReadingsConfirmed(draft);
     case 'deleteTraverse':
       return withoutTraverse(draft, edit.grid);
   }

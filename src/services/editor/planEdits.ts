@@ -36,7 +36,7 @@ export function withProposalAccepted(draft: Draft): Draft {
   const accepted = [{size: sizeOf(section), from, to: gridOf(to)}, ...regridded.accepted];
   // The proposal has said that moved points keep their readings, so nothing is asked afterwards.
   return sameGrid(from, to)
-    ? withReadingsConfirmed({...regridded, accepted}, to)
+    ? withReadingsConfirmed({...regridded, accepted})
     : {...regridded, accepted};
 }
 

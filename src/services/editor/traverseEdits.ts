@@ -44,8 +44,10 @@ export function withReading(
   return {...draft, traverses: [...others, {...traverseGridOf(grid), rows, typedAt}]};
 }
 
-/** Records that the readings on `grid` hold for its points as they are now. */
-export function withReadingsConfirmed(draft: Draft, grid: TraverseGrid): Draft {
+/** Records that the readings on the plan's grid hold for its points as they are now. */
+export function withReadingsConfirmed(draft: Draft): Draft {
+  const {grid} = readPlanning(draft);
+  if (!grid) return draft;
   const typedAt = spacingNow(draft, grid);
   return {
     ...draft,

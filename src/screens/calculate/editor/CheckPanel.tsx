@@ -7,11 +7,29 @@ import {CompliancePanel} from '../../../components/check/CompliancePanel';
 import {DeviationStatement} from '../../../components/check/DeviationStatement';
 import {Field} from '../../../components/form/Field';
 import {statementOf} from '../../../services/calculation/assessment';
+import type {Problem} from '../../../services/input/typedNumber';
+import type {Grid} from '../../../services/sampling';
 import {Corrections} from './Corrections';
-import type {DraftProps} from './useDraft';
+import type {Dispatch, DraftProps} from './useDraft';
 import {useShareStatement} from '../useShareStatement';
 
 export const CHECK_PART = 'check';
+
+type RemarksProps = {text: string; problem?: Problem; dispatch: Dispatch};
+
+function Remarks({text, problem, dispatch}: RemarksProps): ReactElement {
+  return (
+    <Field
+      multiline
+      field="remarks"
+      label="Your own sentences"
+      hint="Optional. They end the statement."
+      value={text}
+      problem={problem}
+      onChange={remarks => dispatch({type: 'set', values: {remarks}})}
+    />
+  );
+}
 
 export function CheckPanel({
   draft,
@@ -19,19 +37,14 @@ export function CheckPanel({
   dispatch,
 }: DraftProps): ReactElement {
   const page = useContext(PageContext);
-  const {share, failure} = useShareStatement(draft);
+  const {share, failure} = useShareStatement({name: draft.name, createdAt: draft.createdAt});
   const statement = assessment && statementOf({...draft, details}, assessment);
   const remarks = (
-    <Field
-      multiline
-      field="remarks"
-      label="Your own sentences"
-      hint="Optional. They end the statement."
-      value={draft.remarks}
-      problem={problems.get('remarks')}
-      onChange={text => dispatch({type: 'set', values: {remarks: text}})}
-    />
+    <Remarks text={draft.remarks} problem={problems.get('remarks')} dispatch={dispatch} />
   );
+  const answer = (endsAtOutlet: boolean): void => dispatch({type: 'answerOutlet', endsAtOutlet});
+  const takeOffer = (): void => dispatch({type: 'followSuggestion'});
+  const takeDenser = (grid: Grid): void => dispatch({type: 'takeDenserGrid', grid});
   return (
     <Panel ref={view => page?.registerPart(CHECK_PART, view)} title="EN 15259 check">
       {assessment ? (
@@ -39,9 +52,9 @@ export function CheckPanel({
           section={assessment.section}
           grid={assessment.plan}
           verdict={assessment.verdict}
-          onAnswer={endsAtOutlet => dispatch({type: 'answerOutlet', endsAtOutlet})}
-          onTakeOffer={() => dispatch({type: 'followSuggestion'})}
-          onTakeDenser={grid => dispatch({type: 'takeDenserGrid', grid})}
+          onAnswer={answer}
+          onTakeOffer={takeOffer}
+          onTakeDenser={takeDenser}
         >
           <Corrections {...{assessment, proposal, dispatch}} />
           {statement && (

@@ -4,6 +4,7 @@ import {OutletQuestion} from '../../../components/check/OutletQuestion';
 import {SectionPreview} from '../../../components/diagram/SectionPreview';
 import {SectionFields} from '../../../components/form/SectionFields';
 import {OUTLET_QUESTION_REASON, relocation, verdictAwaitsRunEnd} from '../../../services/en15259';
+import {hasMeasurements} from '../../../services/editor/measurements';
 import {previewOf} from '../../../services/editor/preview';
 import {isSameSection} from '../../../services/library/duct';
 import type {Section} from '../../../services/sampling';
@@ -23,25 +24,23 @@ export function DuctFields({draft, state, dispatch, autoFocus, onAddDuct}: Props
   const newDuctId = useNewItem(ducts, ({id, name}) =>
     dispatch({type: 'set', values: {duct: {libraryId: id, name}}}),
   );
+  const answer = (endsAtOutlet: boolean): void => dispatch({type: 'answerOutlet', endsAtOutlet});
   // Where a length fails, the question is asked with the advice that it would change.
   const asksHere = section && !relocation(section) && verdictAwaitsRunEnd(section);
   return (
     <>
-      <DuctPicker draft={draft} dispatch={dispatch} />
+      <DuctPicker
+        origin={draft.duct}
+        hasMeasurements={hasMeasurements(draft)}
+        dispatch={dispatch}
+      />
       <SectionFields
         form={draft.section}
         problems={problems}
         onEdit={change => dispatch({type: 'changeSection', change})}
         autoFocus={autoFocus}
         preview={<SectionPreview shape={draft.section.shape} {...previewOf(draft, state)} />}
-        question={
-          asksHere && (
-            <OutletQuestion
-              reason={OUTLET_QUESTION_REASON}
-              onAnswer={endsAtOutlet => dispatch({type: 'answerOutlet', endsAtOutlet})}
-            />
-          )
-        }
+        question={asksHere && <OutletQuestion reason={OUTLET_QUESTION_REASON} onAnswer={answer} />}
       />
       {inLibrary && section && !isSameSection(section, inLibrary.section) && (
         <LibraryDiffers

@@ -2,18 +2,20 @@ import {useState, type ReactElement} from 'react';
 import {Dialog} from '../../../components/base/Dialog';
 import {Select} from '../../../components/form/Select';
 import type {Duct} from '../../../services/library/items';
-import {hasMeasurements} from '../../../services/editor/measurements';
+import type {Origin} from '../../../services/library/duct';
 import {useServices} from '../../shared/services';
 import {useRecords} from '../../shared/useRecord';
 import {NONE, useLibraryOptions} from './useLibraryOptions';
-import type {DraftProps} from './useDraft';
+import type {Dispatch} from './useDraft';
 
 const nameOf = (duct: Duct): string => duct.name;
 
-export function DuctPicker({draft, dispatch}: Omit<DraftProps, 'state'>): ReactElement | null {
+type Props = {origin?: Origin; hasMeasurements: boolean; dispatch: Dispatch};
+
+export function DuctPicker({origin, hasMeasurements, dispatch}: Props): ReactElement | null {
   const {ducts} = useServices().database;
   const items = useRecords(ducts);
-  const {options, value} = useLibraryOptions(items, nameOf, 'Entered here', draft.duct);
+  const {options, value} = useLibraryOptions(items, nameOf, 'Entered here', origin);
   const [asked, setAsked] = useState<Duct>();
   if (options.length === 1) return null;
   const take = (duct: Duct, clearMeasurements: boolean): void => {
@@ -23,7 +25,7 @@ export function DuctPicker({draft, dispatch}: Omit<DraftProps, 'state'>): ReactE
   const pick = (id: string): void => {
     const duct = ducts.find(id);
     if (id === NONE) dispatch({type: 'set', values: {duct: undefined}});
-    else if (duct && hasMeasurements(draft)) setAsked(duct);
+    else if (duct && hasMeasurements) setAsked(duct);
     else if (duct) take(duct, false);
   };
   return (

@@ -1,20 +1,21 @@
 import {useEffect, useState, type ReactElement} from 'react';
-import {Page, usePageController} from '../../../components/base/Page';
-import {StatusBadge, useStatusHeight} from '../../../components/check/StatusBadge';
+import {Page} from '../../../components/base/Page';
+import {useStatusHeight} from '../../../components/check/StatusBadge';
 import {SaveBar} from '../../../components/form/SaveBar';
 import type {StackProps} from '../../../navigation/routes';
-import type {Step} from '../../../services/editor/draft';
 import {openQuestion} from '../../../services/editor/draftChanges';
 import {reduceDraft, type Edit} from '../../../services/editor/edits';
-import {stepOfField} from '../../../services/editor/steps';
+import type {Section} from '../../../services/sampling';
 import {useLeaveGuard} from '../../shared/useLeaveGuard';
-import {CHECK_PART} from './CheckPanel';
+import {EditorStatus} from './EditorStatus';
 import {EditorTabs} from './EditorTabs';
 import {NozzleStep} from './NozzleStep';
+import {RecalculationNotice} from './RecalculationNotice';
 import {SaveQuestions} from './SaveQuestions';
 import {SectionStep} from './SectionStep';
 import {TraverseStep} from './TraverseStep';
 import {useDraft} from './useDraft';
+import {useStepMoves} from './useStepMoves';
 import {SaveNotices} from '../SaveNotices';
 import {useSave} from '../useSave';
 
@@ -24,7 +25,7 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
   const {draft, state, dispatch} = editing;
   const {assessment, problems} = state;
   const statusHeight = useStatusHeight(2);
-  const page = usePageController();
+  const {page, showStep, showField, showCheck} = useStepMoves(draft.step, dispatch);
   const {savedId, ...saving} = useSave(opened);
   const [asking, setAsking] = useState(false);
   const guard = useLeaveGuard(changed && !savedId, {offersDraft: true});
@@ -39,23 +40,15 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
     saving.save(answers.reduce(reduceDraft, draft));
   };
 
-  const showStep = (step: Step): void => {
-    page.reset();
-    dispatch({type: 'set', values: {step}});
-  };
-  const showField = (field: string): void => {
-    if (stepOfField(field) !== draft.step) showStep(stepOfField(field));
-    page.focus(field);
-  };
-  const showCheck = (): void => {
-    if (draft.step !== 'section') showStep('section');
-    page.scrollToPart(CHECK_PART);
-  };
+  const addDuct = (id: string, section?: Section): void =>
+    navigation.navigate('Duct', {id, section});
+  const addPitot = (id: string): void => navigation.navigate('Pitot', {id});
+  const addNozzle = (): void => navigation.navigate('Nozzle', {});
 
   const [problem] = problems.values();
   const footer = (
     <>
-      <SaveNotices {...saving} />
+      <SaveNotices failure={saving.failure} keptBoth={saving.keptBoth} />
       <SaveBar
         problem={problem}
         busy={saving.busy}
@@ -64,7 +57,9 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
         onShowProblem={showField}
         onPress={showCheck}
       >
-        {assessment && <StatusBadge verdict={assessment.verdict} lines={problem ? 1 : 2} />}
+        {assessment && (
+          <EditorStatus verdict={assessment.verdict} step={draft.step} lines={problem ? 1 : 2} />
+        )}
       </SaveBar>
     </>
   );
@@ -74,19 +69,16 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
       header={<EditorTabs draft={draft} state={state} onShow={showStep} />}
       footer={footer}
     >
+      <RecalculationNotice id={draft.id} />
       {draft.step === 'section' && (
         <SectionStep
           {...editing}
           autoFocus={!changed && draft.section.texts.diameterMm === ''}
-          onAddDuct={(id, section) => navigation.navigate('Duct', {id, section})}
+          onAddDuct={addDuct}
         />
       )}
-      {draft.step === 'traverse' && (
-        <TraverseStep {...editing} onAddPitot={id => navigation.navigate('Pitot', {id})} />
-      )}
-      {draft.step === 'nozzle' && (
-        <NozzleStep {...editing} onAddNozzle={() => navigation.navigate('Nozzle', {})} />
-      )}
+      {draft.step === 'traverse' && <TraverseStep {...editing} onAddPitot={addPitot} />}
+      {draft.step === 'nozzle' && <NozzleStep {...editing} onAddNozzle={addNozzle} />}
       {asking && <SaveQuestions draft={draft} onAnswered={save} onClose={() => setAsking(false)} />}
       {guard}
     </Page>

@@ -7,56 +7,102 @@ import {NumberField} from '../../../components/form/NumberField';
 import {Segments} from '../../../components/form/Segments';
 import {gridForm, type GridForm} from '../../../services/editor/draft';
 import {correctionSetAside} from '../../../services/editor/readingNotices';
+import type {Problem} from '../../../services/input/typedNumber';
+import type {Shape} from '../../../services/sampling';
 import {ReadingNotices} from './ReadingNotices';
-import type {DraftProps} from './useDraft';
+import type {Dispatch, DraftProps} from './useDraft';
 
 const LINES = [
   {value: '2', label: 'Two lines'},
   {value: '1', label: 'One line'},
 ];
 
+type GridProps = GridForm & {
+  shape: Shape;
+  isByHand: boolean;
+  /** The grid that the texts come to, while they are valid. */
+  validLines?: number;
+  validPointsPerLine?: number;
+  linesProblem?: Problem;
+  pointsProblem?: Problem;
+  dispatch: Dispatch;
+};
+
+function GridFields({
+  shape,
+  lines,
+  points,
+  isByHand,
+  validLines,
+  validPointsPerLine,
+  linesProblem,
+  pointsProblem,
+  dispatch,
+}: GridProps): ReactElement {
+  const hint = isByHand ? 'Set by hand' : 'Suggested';
+  const set = (part: Partial<GridForm>): void =>
+    dispatch({type: 'typeGrid', form: {lines, points, ...part}});
+  const pickLines = (picked: string): void =>
+    set({
+      lines: picked,
+      points: validPointsPerLine
+        ? String(Number(picked) * Math.max(validPointsPerLine, 2))
+        : points,
+    });
+  const isCircular = shape === 'circular';
+  return (
+    <>
+      {!isCircular && (
+        <NumberField
+          field="lines"
+          next="pointsPerLine"
+          hint={hint}
+          value={lines}
+          problem={linesProblem}
+          onChange={text => set({lines: text})}
+        />
+      )}
+      <NumberField
+        key={shape}
+        field={isCircular ? 'points' : 'pointsPerLine'}
+        hint={hint}
+        value={points}
+        problem={pointsProblem}
+        onChange={text => set({points: text})}
+      />
+      {isCircular && (
+        <Segments
+          label="Sampling lines"
+          hideLabel
+          value={String(validLines ?? lines)}
+          options={LINES}
+          onChange={pickLines}
+        />
+      )}
+    </>
+  );
+}
+
 export function PointsPanel({draft, state, dispatch}: DraftProps): ReactElement {
   const {grid, problems, assessment} = state;
   const {shape} = draft.section;
   const byHand = draft.grids[shape];
-  const shown = byHand ?? (grid ? gridForm(shape, grid) : {lines: '', points: ''});
-  const form = shape === 'circular' && !byHand ? {...shown, lines: '2'} : shown;
-  const set = (part: Partial<GridForm>): void =>
-    dispatch({type: 'typeGrid', form: {...form, ...part}});
-  const setLines = (lines: string): void =>
-    set({lines, ...(grid && {points: String(Number(lines) * Math.max(grid.pointsPerLine, 2))})});
-  const field = (id: 'points' | 'lines' | 'pointsPerLine', part: keyof GridForm): ReactElement => (
-    <NumberField
-      key={id}
-      field={id}
-      hint={byHand ? 'Set by hand' : 'Suggested'}
-      next={id === 'lines' ? 'pointsPerLine' : undefined}
-      value={form[part]}
-      problem={problems.get(id)}
-      onChange={text => set({[part]: text})}
-    />
-  );
+  const {lines, points} = byHand ?? (grid ? gridForm(shape, grid) : {lines: '', points: ''});
   const setAside = correctionSetAside(draft, state);
+  const followSuggestion = (): void => dispatch({type: 'followSuggestion'});
   return (
     <Panel title="Sampling plan">
-      {shape === 'circular'
-        ? field('points', 'points')
-        : [field('lines', 'lines'), field('pointsPerLine', 'points')]}
-      {shape === 'circular' && (
-        <Segments
-          label="Sampling lines"
-          hideLabel
-          value={grid ? String(grid.lines) : form.lines}
-          options={LINES}
-          onChange={setLines}
-        />
-      )}
+      <GridFields
+        {...{shape, points, dispatch}}
+        lines={shape === 'circular' && !byHand ? '2' : lines}
+        isByHand={byHand !== undefined}
+        validLines={grid?.lines}
+        validPointsPerLine={grid?.pointsPerLine}
+        linesProblem={problems.get('lines')}
+        pointsProblem={problems.get('points') ?? problems.get('pointsPerLine')}
+      />
       {byHand && (
-        <Button
-          kind="quiet"
-          label="Use the suggested points"
-          onPress={() => dispatch({type: 'followSuggestion'})}
-        />
+        <Button kind="quiet" label="Use the suggested points" onPress={followSuggestion} />
       )}
       <ReadingNotices {...{draft, state, dispatch}} />
       {setAside && <Notice text={setAside} />}

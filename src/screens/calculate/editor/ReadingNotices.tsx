@@ -2,20 +2,19 @@ import {useState, type ReactElement} from 'react';
 import {Button} from '../../../components/base/Button';
 import {Notice} from '../../../components/base/Notice';
 import {Panel} from '../../../components/base/Panel';
-import type {TraverseGrid} from '../../../services/calculation/traverse';
 import {movedUnderReadings, readingsLeftBehind} from '../../../services/editor/readingNotices';
 import type {Dispatch, DraftProps} from './useDraft';
 
-type Props = {leftBehind?: string; moved?: string; grid?: TraverseGrid; dispatch: Dispatch};
+type Props = {leftBehind?: string; moved?: string; dispatch: Dispatch};
 
-function ChangeNotice({leftBehind, moved, grid, dispatch}: Props): ReactElement | null {
+function ChangeNotice({leftBehind, moved, dispatch}: Props): ReactElement | null {
   if (leftBehind) return <Notice tone="caution" text={leftBehind} />;
-  if (!moved || !grid) return null;
+  if (!moved) return null;
   return (
     <Notice tone="caution" text={moved}>
       <Button
         label="They hold for these points"
-        onPress={() => dispatch({type: 'confirmReadings', grid})}
+        onPress={() => dispatch({type: 'confirmReadings'})}
       />
     </Notice>
   );
@@ -27,7 +26,6 @@ export function ReadingNotices({draft, state, dispatch}: DraftProps): ReactEleme
     <ChangeNotice
       leftBehind={readingsLeftBehind(draft, state)}
       moved={movedUnderReadings(draft, state)}
-      grid={state.grid}
       dispatch={dispatch}
     />
   );
@@ -40,7 +38,7 @@ export function ReadingNoticesPanel({draft, state, dispatch}: DraftProps): React
   if (!leftBehind && !moved) return null;
   return (
     <Panel>
-      <ChangeNotice {...{leftBehind, moved, dispatch}} grid={state.grid} />
+      <ChangeNotice {...{leftBehind, moved, dispatch}} />
     </Panel>
   );
 }
