@@ -1,4 +1,8 @@
 import {expect} from '@playwright/test';
+import {storedTexts} from '../bench/seed';
+import {recordOf} from '../src/services/calculation/calculation';
+import {readDraft} from '../src/services/editor/readDraft';
+import {after, duct, exampleGas, readAll} from '../src/services/editor/testing/drafts';
 import {
   button,
   DUCT,
@@ -8,6 +12,7 @@ import {
   fill,
   pick,
   radio,
+  row,
   seen,
   shows,
   status,
@@ -15,6 +20,7 @@ import {
   tab,
   test,
 } from './app';
+import {putAllStored} from './storage';
 
 test.use({viewport: {width: 360, height: 640}});
 
@@ -178,4 +184,21 @@ test('Settings remembers the operator for new calculations and new visits', asyn
   await button(page, 'Duplicate').click();
   await button(page, 'New visit').click();
   await expect(field(page, 'Operator')).toHaveValue('A. Berg');
+});
+
+test('the editor says when Save will replace the saved figures', async ({page}) => {
+  const {inputs} = readDraft(after(duct('800'), exampleGas, readAll(4, '100')));
+  const record = recordOf(inputs, {at: inputs.createdAt});
+  record.outcome.results.flow.velocityMs = 12;
+  await shows(page, 'No calculations yet');
+  await putAllStored(page, await storedTexts({calculations: [record]}));
+  await page.reload();
+  await row(page, 'Calculation').click();
+  await button(page, 'Edit').click();
+  await shows(page, 'Save will store today’s figures');
+  await button(page, 'Save').click();
+  await shows(page, '13.01 m/s');
+  await button(page, 'Edit').click();
+  await expect(field(page, 'Diameter')).toBeVisible();
+  await expect(page.getByText('Save will store')).toHaveCount(0);
 });

@@ -8,7 +8,7 @@ import {useStoredRecord} from '../../shared/useStoredRecord';
 /** The editor always shows today's figures, so it says when the saved ones are different. */
 export function RecalculationNotice({id}: {id: string}): ReactElement | null {
   const saved = useStoredRecord(useServices().database.calculations, id);
-  if (saved.kind !== 'found' || differencesToday(saved.record).length === 0) return null;
+  if (saved.kind !== 'whole' || differencesToday(saved.record).length === 0) return null;
   return (
     <Panel>
       <Notice
