@@ -41,9 +41,11 @@ export function StatusBadge({verdict, lines, failure}: Props): ReactElement {
   return (
     <>
       <Badge testID="status" label={statusLabel(verdict)} {...look} />
-      <Text face="small" tone={failure ? 'fail' : 'muted'} numberOfLines={lines}>
-        {failure || summaryOf(verdict)}
-      </Text>
+      {lines !== 0 && (
+        <Text face="small" tone={failure ? 'fail' : 'muted'} numberOfLines={lines}>
+          {failure || summaryOf(verdict)}
+        </Text>
+      )}
     </>
   );
 }

@@ -58,7 +58,7 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
         onPress={showCheck}
       >
         {assessment && (
-          <EditorStatus verdict={assessment.verdict} step={draft.step} lines={problem ? 1 : 2} />
+          <EditorStatus verdict={assessment.verdict} step={draft.step} lines={problem ? 0 : 2} />
         )}
       </SaveBar>
     </>
