@@ -7,7 +7,7 @@ const changedAt = path => statSync(path, {throwIfNoEntry: false})?.mtimeMs ?? 0;
 // npm writes its own copy of the lock file a moment before the project's.
 const SLACK_MS = 5000;
 
-// The npm command that runs this script hands its settings down.
+// npm passes its own flags on through the environment. These would misdirect `npm ci`.
 const NOT_INHERITED = /^npm_config_(global|location|dry_run|package_lock)$/i;
 
 if (changedAt('node_modules/.package-lock.json') + SLACK_MS < changedAt('package-lock.json')) {

@@ -31,7 +31,7 @@ const BACKUP_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
 /** Leaves comments out, so that a setting that is commented out counts as lost. */
 const read = path => readFileSync(path, 'utf8').replace(/<!--[^]*?-->|^\s*(\/\/|#).*/gm, '');
 const captures = (text, pattern) => [...text.matchAll(pattern)].map(([, first]) => first);
-const inside = (xml, opening, closing) => xml.split(opening)[1]?.split(closing)[0] ?? '';
+const textBetween = (xml, opening, closing) => xml.split(opening)[1]?.split(closing)[0] ?? '';
 
 function expectSet(what, actual, expected) {
   const faults = [
@@ -120,7 +120,7 @@ function entitlements() {
 
 function cleartext() {
   expectText(`${ANDROID}/AndroidManifest.xml`, 'android:usesCleartextTraffic="true"');
-  const security = inside(infoPlist, '<key>NSAppTransportSecurity</key>', '</dict>');
+  const security = textBetween(infoPlist, '<key>NSAppTransportSecurity</key>', '</dict>');
   assert(
     security.replace(/\s/g, '') === '<dict><key>NSAllowsArbitraryLoads</key><true/>',
     'NSAllowsArbitraryLoads must be true and alone: iOS ignores it beside a narrower exception',
@@ -135,7 +135,7 @@ function backup() {
   );
   const rules = read(`${ANDROID}/res/xml/data_extraction_rules.xml`);
   for (const way of ['cloud-backup', 'device-transfer']) {
-    const section = inside(rules, `<${way}>`, `</${way}>`);
+    const section = textBetween(rules, `<${way}>`, `</${way}>`);
     for (const domain of BACKUP_DOMAINS)
       assert(section.includes(`<exclude domain="${domain}" path="."`), `${way} takes ${domain}`);
   }
@@ -148,7 +148,7 @@ function backup() {
 
 function fonts() {
   const files = readdirSync('assets/fonts').filter(name => !name.startsWith('.'));
-  const listed = inside(infoPlist, '<key>UIAppFonts</key>', '</array>');
+  const listed = textBetween(infoPlist, '<key>UIAppFonts</key>', '</array>');
   expectSet('UIAppFonts', captures(listed, /<string>fonts\/([^<]*)/g), files);
   expectText(XCODE_PROJECT, 'path = ../assets/fonts;', '/* fonts in Resources */,');
   expectText('android/app/build.gradle', 'assets.srcDirs += ["../../assets"]');

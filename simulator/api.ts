@@ -27,12 +27,12 @@ function dialectOrCurrent(instrument: SimulatedInstrument): Dialect {
   try {
     return dialectOf(instrument.identity);
   } catch {
-    // The app stops at the identity of a unit whose version it cannot read.
+    // Any dialect will do: the app sends nothing more once it has failed to read the version.
     return CURRENT;
   }
 }
 
-/** Speaks the protocol for one instrument, over a link. */
+/** Answers the protocol's requests for one instrument, with the faults of its link. */
 export class Api {
   private readonly dialect: Dialect;
   private readonly files = new Map<string, Buffer>();
@@ -65,12 +65,12 @@ export class Api {
     if (!(await link.admits(request.socket))) return;
     if (url.pathname === IDENTITY_PATH)
       return reply(HTTP.ok, encodeMessage(identitySchema, instrument.identity));
-    if (!this.isAddressed(url)) return reply(HTTP.otherSerial);
+    if (!this.namesThisSerial(url)) return reply(HTTP.otherSerial);
 
     const resource = this.resourceOf(url);
     const highSpeed = url.searchParams.get('speed') === 'high';
     const file = (): Buffer => this.file(url.searchParams.get('id') ?? '', highSpeed);
-    const questions: Routes<() => string> = {
+    const queries: Routes<() => string> = {
       status: () => encodeMessage(dialect.status, instrument.status),
       clock: () => encodeMessage(dialect.clock, {time: new Date(instrument.now).toISOString()}),
       reports: () => encodeMessage(dialect.listing, instrument.listReports()),
@@ -87,11 +87,11 @@ export class Api {
       if (request.method === 'POST' && Object.hasOwn(commands, resource)) {
         if (link.fault === 'refuse') throw new Refusal(KEYPAD_LOCK);
         commands[resource]?.();
-        if (link.losesReply()) request.socket.destroy();
+        if (link.takeLostReplyFault()) request.socket.destroy();
         else reply(HTTP.ok, encodeMessage(doneSchema, {done: true}));
       } else if (request.method !== 'GET') reply(405);
       else if (resource === 'file') await link.send(response, file(), highSpeed);
-      else if (Object.hasOwn(questions, resource)) reply(HTTP.ok, questions[resource]?.());
+      else if (Object.hasOwn(queries, resource)) reply(HTTP.ok, queries[resource]?.());
       else reply(404);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
@@ -100,7 +100,7 @@ export class Api {
   }
 
   isLive(url: URL): boolean {
-    return this.isAddressed(url) && this.resourceOf(url) === 'live';
+    return this.namesThisSerial(url) && this.resourceOf(url) === 'live';
   }
 
   stream(socket: WebSocket): void {
@@ -112,7 +112,7 @@ export class Api {
     socket.on('close', stop).on('error', stop);
   }
 
-  private isAddressed(url: URL): boolean {
+  private namesThisSerial(url: URL): boolean {
     return url.searchParams.get('serial') === this.instrument.identity.serial;
   }
 

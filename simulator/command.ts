@@ -17,7 +17,7 @@ export function portFrom(name: string): number | undefined {
     : fail(`${name} must be a whole number up to 65535, not "${text}".`);
 }
 
-/** Starts a simulator and gives the line that says where. Its usual port may be taken by another. */
+/** Starts a simulator, on a free port if the default one is taken. Returns the line to print. */
 export async function startSimulator(): Promise<string> {
   const port = portFrom('SIMULATOR_PORT');
   const simulator = new Simulator();

@@ -73,7 +73,7 @@ export class SimulatedInstrument {
     };
   }
 
-  /** Tells the status now, every second and at each change. Gives the way to stop. */
+  /** Calls `watcher` now, every second and at each change. Returns a function that stops the calls. */
   watch(watcher: (status: InstrumentStatus) => void): () => void {
     this.watchers.add(watcher);
     watcher(this.status);

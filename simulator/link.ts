@@ -44,8 +44,8 @@ export class Link {
     return !socket.destroyed && this.fault !== 'stall';
   }
 
-  /** True once for each `loseReply`. */
-  losesReply(): boolean {
+  /** Whether the `loseReply` fault is set. It strikes once, so this also clears it. */
+  takeLostReplyFault(): boolean {
     const loses = this.fault === 'loseReply';
     if (loses) this.fault = 'none';
     return loses;
@@ -53,19 +53,19 @@ export class Link {
 
   /** Sends a file at the link's speed. A fault that is set meanwhile takes hold at once. */
   async send(response: ServerResponse, file: Buffer, highSpeed: boolean): Promise<void> {
-    const cut = this.losesReply();
+    const cut = this.takeLostReplyFault();
     const end = cut || this.fault === 'truncate' ? Math.floor(file.length / 2) : file.length;
-    // A truncated file looks whole to HTTP.
+    // `truncate` announces the shortened length, so that HTTP itself sees nothing wrong.
     response.writeHead(200, {'Content-Length': cut ? file.length : end});
-    let due = 0;
+    let bytesDue = 0;
     let before = performance.now();
     for (let sent = 0; sent < end && !response.destroyed;) {
       await sleep(STEP_MS);
       const now = performance.now();
       const speed = this.fault === 'slow' ? 'slow' : highSpeed ? 'high' : 'normal';
-      if (this.fault !== 'stall') due += (BYTES_A_SECOND[speed] * (now - before)) / 1000;
+      if (this.fault !== 'stall') bytesDue += (BYTES_A_SECOND[speed] * (now - before)) / 1000;
       before = now;
-      const next = Math.min(end, Math.floor(due));
+      const next = Math.min(end, Math.floor(bytesDue));
       if (next > sent) response.write(file.subarray(sent, next));
       sent = next;
     }

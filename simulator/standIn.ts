@@ -1,7 +1,7 @@
 import type {Dial, InstrumentClient} from '../src/services/instruments/client';
 import {LinkError} from '../src/services/instruments/errors';
 import {dialectOf} from '../src/services/instruments/protocol/variant';
-import {onAbort, scoped} from '../src/services/timing/deadline';
+import {onAbort, withAbortScope} from '../src/services/timing/deadline';
 import type {SimulatedInstrument} from './instrument';
 
 const dropped = (): LinkError => new LinkError('The stand-in dropped the link.');
@@ -10,7 +10,7 @@ const dropped = (): LinkError => new LinkError('The stand-in dropped the link.')
 export class StandIn {
   /** While set, nothing gets through. */
   down = false;
-  /** Called halfway through each download, which is the moment to `drop`. */
+  /** Called halfway through each download, so that a test can `drop` the link there. */
   midDownload: ((highSpeed: boolean) => void | Promise<void>) | undefined;
   private readonly open = new Set<AbortController>();
 
@@ -24,7 +24,7 @@ export class StandIn {
   readonly dial: Dial = async (_host, signal) => {
     const {instrument} = this;
     const call = <T>(job: (scope: AbortSignal) => T | Promise<T>): Promise<T> =>
-      scoped(signal, async scope => {
+      withAbortScope(signal, async scope => {
         if (this.down) throw dropped();
         this.open.add(scope);
         onAbort(scope.signal, () => this.open.delete(scope));

@@ -5,7 +5,7 @@ import {colours, RADIUS, space} from '../theme';
 import {Button, type ButtonProps} from './Button';
 import {Failure} from './Notice';
 import {Heading, Text} from './Text';
-import {useModalTurn} from './useModalTurn';
+import {useMayShowModal} from './useMayShowModal';
 
 type Props = {
   title: string;
@@ -28,7 +28,7 @@ export function Dialog({
   children,
 }: Props): ReactElement | null {
   const insets = useSafeAreaInsets();
-  if (!useModalTurn()) return null;
+  if (!useMayShowModal()) return null;
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView

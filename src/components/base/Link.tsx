@@ -7,7 +7,7 @@ import {Text} from './Text';
 
 type Props = {label: string; icon: IconName; isExpanded?: boolean; onPress: () => void};
 
-/** A line of small text that is tapped. Its target reaches into the gaps around it. */
+/** A button that looks like a line of small text. Its touch area extends into the gaps around it. */
 export function Link({label, icon, isExpanded, onPress}: Props): ReactElement {
   return (
     <Tappable

@@ -8,9 +8,9 @@ type Props = {
   title: string;
   detail?: string;
   onPress?: () => void;
-  /** A button of its own at the row's end. */
+  /** A separate button at the row's end. */
   trailing?: ReactNode;
-  /** Controls of its own under the row. */
+  /** Separate controls under the row. */
   below?: ReactNode;
   children?: ReactNode;
 };

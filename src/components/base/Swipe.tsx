@@ -3,10 +3,10 @@ import {Animated, StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {colours} from '../theme';
 
-const DISTANCE = 80;
-const CLICK_MS = 100;
+const LEAST_SWIPE_DP = 80;
+const CLICK_AFTER_RELEASE_MS = 100;
 
-/** A row that slides left, and asks to be deleted when it is let go far enough. */
+/** A row that slides left, and calls `onSwipe` when it is let go far enough. */
 export function Swipe({
   onSwipe,
   children,
@@ -24,8 +24,8 @@ export function Swipe({
     onUpdate: event => shift.setValue(Math.min(0, event.translationX)),
     onDeactivate: event => {
       shift.setValue(0);
-      setTimeout(() => setSliding(false), CLICK_MS);
-      if (event.translationX < -DISTANCE) onSwipe();
+      setTimeout(() => setSliding(false), CLICK_AFTER_RELEASE_MS);
+      if (event.translationX < -LEAST_SWIPE_DP) onSwipe();
     },
   });
   return (

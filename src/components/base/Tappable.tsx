@@ -17,8 +17,8 @@ export function Tappable({onPress, repeats, ...props}: Props): ReactElement {
   const down = useRef<Touch>(undefined);
   const press = (event: GestureResponderEvent): void => {
     const touch = touchOf(event);
-    const step = repeats ? `${id} ${props['aria-label']}` : undefined;
-    const tap = touch && {...touch, step, downAtMs: (down.current ?? touch).atMs};
+    const repeatKey = repeats ? `${id} ${props['aria-label']}` : undefined;
+    const tap = touch && {...touch, repeatKey, downAtMs: (down.current ?? touch).atMs};
     down.current = undefined;
     if (!tap || doubleTapGuard.admits(tap)) onPress?.(touch);
   };

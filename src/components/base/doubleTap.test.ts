@@ -13,14 +13,14 @@ test.each([
   ['that comes down in time and is lifted late', tap(700, {downAtMs: 450}), false],
   ['24 dp away', tap(100, {pageX: 124}), false],
   ['18 dp across and 18 dp down', tap(100, {pageX: 118, pageY: 218}), true],
-  ['on a step that has come under the finger', tap(100, {step: 'Next'}), false],
+  ['on a step that has come under the finger', tap(100, {repeatKey: 'Next'}), false],
 ])('a second tap %s', (_, second, counts) => {
   expect(admitted(tap(0), second)).toEqual([true, counts]);
 });
 
 test('a step repeats until it turns into something else', () => {
   const steps = ['Next', 'Next', 'Next', 'Finish', undefined];
-  expect(admitted(...steps.map((step, n) => tap(100 * n, {step})))).toEqual([
+  expect(admitted(...steps.map((repeatKey, n) => tap(100 * n, {repeatKey})))).toEqual([
     true,
     true,
     true,

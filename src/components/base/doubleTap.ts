@@ -1,16 +1,16 @@
 const WINDOW_MS = 500;
-const REACH_DP = 24;
+const SAME_SPOT_DP = 24;
 
 export type Touch = {pageX: number; pageY: number; atMs: number};
 
 export type Tap = Touch & {
   /** When the finger came down; `atMs` is when it was lifted. */
   downAtMs: number;
-  /** Names the control and its meaning, where doing it twice is wanted, as with Next. */
-  step?: string;
+  /** Set by controls such as Next, where a quick second tap is meant. It counts if its key is the same. */
+  repeatKey?: string;
 };
 
-/** Gloves tap twice. Tells the taps that are meant from the second halves of double taps. */
+/** A gloved finger often bounces. This drops a tap that lands just after another, near the same spot. */
 export class DoubleTapGuard {
   private last: Tap | undefined;
 
@@ -19,10 +19,10 @@ export class DoubleTapGuard {
     const isSecondTap =
       last !== undefined &&
       tap.downAtMs - last.atMs <= WINDOW_MS &&
-      Math.hypot(tap.pageX - last.pageX, tap.pageY - last.pageY) <= REACH_DP;
-    const stepsAgain = tap.step !== undefined && tap.step === last?.step;
-    // A dropped tap starts no new wait, or someone who keeps tapping would never get through.
-    if (isSecondTap && !stepsAgain) return false;
+      Math.hypot(tap.pageX - last.pageX, tap.pageY - last.pageY) <= SAME_SPOT_DP;
+    const isRepeat = tap.repeatKey !== undefined && tap.repeatKey === last?.repeatKey;
+    // A dropped tap is not remembered, or someone who keeps tapping would never get through.
+    if (isSecondTap && !isRepeat) return false;
     this.last = tap;
     return true;
   }

@@ -85,7 +85,7 @@ export function AddInstrumentScreen({navigation}: StackProps<'AddInstrument'>): 
           <Button label={`Use this network’s gateway, ${gateway}`} onPress={() => type(gateway)} />
         )}
       </Panel>
-      <WifiPanel current={network.value?.name} onChange={network.askAgain} />
+      <WifiPanel current={network.value?.name} onChange={network.reload} />
     </Page>
   );
 }

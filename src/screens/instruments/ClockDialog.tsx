@@ -26,7 +26,9 @@ export function ClockDialog({
     ({status}) => status !== undefined && isRunning(status.state),
   );
   const connected = useStore(connection.state, ({phase}) => phase === 'connected');
-  const aheadMs = useLoaded(connected ? signal => connection.ask(readClockAheadMs, signal) : undefined);
+  const aheadMs = useLoaded(
+    connected ? signal => connection.query(readClockAheadMs, signal) : undefined,
+  );
   const {canSend} = useDialogCommand(connection, 'clock');
   const [isSet, setIsSet] = useState(false);
   const [now, setNow] = useState(Date.now);
@@ -36,7 +38,7 @@ export function ClockDialog({
   }, []);
   const set = async (): Promise<void> => {
     setIsSet(await connection.commands.send(SET_CLOCK));
-    aheadMs.askAgain();
+    aheadMs.reload();
   };
   const readsRight = aheadMs.value !== undefined && isClockSet(aheadMs.value);
   return (

@@ -10,11 +10,11 @@ type Props = {of: Commander; subject: Subject};
 
 /** The command that is on its way, or why it failed. */
 export function CommandNotice({of, subject}: Props): ReactElement | null {
-  const open = useStore(of.state, all => all[subject]);
-  if (!open) return null;
-  const failed = open.phase === 'failed';
+  const unfinished = useStore(of.state, all => all[subject]);
+  if (!unfinished) return null;
+  const failed = unfinished.phase === 'failed';
   return (
-    <Notice tone={failed ? 'fail' : 'accent'} text={describeCommand(open)}>
+    <Notice tone={failed ? 'fail' : 'accent'} text={describeCommand(unfinished)}>
       {/* The other commands have a dialog, and end when it closes. */}
       {subject === 'run' && (
         <Button

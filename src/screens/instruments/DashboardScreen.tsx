@@ -8,7 +8,7 @@ import {Text} from '../../components/base/Text';
 import {ConnectionBadge, StateBadge} from '../../components/instruments/badges';
 import {LiveFigures} from '../../components/instruments/LiveFigures';
 import type {StackProps} from '../../navigation/routes';
-import {describeUnit} from '../../services/instruments/instrument';
+import {describeSerialAndFirmware} from '../../services/instruments/instrument';
 import {modelOf} from '../../services/instruments/models';
 import {dateTime, dateTimeSeconds} from '../../services/text/dates';
 import {ConfirmDialog} from '../shared/ConfirmDialog';
@@ -35,7 +35,10 @@ export function DashboardScreen({navigation, route}: StackProps<'Dashboard'>): R
   return (
     <Page footer={!preliminary && <RunControls connection={connection} />}>
       <Panel title={name}>
-        <Text face="small" tone="muted">{`${describeUnit(instrument)} · ${instrument.host}`}</Text>
+        <Text
+          face="small"
+          tone="muted"
+        >{`${describeSerialAndFirmware(instrument)} · ${instrument.host}`}</Text>
         <InstrumentMarks of={instrument}>
           <ConnectionBadge phase={phase} />
         </InstrumentMarks>

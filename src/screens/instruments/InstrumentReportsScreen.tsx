@@ -39,7 +39,7 @@ export function InstrumentReportsScreen({
     ({status}) => status && status.run - Number(status.state !== 'idle'),
   );
   const listing = useLoaded(
-    connected ? signal => connection.ask(client => client.listReports(), signal) : undefined,
+    connected ? signal => connection.query(client => client.listReports(), signal) : undefined,
     finishedRuns,
   );
   const [speed, setSpeed] = useState<(typeof SPEEDS)[number]['value']>('normal');
@@ -70,7 +70,7 @@ export function InstrumentReportsScreen({
       {listing.failure !== undefined && (
         <>
           <Failure text={`The list could not be fetched. ${listing.failure}`} />
-          <Button icon="retry" label="Fetch the list again" onPress={listing.askAgain} />
+          <Button icon="retry" label="Fetch the list again" onPress={listing.reload} />
         </>
       )}
       {!listing.value && !listing.failure && (

@@ -7,7 +7,7 @@ import {Frame} from '../../components/base/Page';
 import {Row} from '../../components/base/Row';
 import {ConnectionBadge} from '../../components/instruments/badges';
 import type {TabProps} from '../../navigation/routes';
-import {describeUnit, type Instrument} from '../../services/instruments/instrument';
+import {describeSerialAndFirmware, type Instrument} from '../../services/instruments/instrument';
 import {modelOf} from '../../services/instruments/models';
 import {InstrumentMarks} from '../shared/InstrumentMarks';
 import {useServices} from '../shared/services';
@@ -28,7 +28,7 @@ function InstrumentRow({
   return (
     <Row
       title={modelOf(instrument).name}
-      detail={describeUnit(instrument)}
+      detail={describeSerialAndFirmware(instrument)}
       onPress={onPress}
       below={hasCommand && <CommandNotice of={commands} subject="run" />}
     >

@@ -7,7 +7,7 @@ import {describeRetry} from '../../services/instruments/retry';
 
 /** The retry that is under way, or the error that the retries ended in. */
 export function LinkNotice({of}: {of: Connection}): ReactElement | null {
-  const retry = useStore(of.state, state => state.retry ?? state.requestRetry);
+  const retry = useStore(of.state, state => state.retry ?? state.queryRetry);
   const error = useStore(of.state, state => state.error);
   if (error) {
     return (

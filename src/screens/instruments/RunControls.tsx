@@ -16,8 +16,8 @@ export function RunControls({connection}: {connection: Connection}): ReactElemen
   const {phase, status} = useStore(connection.state);
   const pending = useStore(commands.state, ({run}) => run?.phase === 'pending');
   const [stopToConfirm, setStopToConfirm] = useState<Command>();
-  // The question goes with its run, so that it can never stop the next one.
-  if (status && stopToConfirm?.isSettledBy(status)) setStopToConfirm(undefined);
+  // The dialog closes when its run ends, so that confirming cannot stop the next run.
+  if (status && stopToConfirm?.isNeedlessAfter(status)) setStopToConfirm(undefined);
 
   const live = phase === 'connected' ? status : undefined;
   const allows = (action: RunAction): boolean =>

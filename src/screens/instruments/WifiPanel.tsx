@@ -17,7 +17,7 @@ const ADVICE = {
 
 type JoinProps = {network?: Network; onJoined: () => void; onClose: () => void};
 
-/** Without a network, it asks for the name too. */
+/** Asks for the password, and for the network's name unless `network` is given. */
 function JoinDialog({network, onJoined, onClose}: JoinProps): ReactElement {
   const {wifi} = useServices().device;
   const [name, setName] = useState('');

@@ -1,4 +1,4 @@
-import type {OpenCommand} from '../../services/instruments/commander';
+import type {UnfinishedCommand} from '../../services/instruments/commander';
 import type {Command} from '../../services/instruments/commands';
 import {
   ClockUnchanged,
@@ -24,16 +24,17 @@ function describeFailure(name: string, error: unknown): string {
   if (error instanceof Refusal) return `${name} was refused. ${error.message}`;
   if (error instanceof ClockUnchanged)
     return 'The clock is not set. The instrument accepted the time, but read back another.';
-  // Not "failed": the instrument may have acted and only its reply been lost.
-  const doubt = `${name} was not confirmed`;
-  if (error instanceof LinkError) return `${doubt} after ${RETRIES} retries.`;
-  if (error instanceof Expired) return `${doubt} within a minute, and will not be sent again.`;
-  if (error instanceof WrongInstrument) return `${doubt}: another instrument answered.`;
-  return `${doubt}. ${messageOf(error)}`;
+  // Not "failed": the instrument may have acted and only its reply was lost.
+  const notConfirmed = `${name} was not confirmed`;
+  if (error instanceof LinkError) return `${notConfirmed} after ${RETRIES} retries.`;
+  if (error instanceof Expired)
+    return `${notConfirmed} within a minute, and will not be sent again.`;
+  if (error instanceof WrongInstrument) return `${notConfirmed}: another instrument answered.`;
+  return `${notConfirmed}. ${messageOf(error)}`;
 }
 
-export function describeCommand(open: OpenCommand): string {
-  const {name, pending} = WORDS[open.command.action];
-  if (open.phase === 'failed') return describeFailure(name, open.error);
-  return open.retry ? `${pending} ${describeRetry(open.retry)}` : pending;
+export function describeCommand(unfinished: UnfinishedCommand): string {
+  const {name, pending} = WORDS[unfinished.command.action];
+  if (unfinished.phase === 'failed') return describeFailure(name, unfinished.error);
+  return unfinished.retry ? `${pending} ${describeRetry(unfinished.retry)}` : pending;
 }

@@ -54,20 +54,20 @@ function Library<T extends LibraryItem>({
   const search = useNameIndex(collection, nameOf);
   const [query, setQuery] = useState('');
   const found = search(query);
-  const [known, setKnown] = useState(items);
-  if (known !== items) {
+  const [lastItems, setLastItems] = useState(items);
+  if (lastItems !== items) {
     // A search from before must not hide an item that has just been added or renamed.
-    const accountedFor = new Set([...known, ...found]);
-    if (items.some(item => !accountedFor.has(item))) setQuery('');
-    setKnown(items);
+    const oldOrFound = new Set([...lastItems, ...found]);
+    if (items.some(item => !oldOrFound.has(item))) setQuery('');
+    setLastItems(items);
   }
-  const [doomed, setDoomed] = useState<T>();
+  const [toDelete, setToDelete] = useState<T>();
   const row = ({item}: {item: T}): ReactElement => (
     <LibraryRow
       name={nameOf(item)}
       detail={detailOf?.(item)}
       onOpen={() => onOpen(item.id)}
-      onDelete={() => setDoomed(item)}
+      onDelete={() => setToDelete(item)}
     />
   );
   const empty =
@@ -98,12 +98,12 @@ function Library<T extends LibraryItem>({
           </Panel>
         }
       />
-      {doomed && (
+      {toDelete && (
         <DeleteDialog
-          id={doomed.id}
-          name={nameOf(doomed)}
-          remove={() => collection.remove(doomed.id)}
-          onClose={() => setDoomed(undefined)}
+          id={toDelete.id}
+          name={nameOf(toDelete)}
+          remove={() => collection.remove(toDelete.id)}
+          onClose={() => setToDelete(undefined)}
         />
       )}
     </Frame>

@@ -4,7 +4,7 @@ import {Notice} from '../../components/base/Notice';
 import {Panel} from '../../components/base/Panel';
 import {Text} from '../../components/base/Text';
 import {VerdictBadge, WholeRunRatio} from '../../components/instruments/badges';
-import {describeUnit} from '../../services/instruments/instrument';
+import {describeSerialAndFirmware} from '../../services/instruments/instrument';
 import {modelOf} from '../../services/instruments/models';
 import type {Identity} from '../../services/instruments/messages';
 import type {StoredReport} from '../../services/reports/file';
@@ -38,7 +38,7 @@ export function ReportHeader({
         <Notice tone="caution" text={gapsWithoutVerdict.map(describeGap).join(' ')} />
       )}
       <Text face="small" tone="muted">
-        {`${name}\n${describeUnit(instrument)}\n${dateTime(content.startedAt)} to ${dateTime(content.endedAt)}`}
+        {`${name}\n${describeSerialAndFirmware(instrument)}\n${dateTime(content.startedAt)} to ${dateTime(content.endedAt)}`}
       </Text>
       <FigureGrid>
         {meanPct !== undefined && (

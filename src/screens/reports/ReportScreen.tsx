@@ -84,7 +84,7 @@ export function ReportScreen({navigation, route}: StackProps<'Report'>): ReactEl
               tone="fail"
               text={`The report could not be opened. ${opened.failure} Try again, or download it again from its instrument.`}
             >
-              <Button label="Try again" onPress={opened.askAgain} />
+              <Button label="Try again" onPress={opened.reload} />
             </Notice>
           ) : (
             <Text tone="muted">Opening…</Text>

@@ -97,7 +97,7 @@ const MOST_SHOWN = 3;
 export function UnlistedFiles(): ReactElement | null {
   const {archive} = useServices();
   const reports = useRecords(archive.reports);
-  const {value: unlisted = [], askAgain} = useLoaded(archive.findUnlisted, reports);
+  const {value: unlisted = [], reload} = useLoaded(archive.findUnlisted, reports);
   const {busy, failure, run} = useAction();
   if (unlisted.length === 0) return null;
   const known = unlisted.flatMap(({file, instrument}) => (instrument ? {file, instrument} : []));
@@ -115,7 +115,7 @@ export function UnlistedFiles(): ReactElement | null {
       )}
       <Failure text={failure} />
       {unlisted.slice(0, MOST_SHOWN).map(each => (
-        <UnlistedNotice key={each.file} unlisted={each} onDeleted={askAgain} />
+        <UnlistedNotice key={each.file} unlisted={each} onDeleted={reload} />
       ))}
     </Panel>
   );

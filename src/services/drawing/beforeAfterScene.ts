@@ -26,16 +26,16 @@ import {withoutEmpty, type Box, type Label, type Layer, type Paint, type Scene} 
 const WIDTH = 300;
 const PORT_LENGTH = 6;
 const TITLE_ROW = 24;
-const KEY_ROW = 20;
-const KEY_SIZE = 12;
-const CELL = 14;
+const LEGEND_ROW = 20;
+const LEGEND_SIZE = 12;
+const ROOM_PER_POINT = 14;
 /** A duct this many times wider than deep has its plans one above the other. */
 const WIDE_RATIO = 2;
 
 /** The points and lines (by their first points) that stand out in a plan. */
 type Marked = {points: ProbePoint[]; lines: ProbePoint[]};
-type Key = {points: string; lines: string; label: Label};
-type Side = {name: string; plan: Plan; marked: Marked; key: string; dot: Paint; mark: Paint};
+type Legend = {points: string; lines: string; label: Label};
+type Side = {name: string; plan: Plan; marked: Marked; legend: string; dot: Paint; mark: Paint};
 type Panel = {layers: Layer[]; labels: Label[]; bottom: number; stretched: boolean};
 
 function tooNear(size: Size, plan: Plan): Marked {
@@ -58,31 +58,31 @@ function moved(size: Size, plan: Plan): Marked {
 const hasMarks = ({points, lines}: Marked): boolean => points.length + lines.length > 0;
 
 /** The signs that a plan uses and what they mean, centred on `x`. */
-function keyOf({marked, key, mark}: Side, x: number, y: number): Key {
+function legendOf({marked, legend, mark}: Side, x: number, y: number): Legend {
   const signs = [marked.points, marked.lines].filter(each => each.length > 0).length * 11;
-  const left = x - (textWidth(key, KEY_SIZE) + signs) / 2;
+  const left = x - (textWidth(legend, LEGEND_SIZE) + signs) / 2;
   const barX = left + signs - 7;
   return {
     points: marked.points.length > 0 ? diamond({x: left + 4, y}, 4.5) : '',
     lines: marked.lines.length > 0 ? polyline({x: barX, y: y - 6}, {x: barX, y: y + 6}) : '',
-    label: {x: x + signs / 2, y, text: key, size: KEY_SIZE, paint: mark, strong: true},
+    label: {x: x + signs / 2, y, text: legend, size: LEGEND_SIZE, paint: mark, strong: true},
   };
 }
 
 function panel(size: Size, side: Side, finest: Plan, room: Box, showMargin: boolean): Panel {
   const {name, plan, marked} = side;
   // Both plans are fitted to the finer one, so that the two ducts and their dots match.
-  const view = crossSection(size, finest, {...room, y: room.y + TITLE_ROW}, CELL);
+  const view = crossSection(size, finest, {...room, y: room.y + TITLE_ROW}, ROOM_PER_POINT);
   const radius = dotRadius(view, finest, 4);
   const x = room.x + room.width / 2;
   const under = view.box.y + view.box.height + PORT_LENGTH;
-  const key = hasMarks(marked) ? keyOf(side, x, under + KEY_ROW / 2 + 2) : undefined;
+  const legend = hasMarks(marked) ? legendOf(side, x, under + LEGEND_ROW / 2 + 2) : undefined;
   const markedPoints = new Set(marked.points);
   const layers: Layer[] = [
     ...ductLayers(view, plan, {portLength: PORT_LENGTH, showMargin}),
     {
       id: 'marked-lines',
-      path: linesPath(view, marked.lines) + (key?.lines ?? ''),
+      path: linesPath(view, marked.lines) + (legend?.lines ?? ''),
       stroke: side.mark,
       strokeWidth: Math.min(radius, 2.5),
     },
@@ -97,7 +97,7 @@ function panel(size: Size, side: Side, finest: Plan, room: Box, showMargin: bool
       id: 'marked-points',
       path:
         marked.points.map(point => diamond(spotOf(view, point), radius * 1.5)).join('') +
-        (key?.points ?? ''),
+        (legend?.points ?? ''),
       fill: side.mark,
     },
   ];
@@ -106,19 +106,19 @@ function panel(size: Size, side: Side, finest: Plan, room: Box, showMargin: bool
     layers: layers.map(layer => ({...layer, id: `${name}-${layer.id}`})),
     labels: [
       {x, y: room.y + 9, text, size: 15, paint: side.dot, strong: true},
-      ...(key ? [key.label] : []),
+      ...(legend ? [legend.label] : []),
     ],
-    bottom: under + (key ? KEY_ROW + 2 : 0),
+    bottom: under + (legend ? LEGEND_ROW + 2 : 0),
     stretched: view.stretched,
   };
 }
 
-function describe(size: Size, {name, plan, marked, key}: Side): string {
+function describe(size: Size, {name, plan, marked, legend}: Side): string {
   const marks = [
     ...(marked.points.length > 0 ? [counted(marked.points.length, 'point')] : []),
     ...(marked.lines.length > 0 ? [counted(marked.lines.length, 'line')] : []),
   ];
-  const remark = hasMarks(marked) ? `, with ${listed(marks)} ${key.toLowerCase()}` : '';
+  const remark = hasMarks(marked) ? `, with ${listed(marks)} ${legend.toLowerCase()}` : '';
   return `${name}: ${describeGrid(size.shape, plan)}${remark}.`;
 }
 
@@ -128,7 +128,7 @@ export function beforeAfterScene(size: Size, before: Plan, after: Plan): Scene {
     name: 'Old',
     plan: before,
     marked: tooNear(size, before),
-    key: 'Too near the wall',
+    legend: 'Too near the wall',
     dot: 'muted',
     mark: 'fail',
   };
@@ -136,7 +136,7 @@ export function beforeAfterScene(size: Size, before: Plan, after: Plan): Scene {
     name: 'New',
     plan: after,
     marked: moved(size, after),
-    key: 'Moved clear',
+    legend: 'Moved clear',
     dot: 'accent',
     mark: 'pass',
   };

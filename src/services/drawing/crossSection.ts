@@ -16,13 +16,20 @@ const NARROW_MARGIN = 5;
 
 /**
  * Fits a duct into the top of `room`, centred. The short side of a flat duct is stretched to give
- * each point `cell` units, as far as the room allows.
+ * each point `roomPerPoint` units, as far as the room allows.
  */
-export function crossSection(size: Size, plan: Plan, room: Box, cell: number): CrossSection {
+export function crossSection(
+  size: Size,
+  plan: Plan,
+  room: Box,
+  roomPerPoint: number,
+): CrossSection {
   const scale = Math.min(room.width / breadthMm(size), room.height / lineLengthMm(size));
   const [trueWidth, trueHeight] = [breadthMm(size) * scale, lineLengthMm(size) * scale];
   const side = (own: number, other: number, count: number, most: number): number =>
-    own * FLAT_RATIO < other ? clamp(Math.max(count, 2) * cell, own, Math.min(most, other)) : own;
+    own * FLAT_RATIO < other
+      ? clamp(Math.max(count, 2) * roomPerPoint, own, Math.min(most, other))
+      : own;
   const width = side(trueWidth, trueHeight, plan.lines, room.width);
   const height = side(trueHeight, trueWidth, plan.pointsPerLine, room.height);
   return {
@@ -62,7 +69,7 @@ export function linesPath(view: CrossSection, points: readonly ProbePoint[]): st
 }
 
 /** The least distance between neighbouring lines, and between neighbours on a line. */
-export function pitchOf(view: CrossSection, plan: Plan): Spot {
+export function spacingOf(view: CrossSection, plan: Plan): Spot {
   const leastStep = (points: ProbePoint[], axis: keyof Spot): number => {
     const places = points.map(point => spotOf(view, point)[axis]);
     return Math.min(...places.map((place, i) => Math.abs(place - (places[i - 1] ?? Infinity))));

@@ -9,7 +9,7 @@ import {
 } from '.';
 import {check, clearOfWall, correct, relocation} from '../en15259';
 import {layOut} from '../sampling';
-import {boxOf, spread} from './labels';
+import {boxOf, spreadApart} from './labels';
 
 const SEEDED = {seed: 15259, numRuns: 300};
 const run = {upstreamStraightMm: 60000, downstreamStraightMm: 60000};
@@ -64,7 +64,7 @@ const anyLayout = fc
 
 test('spread moves crowded things apart evenly, and keeps them between the ends', () => {
   const centres = (...wanted) =>
-    spread(
+    spreadApart(
       wanted.map(centre => ({centre, length: 10})),
       0,
       100,

@@ -28,7 +28,7 @@ type Extent = {centre: number; length: number};
  * Slides things along a row, each as little as it can, until none overlaps the next and all are
  * between `from` and `to`. They are given in order, and keep it.
  */
-export function spread<T extends Extent>(items: readonly T[], from: number, to: number): T[] {
+export function spreadApart<T extends Extent>(items: readonly T[], from: number, to: number): T[] {
   type Cluster = {members: T[]; start: number; length: number};
   const clusterOf = (members: T[]): Cluster => {
     let length = 0;

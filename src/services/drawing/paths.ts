@@ -1,15 +1,15 @@
 import type {Box, Spot} from './scene';
 
-const short = (value: number): number => Math.round(value * 10) / 10;
+const toTenths = (value: number): number => Math.round(value * 10) / 10;
 
 export function polyline(...spots: Spot[]): string {
-  return `M${spots.map(({x, y}) => `${short(x)} ${short(y)}`).join('L')}`;
+  return `M${spots.map(({x, y}) => `${toTenths(x)} ${toTenths(y)}`).join('L')}`;
 }
 
 export function circle({x, y}: Spot, radius: number): string {
-  const r = short(radius);
+  const r = toTenths(radius);
   const half = (dx: number): string => `a${r} ${r} 0 1 0 ${dx} 0`;
-  return `M${short(x - r)} ${short(y)}${half(2 * r)}${half(-2 * r)}z`;
+  return `M${toTenths(x - r)} ${toTenths(y)}${half(2 * r)}${half(-2 * r)}z`;
 }
 
 export function diamond({x, y}: Spot, radius: number): string {
@@ -17,15 +17,15 @@ export function diamond({x, y}: Spot, radius: number): string {
 }
 
 export function rectangle({x, y, width, height}: Box): string {
-  return `M${short(x)} ${short(y)}h${short(width)}v${short(height)}h${short(-width)}z`;
+  return `M${toTenths(x)} ${toTenths(y)}h${toTenths(width)}v${toTenths(height)}h${toTenths(-width)}z`;
 }
 
 /** A box with half circles for its left and right ends. */
 export function pill({x, y, width, height}: Box): string {
-  const r = short(height / 2);
-  const straight = short(Math.max(width - height, 0));
+  const r = toTenths(height / 2);
+  const straight = toTenths(Math.max(width - height, 0));
   const end = (dy: number): string => `a${r} ${r} 0 0 1 0 ${dy}`;
-  return `M${short(x + (width - straight) / 2)} ${short(y)}h${straight}${end(2 * r)}h${-straight}${end(-2 * r)}z`;
+  return `M${toTenths(x + (width - straight) / 2)} ${toTenths(y)}h${straight}${end(2 * r)}h${-straight}${end(-2 * r)}z`;
 }
 
 /** For stroking. */

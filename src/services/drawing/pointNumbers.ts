@@ -3,11 +3,11 @@ import {
   firstOfEachLine,
   isSideways,
   outsidePort,
-  pitchOf,
+  spacingOf,
   spotOf,
   type CrossSection,
 } from './crossSection';
-import {clamp, spread, textWidth} from './labels';
+import {clamp, spreadApart, textWidth} from './labels';
 import {polyline} from './paths';
 import type {Spot} from './scene';
 
@@ -17,7 +17,7 @@ export type NumberPlace = Spot & {position: number};
 export type Numbering = {
   size: number;
   places: NumberPlace[];
-  /** Each number stands on its point, as the marker. */
+  /** Each number is drawn on its point, in place of a dot. */
   onPoints?: boolean;
   /** Joins the numbers to their points. */
   leaders?: string;
@@ -25,7 +25,7 @@ export type Numbering = {
 
 export const PORT_LENGTH = 11;
 /** The height of a row of numbers outside the duct. */
-export const END_ROW = 20;
+export const OUTER_ROW_HEIGHT = 20;
 const LARGE = 14;
 const SMALL = 12;
 
@@ -68,8 +68,8 @@ export function besideDiameters(view: CrossSection, plan: Plan): Numbering {
       plan.points.length === 1
         ? wanted
         : [
-            ...spread(wanted.filter(isFirstHalf), -outer, -inner),
-            ...spread(
+            ...spreadApart(wanted.filter(isFirstHalf), -outer, -inner),
+            ...spreadApart(
               wanted.filter(each => !isFirstHalf(each)),
               inner,
               outer,
@@ -98,11 +98,13 @@ export function besideDiameters(view: CrossSection, plan: Plan): Numbering {
 
 /** Undefined where the points are too close to carry their numbers. */
 export function onPoints(view: CrossSection, plan: Plan): Numbering | undefined {
-  const pitch = pitchOf(view, plan);
+  const spacing = spacingOf(view, plan);
   const widest = numberAt(plan.points.length - 1);
   const size = [LARGE, SMALL].find(each => {
     const around = 2 * paddingOf(each) + 1;
-    return pitch.x >= Math.max(textWidth(widest, each), each) + around && pitch.y >= each + around;
+    return (
+      spacing.x >= Math.max(textWidth(widest, each), each) + around && spacing.y >= each + around
+    );
   });
   if (size === undefined) return undefined;
   const places = plan.points.map((point, position) => ({position, ...spotOf(view, point)}));
@@ -116,7 +118,7 @@ export function atLineEnds(view: CrossSection, plan: Plan, sceneWidth: number): 
   const lines = firstOfEachLine(plan).map((point, line) => {
     const port = outsidePort(view, point, PORT_LENGTH);
     const x = clamp(port.x, width / 2, sceneWidth - width / 2);
-    return {first: line * plan.pointsPerLine, x, y: port.y + END_ROW / 2};
+    return {first: line * plan.pointsPerLine, x, y: port.y + OUTER_ROW_HEIGHT / 2};
   });
   const everyNth = (step: number): typeof lines => {
     const kept = lines.filter((_, line) => line % step === 0);
@@ -127,9 +129,13 @@ export function atLineEnds(view: CrossSection, plan: Plan, sceneWidth: number): 
   let leaders = '';
   for (const {first, x, y} of everyNth(1)) {
     places.push({position: first, x, y});
-    leaders += polyline({x, y: y - END_ROW / 2}, {x, y: y - size / 2 - 1});
+    leaders += polyline({x, y: y - OUTER_ROW_HEIGHT / 2}, {x, y: y - size / 2 - 1});
     if (plan.pointsPerLine === 1) continue;
-    places.push({position: first + plan.pointsPerLine - 1, x, y: view.box.y - END_ROW / 2 - 1});
+    places.push({
+      position: first + plan.pointsPerLine - 1,
+      x,
+      y: view.box.y - OUTER_ROW_HEIGHT / 2 - 1,
+    });
     leaders += polyline({x, y: view.box.y}, {x, y: view.box.y - 4});
   }
   return {size, places, leaders};

@@ -15,7 +15,7 @@ import {
   atLineEnds,
   besideDiameters,
   besidePoint,
-  END_ROW,
+  OUTER_ROW_HEIGHT,
   numberAt,
   onPoints,
   paddingOf,
@@ -25,25 +25,25 @@ import {
 } from './pointNumbers';
 import {withoutEmpty, type Label, type Scene, type Spot} from './scene';
 
-/** With the places that a tap can mean: each point's marker, and the numbers that are always shown. */
+/** A scene with its tap targets: each point's marker, and the numbers that are always shown. */
 export type ProbeScene = Scene & {markers: NumberPlace[]; numbers: NumberPlace[]};
 
 /** With this height, the picture, the probe mark and a warning fit a 360 × 640 screen together. */
 const MOST_HEIGHT = 280;
 const WIDTH = 328;
-const CELL = 28;
+const ROOM_PER_POINT = 28;
 
 function arrange(size: Size, plan: Plan): {view: CrossSection; numbers: Numbering; height: number} {
   const fit = (x: number, y: number): {view: CrossSection; height: number} => {
     const room = {x, y, width: WIDTH - 2 * x, height: MOST_HEIGHT - PORT_LENGTH - 2 * y};
-    const view = crossSection(size, plan, room, CELL);
+    const view = crossSection(size, plan, room, ROOM_PER_POINT);
     return {view, height: view.box.height + PORT_LENGTH + 2 * y};
   };
   const whole = fit(4, 2);
   const numbers =
     size.shape === 'circular' ? besideDiameters(whole.view, plan) : onPoints(whole.view, plan);
   if (numbers) return {...whole, numbers};
-  const dense = fit(8, END_ROW);
+  const dense = fit(8, OUTER_ROW_HEIGHT);
   return {...dense, numbers: atLineEnds(dense.view, plan, WIDTH)};
 }
 

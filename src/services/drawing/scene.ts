@@ -36,7 +36,7 @@ export type Scene = {
   height: number;
   layers: Layer[];
   labels: Label[];
-  /** For those who cannot see it. */
+  /** The picture in words, for screen readers. */
   description: string;
   /** Has to be shown with the picture. */
   caption?: string;

@@ -1,14 +1,14 @@
 import {requiredMm, type Relocation} from '../en15259';
 import type {Section} from '../sampling';
 import {mm, withoutNoise} from '../text/numbers';
-import {spread, textWidth} from './labels';
+import {spreadApart, textWidth} from './labels';
 import {arrowRight, polyline, rectangle} from './paths';
 import {withoutEmpty, type Label, type Paint, type Scene} from './scene';
 
 const WIDTH = 300;
 const EDGE = 10;
-const TEXT = 13;
-const LINE = 15;
+const TEXT_SIZE = 13;
+const LINE_HEIGHT = 15;
 const GAP = 9;
 const TOP = 50;
 const BOTTOM = 82;
@@ -17,12 +17,12 @@ const NAMES_Y = BOTTOM + 22;
 const RULER_Y = NAMES_Y + 17;
 const RULER_ROW = 30;
 /** A zone of a few mm is still drawn wide enough to see. */
-const LEAST_ZONE = 4;
+const LEAST_ZONE_WIDTH = 4;
 
-/** Lines of text that belong to the place `x`. */
+/** Lines of text that describe what is drawn at `x`. */
 type Callout = {x: number; lines: string[]; paint: Paint};
 /** In mm downstream of the ports. */
-type Stretch = {fromMm: number; toMm: number};
+type Span = {fromMm: number; toMm: number};
 
 /** What ends the run downstream. A far outlet is left out, since it decides nothing. */
 function runEnd(section: Section): {disturbanceMm?: number; outletMm?: number; endMm: number} {
@@ -36,7 +36,7 @@ function runEnd(section: Section): {disturbanceMm?: number; outletMm?: number; e
     : {disturbanceMm, endMm: disturbanceMm};
 }
 
-function missingStretches(place: Relocation, startMm: number, endMm: number): Stretch[] {
+function missingSpans(place: Relocation, startMm: number, endMm: number): Span[] {
   if (!('missingMm' in place)) return [];
   return [
     {fromMm: startMm - place.missingUpstreamMm, toMm: startMm},
@@ -45,7 +45,7 @@ function missingStretches(place: Relocation, startMm: number, endMm: number): St
 }
 
 /** Where the ports would pass: as the run is, or after a move once the missing duct is there. */
-function passingZone(section: Section, place: Relocation): (Stretch & {lines: string[]})[] {
+function passingZone(section: Section, place: Relocation): (Span & {lines: string[]})[] {
   if (!('missingMm' in place)) return [{...place, lines: ['Ports would', 'pass here']}];
   const moveMm = withoutNoise(
     requiredMm(section, 'upstream') - section.upstreamStraightMm - place.missingUpstreamMm,
@@ -63,8 +63,11 @@ function calloutRow(
     Math.max(...lines.map(line => textWidth(line, size)));
   const room = WIDTH - GAP * (callouts.length - 1);
   // Only lengths with many decimals make a row so long that its text has to shrink.
-  const size = Math.min(TEXT, room / callouts.reduce((sum, each) => sum + widthAt(1, each), 0));
-  const placed = spread(
+  const size = Math.min(
+    TEXT_SIZE,
+    room / callouts.reduce((sum, each) => sum + widthAt(1, each), 0),
+  );
+  const placed = spreadApart(
     [...callouts]
       .sort((a, b) => a.x - b.x)
       .map(callout => ({...callout, centre: callout.x, length: widthAt(size, callout) + GAP})),
@@ -73,13 +76,20 @@ function calloutRow(
   );
   return {
     labels: placed.flatMap(({centre, lines, paint}) =>
-      lines.map((text, i) => ({x: centre, y: y + i * LINE, text, size, paint, strong: true})),
+      lines.map((text, i) => ({
+        x: centre,
+        y: y + i * LINE_HEIGHT,
+        text,
+        size,
+        paint,
+        strong: true,
+      })),
     ),
     centres: placed.map(({x, centre}) => [x, centre]),
   };
 }
 
-function zigzag(x: number): string {
+function disturbanceSign(x: number): string {
   const step = (BOTTOM - TOP + 8) / 8;
   return polyline(
     ...Array.from({length: 9}, (_, i) => ({
@@ -89,7 +99,7 @@ function zigzag(x: number): string {
   );
 }
 
-function flare(x: number): string {
+function outletSign(x: number): string {
   return (
     polyline({x, y: TOP}, {x: x + 6, y: TOP - 6}) +
     polyline({x, y: BOTTOM}, {x: x + 6, y: BOTTOM + 6})
@@ -105,16 +115,16 @@ function ruler(from: number, to: number, y: number): string {
 export function sideScene(section: Section, place: Relocation): Scene {
   const startMm = -section.upstreamStraightMm;
   const {disturbanceMm, outletMm, endMm} = runEnd(section);
-  const missing = missingStretches(place, startMm, endMm);
+  const missing = missingSpans(place, startMm, endMm);
   const zones = passingZone(section, place);
   const firstMm = Math.min(startMm, ...missing.map(each => each.fromMm));
   const lastMm = Math.max(endMm, ...missing.map(each => each.toMm));
   const x = (alongMm: number): number =>
     EDGE + ((alongMm - firstMm) / (lastMm - firstMm)) * (WIDTH - 2 * EDGE);
-  const middle = ({fromMm, toMm}: Stretch): number => x((fromMm + toMm) / 2);
-  const band = (stretch: Stretch): string => {
-    const width = Math.max(x(stretch.toMm) - x(stretch.fromMm), LEAST_ZONE);
-    return rectangle({x: middle(stretch) - width / 2, y: TOP, width, height: BOTTOM - TOP});
+  const middle = ({fromMm, toMm}: Span): number => x((fromMm + toMm) / 2);
+  const band = (span: Span): string => {
+    const width = Math.max(x(span.toMm) - x(span.fromMm), LEAST_ZONE_WIDTH);
+    return rectangle({x: middle(span) - width / 2, y: TOP, width, height: BOTTOM - TOP});
   };
   const [start, ports, end] = [x(startMm), x(0), x(endMm)];
   const disturbances = disturbanceMm === undefined ? [start] : [start, x(disturbanceMm)];
@@ -129,7 +139,7 @@ export function sideScene(section: Section, place: Relocation): Scene {
       ...zones.map((zone): Callout => ({x: middle(zone), lines: zone.lines, paint: 'pass'})),
       {x: ports, lines: ['Ports', 'now'], paint: 'accent'},
     ],
-    TEXT / 2 + 1,
+    TEXT_SIZE / 2 + 1,
   );
   const names = calloutRow(
     [
@@ -144,25 +154,25 @@ export function sideScene(section: Section, place: Relocation): Scene {
       {fromMm: 0, toMm: disturbanceMm ?? endMm},
     ],
     ...(disturbanceMm !== undefined && outletMm !== undefined ? [[{fromMm: 0, toMm: endMm}]] : []),
-  ].map((stretches, row) => {
+  ].map((spans, row) => {
     const y = RULER_Y + row * RULER_ROW;
-    const lengths = stretches.map((each): Callout => ({
+    const lengths = spans.map((each): Callout => ({
       x: middle(each),
       lines: [mm(each.toMm - each.fromMm)],
       paint: 'text',
     }));
     return {
-      path: stretches.map(each => ruler(x(each.fromMm), x(each.toMm), y)).join(''),
+      path: spans.map(each => ruler(x(each.fromMm), x(each.toMm), y)).join(''),
       labels: calloutRow(lengths, y + 13).labels,
     };
   });
   const flowY = RULER_Y + measured.length * RULER_ROW + 4;
   const leaders = [
     ...above.centres.map(([at, centre]) =>
-      polyline({x: centre, y: TEXT + LINE + 3}, {x: at, y: PORT_TOP}, {x: at, y: TOP}),
+      polyline({x: centre, y: TEXT_SIZE + LINE_HEIGHT + 3}, {x: at, y: PORT_TOP}, {x: at, y: TOP}),
     ),
     ...names.centres.map(([at, centre]) =>
-      polyline({x: at, y: BOTTOM + 5}, {x: centre, y: NAMES_Y - TEXT / 2 - 2}),
+      polyline({x: at, y: BOTTOM + 5}, {x: centre, y: NAMES_Y - TEXT_SIZE / 2 - 2}),
     ),
   ];
   const wall = (y: number): string => polyline({x: start, y}, {x: end, y});
@@ -198,8 +208,8 @@ export function sideScene(section: Section, place: Relocation): Scene {
         path: [
           wall(TOP),
           wall(BOTTOM),
-          ...disturbances.map(zigzag),
-          ...outlets.map(flare),
+          ...disturbances.map(disturbanceSign),
+          ...outlets.map(outletSign),
           arrowRight({x: WIDTH / 2 - 4, y: flowY}, 44),
         ].join(''),
         stroke: 'text',
@@ -217,7 +227,7 @@ export function sideScene(section: Section, place: Relocation): Scene {
       ...above.labels,
       ...names.labels,
       ...measured.flatMap(row => row.labels),
-      {x: WIDTH / 2 - 26, y: flowY, text: 'Flow', size: TEXT, paint: 'text', strong: true},
+      {x: WIDTH / 2 - 26, y: flowY, text: 'Flow', size: TEXT_SIZE, paint: 'text', strong: true},
     ],
   };
 }

@@ -2,8 +2,8 @@ import type {Problem} from '../input/typedNumber';
 
 const MOST_CHARACTERS = 270;
 const MOST_PORT = 65_535;
-const NAME = /^([a-z\d]([a-z\d-]*[a-z\d])?\.)*(?!0x)[a-z]([a-z\d-]*[a-z\d])?$/;
-const FORM = 'Enter an address such as 192.168.4.1 or 192.168.4.1:8080.';
+const HOST_NAME = /^([a-z\d]([a-z\d-]*[a-z\d])?\.)*(?!0x)[a-z]([a-z\d-]*[a-z\d])?$/;
+const FORM_ADVICE = 'Enter an address such as 192.168.4.1 or 192.168.4.1:8080.';
 
 type Address = {host?: string; problem?: Problem};
 
@@ -12,11 +12,11 @@ const refuse = (message: string, unfinished?: boolean): Address => ({
 });
 
 function readName(name: string): Address {
-  if (!/^[\d.,]*$/.test(name)) return NAME.test(name) ? {host: name} : refuse(FORM);
+  if (!/^[\d.,]*$/.test(name)) return HOST_NAME.test(name) ? {host: name} : refuse(FORM_ADVICE);
   const parts = name.split(/[.,]/);
   if (parts.length !== 4 || parts.includes(''))
     return refuse('An IP address has four numbers, as in 192.168.4.1.', parts.length <= 4);
-  // Displays pad with zeros, which a URL would take for octal.
+  // An instrument's display may show 192.168.004.001, and a URL reads a leading zero as octal.
   const numbers = parts.map(Number);
   return numbers.every(number => number <= 255)
     ? {host: numbers.join('.')}
@@ -32,11 +32,11 @@ export function readAddress(text: string): Address {
     .trim()
     .toLowerCase()
     .replace(/ ?([.,:]) ?/g, '$1');
-  if (typed === '') return refuse(FORM, true);
+  if (typed === '') return refuse(FORM_ADVICE, true);
   if (typed.startsWith('https://'))
     return refuse('Instruments use plain HTTP. Leave out “https://”.');
   const [, name, digits] = /^(?:http:\/\/)?([^:/]*)(?::(\d*))?\/?$/.exec(typed) ?? [];
-  if (name === undefined) return refuse(FORM);
+  if (name === undefined) return refuse(FORM_ADVICE);
   const address = readName(name);
   if (!address.host || digits === undefined) return address;
   const port = Number(digits);

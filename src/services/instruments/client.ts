@@ -34,8 +34,8 @@ export interface InstrumentClient {
 /** Finds out who answers at `host`. The client's calls end when `signal` is aborted. */
 export type Dial = (host: string, signal: AbortSignal) => Promise<InstrumentClient>;
 
-/** Runs a job against the right instrument, once. */
-export type Reach = <T>(
+/** Dials the paired instrument, checks that it is the one answering, and runs a job once. */
+export type WithClient = <T>(
   job: (client: InstrumentClient) => Promise<T>,
   signal?: AbortSignal,
 ) => Promise<T>;

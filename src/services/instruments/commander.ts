@@ -1,6 +1,6 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {TimedOut, withDeadline} from '../timing/deadline';
-import type {Reach} from './client';
+import type {WithClient} from './client';
 import type {Command, Subject} from './commands';
 import {Expired, Refusal} from './errors';
 import {retrying} from './retry';
@@ -8,20 +8,20 @@ import type {InstrumentStatus, State} from './messages';
 
 const LIFETIME_MS = 60_000;
 /** The reason for ending an attempt once the live status has made it needless. */
-const SETTLED = new Error('The command is no longer needed.');
+const NO_LONGER_NEEDED = new Error('The command is no longer needed.');
 
 type Pending = {command: Command; phase: 'pending'; retry: number};
 type Failed = {command: Command; phase: 'failed'; error: unknown};
-export type OpenCommand = Pending | Failed;
+export type UnfinishedCommand = Pending | Failed;
 
-/** Sends one instrument's commands. It outlives the screens, so a failure waits there to be seen. */
+/** Sends one instrument's commands. It outlives the screens, so a failure is still shown after the user has left one. */
 export class Commander {
-  readonly state: StoreApi<Partial<Record<Subject, OpenCommand>>> = createStore(() => ({}));
+  readonly state: StoreApi<Partial<Record<Subject, UnfinishedCommand>>> = createStore(() => ({}));
   private readonly controllers = new Map<Subject, AbortController>();
   private lastState: State | undefined;
 
   constructor(
-    private readonly reach: Reach,
+    private readonly withClient: WithClient,
     private readonly onFailure: (error: unknown) => void,
   ) {}
 
@@ -41,7 +41,7 @@ export class Commander {
         error: error instanceof TimedOut ? new Expired() : error,
       };
     }
-    if (controller.signal.aborted) return controller.signal.reason === SETTLED;
+    if (controller.signal.aborted) return controller.signal.reason === NO_LONGER_NEEDED;
     this.controllers.delete(subject);
     this.state.setState({[subject]: failure});
     if (failure) this.onFailure(failure.error);
@@ -56,36 +56,36 @@ export class Commander {
   }
 
   cancelAll(): void {
-    this.open.forEach(({command}) => this.cancel(command.subject));
+    this.unfinished.forEach(({command}) => this.cancel(command.subject));
   }
 
-  /** Drops whatever a live status shows to be out of date. */
+  /** Drops the commands that this status makes needless, and refusals from before a change of state. */
   noteStatus(status: InstrumentStatus): void {
     const hasChanged = status.state !== this.lastState;
     this.lastState = status.state;
-    for (const open of this.open) {
-      const wasRefused = open.phase === 'failed' && open.error instanceof Refusal;
-      if (open.command.isSettledBy(status) || (wasRefused && hasChanged))
-        this.cancel(open.command.subject, SETTLED);
+    for (const each of this.unfinished) {
+      const wasRefused = each.phase === 'failed' && each.error instanceof Refusal;
+      if (each.command.isNeedlessAfter(status) || (wasRefused && hasChanged))
+        this.cancel(each.command.subject, NO_LONGER_NEEDED);
     }
   }
 
-  private get open(): OpenCommand[] {
-    return Object.values(this.state.getState()).filter(open => open !== undefined);
+  private get unfinished(): UnfinishedCommand[] {
+    return Object.values(this.state.getState()).filter(each => each !== undefined);
   }
 
   private deliver(command: Command, signal: AbortSignal): Promise<void> {
-    const givenAt = Date.now();
+    const requestedAt = Date.now();
     let wasSent = false;
     const onRetry = (retry: number): void =>
       this.state.setState({[command.subject]: {command, phase: 'pending', retry}});
     onRetry(0);
     return retrying(
       () =>
-        this.reach(async client => {
+        this.withClient(async client => {
           if (!(await command.isNeeded(client, wasSent))) return;
           // Timers stop while the phone is locked, so the deadline alone cannot tell the age.
-          if (Math.abs(Date.now() - givenAt) >= LIFETIME_MS) throw new Expired();
+          if (Math.abs(Date.now() - requestedAt) >= LIFETIME_MS) throw new Expired();
           wasSent = true;
           await command.send(client);
         }, signal),

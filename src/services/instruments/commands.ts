@@ -4,8 +4,8 @@ import type {InstrumentClient} from './client';
 import {ClockUnchanged} from './errors';
 import type {InstrumentStatus, State} from './messages';
 
-/** A clock this near to the phone's has been set. */
-const CLOCK_SET_MS = 2000;
+/** A clock within this of the phone's counts as set. */
+const CLOCK_TOLERANCE_MS = 2000;
 
 export type RunAction = 'start' | 'resume' | 'pause' | 'stop';
 
@@ -15,10 +15,10 @@ export type Subject = 'run' | 'plan' | 'clock';
 export type Command = {
   action: RunAction | 'sendPlan' | 'setClock';
   subject: Subject;
-  /** Asked before each attempt: the instrument may have moved on, or only the reply been lost. */
+  /** Checked before each attempt: the state may have changed, or an earlier attempt worked and lost its reply. */
   isNeeded(client: InstrumentClient, wasSent: boolean): Promise<boolean>;
   /** Whether a status shows that it has been carried out, or no longer applies. */
-  isSettledBy(status: InstrumentStatus): boolean;
+  isNeedlessAfter(status: InstrumentStatus): boolean;
   send(client: InstrumentClient): Promise<void>;
 };
 
@@ -35,25 +35,25 @@ export function appliesIn(action: RunAction, state: State): boolean {
 
 /** `run` is the run counter that the user saw. The command never acts on a later run. */
 export function runCommand(action: RunAction, run: number): Command {
-  const isSettledBy = (now: InstrumentStatus): boolean =>
+  const isNeedlessAfter = (now: InstrumentStatus): boolean =>
     now.run !== run || !appliesIn(action, now.state);
   return {
     action,
     subject: 'run',
-    isSettledBy,
-    isNeeded: async client => !isSettledBy(await client.getStatus()),
+    isNeedlessAfter,
+    isNeeded: async client => !isNeedlessAfter(await client.getStatus()),
     send: client => client[RUN_ACTIONS[action].call](),
   };
 }
 
 export function planCommand(nozzleMm: number, points: ProbePoint[]): Command {
   const id = uuid();
-  const isSettledBy = (now: InstrumentStatus): boolean => now.plan?.id === id;
+  const isNeedlessAfter = (now: InstrumentStatus): boolean => now.plan?.id === id;
   return {
     action: 'sendPlan',
     subject: 'plan',
-    isSettledBy,
-    isNeeded: async (client, wasSent) => !wasSent || !isSettledBy(await client.getStatus()),
+    isNeedlessAfter,
+    isNeeded: async (client, wasSent) => !wasSent || !isNeedlessAfter(await client.getStatus()),
     send: client => client.sendPlan(nozzleMm, points, id),
   };
 }
@@ -66,13 +66,13 @@ export async function readClockAheadMs(client: InstrumentClient): Promise<number
 }
 
 export function isClockSet(aheadMs: number): boolean {
-  return Math.abs(aheadMs) <= CLOCK_SET_MS;
+  return Math.abs(aheadMs) <= CLOCK_TOLERANCE_MS;
 }
 
 export const SET_CLOCK: Command = {
   action: 'setClock',
   subject: 'clock',
-  isSettledBy: () => false,
+  isNeedlessAfter: () => false,
   isNeeded: async (client, wasSent) => !wasSent || !isClockSet(await readClockAheadMs(client)),
   async send(client) {
     await client.setClock(new Date());

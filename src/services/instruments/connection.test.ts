@@ -92,11 +92,11 @@ test('adding the same serial again changes its address', async () => {
 test('a listing that fails for good leaves the live link up', async () => {
   const listReports = jest.fn(() => Promise.reject(new LinkError('No answer came in time.')));
   const {connection, state} = await paired({wrap: client => ({...client, listReports})});
-  const asked = connection.ask(client => client.listReports()).catch(error => error);
+  const asked = connection.query(client => client.listReports()).catch(error => error);
   await pass(7000);
   expect(await asked).toBeInstanceOf(LinkError);
   expect(listReports).toHaveBeenCalledTimes(4);
-  expect(state()).toMatchObject({phase: 'connected', requestRetry: undefined});
+  expect(state()).toMatchObject({phase: 'connected', queryRetry: undefined});
 });
 
 test('“last seen” is the minute of the last status, at one write a minute', async () => {

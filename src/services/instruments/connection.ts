@@ -1,6 +1,6 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {messageOf} from '../text/words';
-import type {InstrumentClient, Reach} from './client';
+import type {InstrumentClient, WithClient} from './client';
 import {Commander} from './commander';
 import {WrongInstrument} from './errors';
 import {retrying} from './retry';
@@ -8,23 +8,24 @@ import type {Identity, InstrumentStatus} from './messages';
 
 const MAY_STILL_SAMPLE = 'The instrument may still be sampling.';
 /** A status arrives every second, so a link that has been quiet for longer than this is in doubt. */
-const FRESH_MS = 2000;
+const MOST_QUIET_MS = 2000;
 const MINUTE_MS = 60_000;
 
 export type Phase = 'disconnected' | 'connecting' | 'connected' | 'error';
 
 export type ConnectionState = {
   phase: Phase;
-  /** The retry of the live link, while connecting. */
+  /** Which retry of the live link is under way, while connecting. */
   retry?: number;
-  /** The retry of a question. */
-  requestRetry?: number;
+  /** Which retry of a `query` is under way. */
+  queryRetry?: number;
   error?: string;
-  /** The last one heard. It is stale unless the phase is `connected`. */
+  /** The last status received. It is stale unless the phase is `connected`. */
   status?: InstrumentStatus;
   heardAt?: number;
 };
 
+/** `lost` rejects when the link drops. */
 type Link = {lost: Promise<never>};
 
 /** The live link to one instrument, and the commands that go over it. */
@@ -36,10 +37,10 @@ export class Connection {
   private session: AbortController | undefined;
 
   constructor(
-    readonly reach: Reach,
+    readonly withClient: WithClient,
     private readonly onSeen: (identity: Identity) => void,
   ) {
-    this.commands = new Commander(reach, error => this.noteFailure(error));
+    this.commands = new Commander(withClient, error => this.noteFailure(error));
   }
 
   /** Does nothing while the link is up or on its way. */
@@ -50,13 +51,13 @@ export class Connection {
   reconnect(): void {
     this.end({phase: 'connecting'});
     const session = (this.session = new AbortController());
-    this.keepUp(session.signal).catch(error => session.signal.aborted || this.fail(error));
+    this.stayConnected(session.signal).catch(error => session.signal.aborted || this.fail(error));
   }
 
-  /** For when the app comes back: the system may have cut the link without a word. */
+  /** For when the app returns to the foreground: the system may have cut the link without reporting it. */
   resume(): void {
     const {phase, heardAt = 0} = this.state.getState();
-    const isLive = phase === 'connected' && Date.now() - heardAt < FRESH_MS;
+    const isLive = phase === 'connected' && Date.now() - heardAt < MOST_QUIET_MS;
     if (phase !== 'disconnected' && !isLive) this.reconnect();
   }
 
@@ -66,23 +67,23 @@ export class Connection {
   }
 
   /** Runs a job that changes nothing on the instrument, with the retries. */
-  async ask<T>(job: (client: InstrumentClient) => Promise<T>, signal?: AbortSignal): Promise<T> {
+  async query<T>(job: (client: InstrumentClient) => Promise<T>, signal?: AbortSignal): Promise<T> {
     try {
-      return await retrying(() => this.reach(job, signal), {
+      return await retrying(() => this.withClient(job, signal), {
         signal,
-        onRetry: requestRetry => this.state.setState({requestRetry}),
+        onRetry: queryRetry => this.state.setState({queryRetry}),
       });
     } catch (error) {
       this.noteFailure(error);
       throw error;
     } finally {
-      this.state.setState({requestRetry: undefined});
+      this.state.setState({queryRetry: undefined});
     }
   }
 
   /**
-   * Takes the failure of a job whose retries are over. Whether the link is lost is left to the live
-   * status, so that one failed job never takes Stop away from an instrument that answers.
+   * Call it when a job has failed for good. Only a wrong instrument ends the link. Otherwise the live
+   * status decides, so that one failed job does not disable Stop on an instrument that still answers.
    */
   noteFailure(error: unknown): void {
     if (error instanceof WrongInstrument) this.fail(error);
@@ -99,12 +100,12 @@ export class Connection {
   }
 
   /** Each loss of a link that was up gets all three retries. */
-  private async keepUp(signal: AbortSignal): Promise<never> {
+  private async stayConnected(signal: AbortSignal): Promise<never> {
     const onRetry = (retry: number): void => this.state.setState({phase: 'connecting', retry});
     let link: Link | undefined;
     for (;;) {
       const lost = link?.lost;
-      link = await retrying(retry => (retry === 0 && lost ? lost : this.open(signal)), {
+      link = await retrying(retry => (retry === 0 && lost ? lost : this.openLink(signal)), {
         signal,
         onRetry,
       });
@@ -112,9 +113,9 @@ export class Connection {
   }
 
   /** Resolves with the first status. */
-  private open(signal: AbortSignal): Promise<Link> {
+  private openLink(signal: AbortSignal): Promise<Link> {
     return new Promise((resolve, reject) => {
-      const lost: Promise<never> = this.reach(client => {
+      const lost: Promise<never> = this.withClient(client => {
         let seenMinute: number | undefined;
         return client.watchStatus(status => {
           const heardAt = Date.now();

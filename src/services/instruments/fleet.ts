@@ -2,7 +2,7 @@ import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {Wifi} from '../platform/types';
 import {stamp} from '../storage/stamps';
 import type {Collection} from '../storage/collection';
-import {scoped} from '../timing/deadline';
+import {withAbortScope} from '../timing/deadline';
 import type {Dial, InstrumentClient} from './client';
 import {Connection} from './connection';
 import {WrongInstrument} from './errors';
@@ -25,7 +25,7 @@ export class Fleet {
   /** Pairs whichever instrument answers. One that is already paired gets the new address. */
   async add(host: string, options: RetryOptions): Promise<Instrument> {
     const identity = await retrying(
-      () => this.at(host, async client => client.identity, options.signal),
+      () => this.withClientAt(host, async client => client.identity, options.signal),
       options,
     );
     const stamps = stamp(this.matching(identity));
@@ -54,7 +54,7 @@ export class Fleet {
 
   private addConnection(id: string): Connection {
     const connection = new Connection(
-      (job, signal) => this.reach(id, job, signal),
+      (job, signal) => this.withClient(id, job, signal),
       identity => this.noteSeen(id, identity),
     );
     this.connections.set(id, connection);
@@ -68,7 +68,7 @@ export class Fleet {
   }
 
   /** Instruments often share an address, so the serial is checked before anything else is done. */
-  private async reach<T>(
+  private async withClient<T>(
     id: string,
     job: (client: InstrumentClient) => Promise<T>,
     signal?: AbortSignal,
@@ -81,21 +81,21 @@ export class Fleet {
         `Another instrument answers at ${paired.host}: ${describeInstrument(client.identity)}. Join the Wi-Fi of serial ${paired.serial}.`,
       );
     };
-    return this.at(paired.host, checked, signal);
+    return this.withClientAt(paired.host, checked, signal);
   }
 
-  private at<T>(
+  private withClientAt<T>(
     host: string,
     job: (client: InstrumentClient) => Promise<T>,
     outer?: AbortSignal,
   ): Promise<T> {
-    return scoped(outer, async ({signal}) => {
+    return withAbortScope(outer, async ({signal}) => {
       await this.wifi.holdRoute(signal);
       return job(await this.dial(host, signal));
     });
   }
 
-  /** A failed write only leaves the list's firmware and date behind, so it does not stop the link. */
+  /** A failed write is ignored: it only leaves an old firmware version and date in the list. */
   private noteSeen(id: string, identity: Identity): void {
     const lastSeen = new Date().toISOString();
     this.instruments

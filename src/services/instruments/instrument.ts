@@ -15,6 +15,6 @@ export function describeInstrument(identity: Identity): string {
   return `${modelOf(identity).name}, serial ${identity.serial}`;
 }
 
-export function describeUnit({serial, firmware}: Identity): string {
+export function describeSerialAndFirmware({serial, firmware}: Identity): string {
   return `Serial ${serial} · firmware ${firmware}`;
 }

@@ -9,33 +9,33 @@ export const MOST_LISTED_REPORTS = 2000;
 const MOST_TEMPERATURES = 8;
 const MOST_CHARACTERS = 200;
 
-/** Half a surrogate pair could be put in neither a URL nor a file. */
-function withoutHalfPairs(text: string): string {
+/** A lone surrogate cannot be encoded, in a URL or in a file. */
+function withoutLoneSurrogates(text: string): string {
   return text.replace(/([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g, '$1');
 }
 
 /** A name that has to be kept exactly, such as a serial. */
-export const wordsSchema = z
+export const exactTextSchema = z
   .string()
   .max(MOST_CHARACTERS)
-  .refine(text => text === withoutHalfPairs(text), 'broken text');
+  .refine(text => text === withoutLoneSurrogates(text), 'broken text');
 
 /** Text that is only shown, so too much of it is cut short instead of refused. */
 export const shownTextSchema = z
   .string()
   .overwrite(text =>
-    withoutHalfPairs(
+    withoutLoneSurrogates(
       text.length > MOST_CHARACTERS ? `${text.slice(0, MOST_CHARACTERS - 1)}…` : text,
     ),
   );
 
-/** Reads a value that cannot be used as null, so that it does not cost the rest of its message. */
-export function orNull<T extends z.ZodType>(value: T): z.ZodCatch<z.ZodNullable<T>> {
+/** Reads a value that cannot be used as null, so that the rest of its message is still read. */
+export function nullIfUnreadable<T extends z.ZodType>(value: T): z.ZodCatch<z.ZodNullable<T>> {
   return value.nullable().catch(null);
 }
 
 /** Counts the items before it reads them, so that a huge list is refused at once. */
-export function listOf<T extends z.ZodType>(
+export function boundedList<T extends z.ZodType>(
   item: T,
   most: number,
   noun: string,
@@ -60,8 +60,8 @@ const measured = z.number().min(-1e6).max(1e6);
 
 export const identitySchema = z.object({
   model: modelIdSchema,
-  serial: wordsSchema.min(1),
-  firmware: wordsSchema,
+  serial: exactTextSchema.min(1),
+  firmware: exactTextSchema,
   highSpeed: z.boolean(),
   simulated: z.boolean(),
 });
@@ -79,20 +79,22 @@ export const statusSchema = z.object({
   state: stateSchema,
   /** Counts the runs that were started. It tells a finished run from one that never began. */
   run: count,
-  elapsedS: orNull(count),
-  flowLmin: orNull(measured),
-  isoRatioPct: orNull(measured).optional(),
+  elapsedS: nullIfUnreadable(count),
+  flowLmin: nullIfUnreadable(measured),
+  isoRatioPct: nullIfUnreadable(measured).optional(),
   tempsC: z
-    .array(orNull(measured))
+    .array(nullIfUnreadable(measured))
     .overwrite(all => all.slice(0, MOST_TEMPERATURES))
     .catch([null]),
-  batteryPct: orNull(count.max(100)),
-  plan: orNull(z.object({id: wordsSchema, nozzleMm: measured, pointCount: count})).optional(),
+  batteryPct: nullIfUnreadable(count.max(100)),
+  plan: nullIfUnreadable(
+    z.object({id: exactTextSchema, nozzleMm: measured, pointCount: count}),
+  ).optional(),
 });
 export type InstrumentStatus = z.infer<typeof statusSchema>;
 
 export const planSchema = z.object({
-  id: wordsSchema,
+  id: exactTextSchema,
   nozzleMm: measured.positive(),
   points: z
     .array(z.object({line: count, index: count, depthMm: measured, offsetMm: measured.optional()}))
@@ -101,12 +103,16 @@ export const planSchema = z.object({
 export type SentPlan = z.infer<typeof planSchema>;
 
 export const listedReportSchema = z.object({
-  remoteId: wordsSchema.min(1),
+  remoteId: exactTextSchema.min(1),
   title: shownTextSchema,
   startedAt: timeSchema,
 });
 export type ListedReport = z.infer<typeof listedReportSchema>;
-export const listingSchema = listOf(orNull(listedReportSchema), MOST_LISTED_REPORTS, 'reports');
+export const listingSchema = boundedList(
+  nullIfUnreadable(listedReportSchema),
+  MOST_LISTED_REPORTS,
+  'reports',
+);
 /** An entry that cannot be read is null. */
 export type Listing = z.infer<typeof listingSchema>;
 
@@ -124,6 +130,6 @@ export const reportContentSchema = listedReportSchema.extend({
   endedByAlarm: z.boolean().optional(),
   nozzleMm: measured.optional(),
   plannedPoints: count.optional(),
-  points: listOf(reportPointSchema, MOST_REPORT_POINTS, 'points'),
+  points: boundedList(reportPointSchema, MOST_REPORT_POINTS, 'points'),
 });
 export type ReportContent = z.infer<typeof reportContentSchema>;

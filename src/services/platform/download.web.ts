@@ -1,4 +1,4 @@
-import {DIRECT, readBody} from './streaming.web';
+import {NO_REDIRECTS_OR_COOKIES, readBody} from './streaming.web';
 import type {Download} from './types';
 
 function utf8(bytes: ArrayBuffer): string | undefined {
@@ -10,7 +10,7 @@ function utf8(bytes: ArrayBuffer): string | undefined {
 }
 
 export const download: Download = async (url, signal, onProgress) => {
-  const response = await fetch(url, {...DIRECT, signal});
+  const response = await fetch(url, {...NO_REDIRECTS_OR_COOKIES, signal});
   const {ok, status} = response;
   if (!ok) return {status, bytes: 0};
   const body = await readBody(response, onProgress);

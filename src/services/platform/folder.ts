@@ -2,16 +2,16 @@ import {DocumentDirectoryPath, mkdir, readDir, unlink} from 'react-native-fs';
 import {v4 as uuid} from 'uuid';
 
 export const FOLDER = `${DocumentDirectoryPath}/reports`;
-const PARTIAL = '.part';
+const PARTIAL_SUFFIX = '.part';
 
-/** The file may never have been made. If it stays, the next start removes it. */
+/** Never rejects: the file may not exist, and the next launch removes one that is left. */
 export function discard(path: string): Promise<void> {
   return unlink(path).catch(() => undefined);
 }
 
 async function prepare(): Promise<void> {
   await mkdir(FOLDER, {NSURLIsExcludedFromBackupKey: true});
-  const partial = (await readDir(FOLDER)).filter(({name}) => name.endsWith(PARTIAL));
+  const partial = (await readDir(FOLDER)).filter(({name}) => name.endsWith(PARTIAL_SUFFIX));
   await Promise.all(partial.map(({path}) => discard(path)));
 }
 
@@ -26,10 +26,10 @@ export function folderReady(): Promise<void> {
   return prepared;
 }
 
-/** Lends a path for a file that is gone afterwards. */
+/** Runs a job with the path of a temporary file, and deletes the file afterwards. */
 export async function withPartialFile<T>(job: (path: string) => Promise<T>): Promise<T> {
   await folderReady();
-  const path = `${FOLDER}/${uuid()}${PARTIAL}`;
+  const path = `${FOLDER}/${uuid()}${PARTIAL_SUFFIX}`;
   try {
     return await job(path);
   } finally {

@@ -21,7 +21,8 @@ export async function requireLocation(): Promise<void> {
 let asked: Promise<unknown> | undefined;
 
 /**
- * Asks once a run: the question takes the app out of the foreground, and coming back reconnects.
+ * Asks once per launch. The system's dialog sends the app to the background, and its return
+ * reconnects, which would ask again without end.
  * iOS asks by itself at the first request.
  */
 export async function requireLocalNetwork(): Promise<void> {

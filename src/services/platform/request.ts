@@ -1,7 +1,7 @@
 import {onAbort} from '../timing/deadline';
 import type {Request} from './types';
 
-/** React Native's `fetch` says nothing until a reply is whole. XMLHttpRequest hands it over as it arrives. */
+/** React Native's `fetch` reports no progress before a reply is complete. XMLHttpRequest does. */
 export const request: Request = (url, json, signal, onProgress) =>
   new Promise((resolve, reject) => {
     signal.throwIfAborted();

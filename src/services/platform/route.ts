@@ -15,7 +15,7 @@ function releaseIfUnheld(): void {
 async function bind(): Promise<void> {
   if (!(await WifiManager.connectionStatus())) return;
   await WifiManager.forceWifiUsageWithOptions(true, {noInternet: true});
-  // It can take effect long after the last holder has gone.
+  // Binding can finish after every request that wanted it has ended.
   releaseIfUnheld();
 }
 

@@ -1,5 +1,5 @@
 /** A redirect is not followed and no cookie is sent, so a request reaches only the address given. */
-export const DIRECT = {redirect: 'manual', credentials: 'omit'} as const;
+export const NO_REDIRECTS_OR_COOKIES = {redirect: 'manual', credentials: 'omit'} as const;
 
 /** Reads a reply's body, and tells how much of it has come. */
 export function readBody(

@@ -3,7 +3,7 @@ import {readFile, writeFile} from 'react-native-fs';
 // react-native-fs converts UTF-8 in JavaScript, which takes Hermes 33 s for 20 MB. So files cross as
 // base64, and the engine's own functions convert them.
 
-/** A call takes only so many arguments. */
+/** Each byte becomes an argument of `String.fromCharCode`, and engines limit their number. */
 const BYTES_PER_CALL = 8192;
 
 /** Rejects a file that is not UTF-8. */

@@ -9,11 +9,11 @@ import type {Network, Wifi} from './types';
 
 const INFO_MS = 2000;
 const SCAN_MS = 15_000;
-/** The user has to answer the system's own question within this. */
+/** Includes the time that the user takes over the system's confirmation dialog. */
 const JOIN_S = 60;
 
 /** What the platforms give in place of a name or an address that they do not know. */
-const UNKNOWN = ['', '<unknown ssid>', 'error', '0.0.0.0'];
+const PLACEHOLDERS = ['', '<unknown ssid>', 'error', '0.0.0.0'];
 
 const WRONG_PASSWORD = 'The password was not accepted.';
 const NOT_FOUND =
@@ -37,21 +37,21 @@ const CAUSES: Partial<Record<string, string>> = {
   userDenied: 'Joining was cancelled.',
 };
 
-function explain(error: unknown): never {
+function throwExplained(error: unknown): never {
   if (error instanceof TimedOut) throw new Error('The phone’s Wi-Fi did not answer in time.');
   throw new Error(
     CAUSES[String((error as {code?: unknown} | undefined)?.code)] ?? messageOf(error),
   );
 }
 
-async function known(ask: () => Promise<string | null>): Promise<string | undefined> {
-  const answer = await withDeadline(INFO_MS, ask).catch(() => null);
-  return answer === null || UNKNOWN.includes(answer) ? undefined : answer;
+async function readIfKnown(read: () => Promise<string | null>): Promise<string | undefined> {
+  const answer = await withDeadline(INFO_MS, read).catch(() => null);
+  return answer === null || PLACEHOLDERS.includes(answer) ? undefined : answer;
 }
 
 async function listNetworks(): Promise<Network[]> {
   if (!(await WifiManager.isEnabled())) throw new Error(CAUSES.couldNotEnableWifi);
-  // A scan that Android throttles resolves with a sentence. The last results are then the best there are.
+  // A scan that Android throttles resolves with an error text instead of a list. The last scan's list is used then.
   const fresh: WifiEntry[] | string = await WifiManager.reScanAndLoadWifiList();
   const entries = Array.isArray(fresh) ? fresh : await WifiManager.loadWifiList();
   const networks = entries
@@ -66,14 +66,14 @@ export const wifi: Wifi = {
   holdRoute,
   async current() {
     const [name, gateway] = await Promise.all([
-      known(NetworkInfo.getSSID),
-      known(NetworkInfo.getGatewayIPAddress),
+      readIfKnown(NetworkInfo.getSSID),
+      readIfKnown(NetworkInfo.getGatewayIPAddress),
     ]);
     return {name, gateway};
   },
   async scan() {
     await requireLocation();
-    return withDeadline(SCAN_MS, listNetworks).catch(explain);
+    return withDeadline(SCAN_MS, listNetworks).catch(throwExplained);
   },
   async join(ssid, password) {
     // Android throws on these in native code, where the library does not catch it.
@@ -83,6 +83,6 @@ export const wifi: Wifi = {
     await requireLocation();
     const join = (): Promise<void> =>
       WifiManager.connectToProtectedWifiSSID({ssid, password: password || null, timeout: JOIN_S});
-    await withDeadline(JOIN_S * 1000, join).catch(explain);
+    await withDeadline(JOIN_S * 1000, join).catch(throwExplained);
   },
 };

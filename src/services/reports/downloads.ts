@@ -6,7 +6,7 @@ import {RETRIES, retrying} from '../instruments/retry';
 import type {Identity, ReportContent} from '../instruments/messages';
 import {createQueue} from '../storage/queue';
 import {messageOf} from '../text/words';
-import {scoped} from '../timing/deadline';
+import {withAbortScope} from '../timing/deadline';
 import type {Archive} from './archive';
 import {isListedAlike, listingKey, type RemoteReport, type Report} from './report';
 
@@ -50,7 +50,7 @@ export class Downloads {
     try {
       const attempt = await this.archive.begin(remote);
       try {
-        const {instrument, content} = await scoped(signal, () =>
+        const {instrument, content} = await withAbortScope(signal, () =>
           this.queue(() => this.fetch(connection, remote, highSpeed, signal)),
         );
         await this.archive.store(attempt.id, instrument, content);
@@ -91,15 +91,15 @@ export class Downloads {
     signal: AbortSignal,
   ): Promise<{instrument: Identity; content: ReportContent}> {
     const key = transferKey(remote);
-    let fast = wantsHighSpeed;
+    let usesHighSpeed = wantsHighSpeed;
     return retrying(
       () =>
-        connection.reach(async client => {
-          fast &&= client.identity.highSpeed;
-          this.show(key, {state: 'downloading', highSpeed: fast});
+        connection.withClient(async client => {
+          usesHighSpeed &&= client.identity.highSpeed;
+          this.show(key, {state: 'downloading', highSpeed: usesHighSpeed});
           const content = await client.downloadReport(
             remote.remoteId,
-            {highSpeed: fast},
+            {highSpeed: usesHighSpeed},
             progress => this.show(key, {progress}),
           );
           // A listing may shorten the title.
@@ -109,17 +109,17 @@ export class Downloads {
         }, signal),
       {
         signal,
-        // High speed may be what garbled it.
-        alsoRetry: error => fast && error instanceof BadReply,
+        // A garbled file may be due to the high speed, so it is retried at normal speed.
+        alsoRetry: error => usesHighSpeed && error instanceof BadReply,
         onRetry: retry => {
           this.show(key, {
             state: 'downloading',
             retry,
             progress: undefined,
             highSpeed: false,
-            ...(fast && {fellBack: true}),
+            ...(usesHighSpeed && {fellBack: true}),
           });
-          fast = false;
+          usesHighSpeed = false;
         },
       },
     );

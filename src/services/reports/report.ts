@@ -33,7 +33,7 @@ export function listingKey({remoteId, startedAt, title}: Heading): string {
   return JSON.stringify([remoteId, Date.parse(startedAt), title]);
 }
 
-/** Two runs can still be listed alike, if the clock was reset too. Only their contents tell then. */
+/** Alike is not always the same run: after a reset of the clock too, only the contents differ. */
 export function isListedAlike(a: RemoteReport, b: RemoteReport): boolean {
   return (
     a.remoteId === b.remoteId &&
@@ -66,12 +66,12 @@ export function entriesOf(
   for (const report of own) others.delete(listingKey(report));
   const seen = new Map<string, number>();
   return latestFirst<Heading | Report>([...own, ...others.values()]).map(each => {
-    // A row keeps its key when its download begins. Runs that are listed alike are counted off.
+    // A row keeps its key when its download begins. Runs that are listed alike get a number each.
     const key = listingKey(each);
-    const twins = seen.get(key) ?? 0;
-    seen.set(key, twins + 1);
+    const earlierAlike = seen.get(key) ?? 0;
+    seen.set(key, earlierAlike + 1);
     return {
-      key: `${key}${twins}`,
+      key: `${key}${earlierAlike}`,
       remote: {...each, instrument},
       report: 'id' in each ? each : undefined,
     };

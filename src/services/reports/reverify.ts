@@ -28,13 +28,13 @@ async function reverify(archive: Archive, reports: readonly Report[]): Promise<v
 }
 
 /**
- * Gives each report that a migration marked its verdict, in the background and for good. It keeps
+ * Works out and stores the verdict of each report that a migration marked `unverified`. It keeps
  * watching, since the records may become readable only after a Retry.
  */
 export function reverifyMarkedReports(archive: Archive): void {
   const queue = createQueue();
   const tried = new Set<string>();
-  const takeUp = (): void => {
+  const queueMarked = (): void => {
     const marked = archive.reports.items.filter(({id, copy}) => copy?.unverified && !tried.has(id));
     for (const {id} of marked) tried.add(id);
     for (let at = 0; at < marked.length; at += REPORTS_PER_WRITE) {
@@ -43,6 +43,6 @@ export function reverifyMarkedReports(archive: Archive): void {
       queue(() => reverify(archive, batch)).catch(() => undefined);
     }
   };
-  archive.reports.state.subscribe(takeUp);
-  takeUp();
+  archive.reports.state.subscribe(queueMarked);
+  queueMarked();
 }

@@ -17,7 +17,7 @@ export type Column = {
   derived?: boolean;
 };
 
-/** Two decimals, or three where the third says something and fits the column. */
+/** Two decimals, or three where the third is not zero and fits the column. */
 function fittingDecimals(value: number): number {
   return Math.abs(value) < 100 && !value.toFixed(3).endsWith('0') ? 3 : 2;
 }

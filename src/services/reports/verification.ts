@@ -28,13 +28,13 @@ export function gapsOf(report: StoredReport): Gap[] {
   const numbers = numbersOf(points).sort((a, b) => a - b);
   const done = new Set(numbers).size;
   const stepAfter = (at: number): number => (numbers[at + 1] ?? NaN) - (numbers[at] ?? NaN);
-  const ofTheRun: (Gap | false | undefined)[] = [
+  const wholeRunGaps: (Gap | false | undefined)[] = [
     report.endedByAlarm && {id: 'alarm'},
     done < planned ? {id: 'planned-points', done, planned} : done === 0 && {id: 'no-points'},
     Date.parse(report.endedAt) < Date.parse(report.startedAt) && {id: 'ends-before-start'},
   ];
   return [
-    ...ofTheRun.flatMap(gap => gap || []),
+    ...wholeRunGaps.flatMap(gap => gap || []),
     ...gapAt(
       'repeated',
       numbers.filter((_, at) => stepAfter(at) === 0),

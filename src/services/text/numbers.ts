@@ -59,7 +59,7 @@ export function figureApart(value: number, limits: number[], decimals: number): 
   return figure(value, decimalsApart(value, limits, decimals));
 }
 
-/** The same for a sentence, where words serve better than many decimals: "just under 5". */
+/** Like `figureApart`, but with words where that would take many decimals: "just under 5". */
 export function figureNear(value: number, limit: number, decimals: number): string {
   const needed = decimalsApart(value, [limit], decimals);
   return needed <= decimals + 1

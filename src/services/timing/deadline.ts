@@ -13,40 +13,40 @@ export function whenAborted(signal: AbortSignal): Promise<never> {
  * Runs a job in a scope that is aborted when the job ends or `outer` is aborted. The result settles
  * on an abort even if the job never does.
  */
-export async function scoped<T>(
+export async function withAbortScope<T>(
   outer: AbortSignal | undefined,
   job: (scope: AbortController) => Promise<T>,
 ): Promise<T> {
   outer?.throwIfAborted();
   const scope = new AbortController();
-  const passOn = (): void => scope.abort(outer?.reason);
-  outer?.addEventListener('abort', passOn);
+  const forwardAbort = (): void => scope.abort(outer?.reason);
+  outer?.addEventListener('abort', forwardAbort);
   try {
     return await Promise.race([job(scope), whenAborted(scope.signal)]);
   } finally {
-    outer?.removeEventListener('abort', passOn);
+    outer?.removeEventListener('abort', forwardAbort);
     scope.abort();
   }
 }
 
-/** Rejects with `TimedOut` once the job has gone `ms` without ending or calling `alive`. */
+/** Rejects with `TimedOut` once the job has gone `ms` without ending or calling `restartTimeout`. */
 export function withDeadline<T>(
   ms: number,
-  job: (signal: AbortSignal, alive: () => void) => Promise<T>,
+  job: (signal: AbortSignal, restartTimeout: () => void) => Promise<T>,
   outer?: AbortSignal,
 ): Promise<T> {
-  return scoped(outer, scope => {
+  return withAbortScope(outer, scope => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const stop = (): void => {
       if (timer !== undefined) clearTimeout(timer);
     };
-    const alive = (): void => {
+    const restartTimeout = (): void => {
       stop();
       if (!scope.signal.aborted)
         timer = setTimeout(() => scope.abort(new TimedOut('It took too long.')), ms);
     };
-    alive();
+    restartTimeout();
     onAbort(scope.signal, stop);
-    return job(scope.signal, alive);
+    return job(scope.signal, restartTimeout);
   });
 }

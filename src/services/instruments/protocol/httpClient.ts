@@ -40,7 +40,7 @@ function httpClient(transport: Transport, identity: Identity): InstrumentClient 
     listReports: () => transport.request(path('reports'), dialect.listing),
     async downloadReport(id, {highSpeed}, onProgress) {
       const which = {id, speed: highSpeed ? 'high' : 'normal'};
-      // The phone's downloader drops the body of a refusal, so the report is asked for first.
+      // The phone's downloader drops the body of a refusal, so a refusal and the size are fetched first.
       const {bytes} = await transport.request(path('offer', which), offerSchema);
       if (bytes > MOST_REPORT_BYTES)
         throw new TooLarge(`The report is over the limit of ${byteSize(MOST_REPORT_BYTES)}.`);

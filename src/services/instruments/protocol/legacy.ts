@@ -2,10 +2,10 @@ import {z} from 'zod';
 import {withoutNoise} from '../../text/numbers';
 import {
   listingSchema,
-  listOf,
+  boundedList,
   MOST_LISTED_REPORTS,
   MOST_REPORT_POINTS,
-  orNull,
+  nullIfUnreadable,
   planSchema,
   reportContentSchema,
   stateSchema,
@@ -27,14 +27,14 @@ const toLh = (lmin: number): number => withoutNoise(lmin * MINUTES_AN_HOUR);
 const scaled = (value: number | null, convert: (value: number) => number): number | null =>
   value === null ? null : convert(value);
 
-const head = z.object({id: z.string(), name: z.string(), from: seconds});
-type Head = z.infer<typeof head>;
-const readHead = ({id, name, from}: Head): ListedReport => ({
+const heading = z.object({id: z.string(), name: z.string(), from: seconds});
+type Heading = z.infer<typeof heading>;
+const readHeading = ({id, name, from}: Heading): ListedReport => ({
   remoteId: id,
   title: name,
   startedAt: toTime(from),
 });
-const writeHead = ({remoteId, title, startedAt}: ListedReport): Head => ({
+const writeHeading = ({remoteId, title, startedAt}: ListedReport): Heading => ({
   id: remoteId,
   name: title,
   from: toSeconds(startedAt),
@@ -47,12 +47,12 @@ const status = z.codec(
       .min(0)
       .max(stateSchema.options.length - 1),
     run: number,
-    t: orNull(number),
-    q: orNull(number),
-    iso: orNull(number).optional(),
+    t: nullIfUnreadable(number),
+    q: nullIfUnreadable(number),
+    iso: nullIfUnreadable(number).optional(),
     temp: statusSchema.shape.tempsC,
-    bat: orNull(number),
-    plan: orNull(z.tuple([z.string(), number, number])).optional(),
+    bat: nullIfUnreadable(number),
+    plan: nullIfUnreadable(z.tuple([z.string(), number, number])).optional(),
   }),
   statusSchema,
   {
@@ -105,17 +105,17 @@ const plan = z.codec(z.object({id: z.string(), noz: number, pts: z.array(planRow
 
 const reportRow = z.tuple([number, number, number, number.nullable(), number.nullable()]);
 const report = z.codec(
-  head.extend({
+  heading.extend({
     to: seconds,
     alarm: z.boolean().optional(),
     noz: number.optional(),
     planned: number.optional(),
-    pts: listOf(reportRow, MOST_REPORT_POINTS, 'points'),
+    pts: boundedList(reportRow, MOST_REPORT_POINTS, 'points'),
   }),
   reportContentSchema,
   {
     decode: wire => ({
-      ...readHead(wire),
+      ...readHeading(wire),
       endedAt: toTime(wire.to),
       endedByAlarm: wire.alarm,
       nozzleMm: wire.noz,
@@ -129,7 +129,7 @@ const report = z.codec(
       })),
     }),
     encode: content => ({
-      ...writeHead(content),
+      ...writeHeading(content),
       to: toSeconds(content.endedAt),
       alarm: content.endedByAlarm,
       noz: content.nozzleMm,
@@ -155,8 +155,12 @@ export const LEGACY: Dialect = {
     decode: ({t}) => ({time: toTime(t)}),
     encode: ({time}) => ({t: toSeconds(time)}),
   }),
-  listing: z.codec(listOf(orNull(head), MOST_LISTED_REPORTS, 'reports'), listingSchema, {
-    decode: heads => heads.map(entry => entry && readHead(entry)),
-    encode: listing => listing.map(entry => entry && writeHead(entry)),
-  }),
+  listing: z.codec(
+    boundedList(nullIfUnreadable(heading), MOST_LISTED_REPORTS, 'reports'),
+    listingSchema,
+    {
+      decode: headings => headings.map(entry => entry && readHeading(entry)),
+      encode: listing => listing.map(entry => entry && writeHeading(entry)),
+    },
+  ),
 };

@@ -10,7 +10,7 @@ const MOST_REPLY_BYTES = 2_000_000;
 
 const LINK_DOWN = 'The link is down.';
 
-function lost(): never {
+function throwLinkDown(): never {
   throw new LinkError(LINK_DOWN);
 }
 
@@ -35,10 +35,12 @@ export class Transport {
     private readonly silenceMs: number,
   ) {}
 
-  /** With a body, a POST. */
+  /** A POST if there is a body, and a GET otherwise. */
   async request<T>(path: string, schema: z.ZodType<T>, body?: string): Promise<T> {
-    const {status, text} = await this.limited(MOST_REPLY_BYTES, replyTooLarge, (signal, progress) =>
-      this.http.request(`http://${this.host}${path}`, body, signal, progress),
+    const {status, text} = await this.withSizeLimit(
+      MOST_REPLY_BYTES,
+      replyTooLarge,
+      (signal, progress) => this.http.request(`http://${this.host}${path}`, body, signal, progress),
     );
     if (status === HTTP.refused) throw new Refusal(decodeMessage(refusalSchema, text).refusal);
     checkStatus(status);
@@ -53,7 +55,7 @@ export class Transport {
   ): Promise<Downloaded['text']> {
     const tooLong = (): Error =>
       new TooLarge('The report is longer than the instrument announced.');
-    const file = await this.limited(bytes, tooLong, (signal, progress) =>
+    const file = await this.withSizeLimit(bytes, tooLong, (signal, progress) =>
       this.http.download(`http://${this.host}${path}`, signal, bytesDone => {
         progress(bytesDone);
         if (bytesDone <= bytes && !signal.aborted) onProgress(bytesDone);
@@ -64,10 +66,10 @@ export class Transport {
     return file.text;
   }
 
-  /** Once a message has been read, one that cannot be read counts as silence, and does not end the link. */
+  /** An unreadable first message ends the link. A later one is skipped, and counts as silence. */
   listen<T>(path: string, schema: z.ZodType<T>, onMessage: (message: T) => void): Promise<never> {
-    return this.watched(
-      (signal, alive) =>
+    return this.withSilenceTimeout(
+      (signal, restartTimeout) =>
         new Promise<never>((_, reject) => {
           const socket = new WebSocket(`ws://${this.host}${path}`);
           let hasRead = false;
@@ -81,7 +83,7 @@ export class Transport {
               if (String(data).length > MOST_REPLY_BYTES) throw replyTooLarge();
               onMessage(decodeMessage(schema, data));
               hasRead = true;
-              alive();
+              restartTimeout();
             } catch (error) {
               if (!(hasRead && error instanceof BadReply)) reject(error);
             }
@@ -91,22 +93,26 @@ export class Transport {
   }
 
   /** A transfer lasts as long as it keeps moving, and is cut as soon as it passes `mostBytes`. */
-  private limited<T>(
+  private withSizeLimit<T>(
     mostBytes: number,
     tooLarge: () => Error,
     transfer: (signal: AbortSignal, progress: (bytesDone: number) => void) => Promise<T>,
   ): Promise<T> {
-    return this.watched(
-      (signal, alive) =>
+    return this.withSilenceTimeout(
+      (signal, restartTimeout) =>
         new Promise<T>((resolve, reject) => {
-          transfer(signal, bytesDone => (bytesDone > mostBytes ? reject(tooLarge()) : alive()))
-            .catch(lost)
+          transfer(signal, bytesDone =>
+            bytesDone > mostBytes ? reject(tooLarge()) : restartTimeout(),
+          )
+            .catch(throwLinkDown)
             .then(resolve, reject);
         }),
     );
   }
 
-  private watched<T>(job: (signal: AbortSignal, alive: () => void) => Promise<T>): Promise<T> {
+  private withSilenceTimeout<T>(
+    job: (signal: AbortSignal, restartTimeout: () => void) => Promise<T>,
+  ): Promise<T> {
     return withDeadline(this.silenceMs, job, this.signal).catch(error => {
       throw error instanceof TimedOut ? new LinkError('No answer came in time.') : error;
     });

@@ -7,7 +7,7 @@ const DISMISSAL_MS = 150;
 let dismissal: Promise<void> = Promise.resolve();
 
 /** Whether a Modal may be shown yet. iOS can freeze if one appears while another is being dismissed. */
-export function useModalTurn(): boolean {
+export function useMayShowModal(): boolean {
   const [mayShow, setMayShow] = useState(Platform.OS !== 'ios');
   useEffect(() => {
     if (Platform.OS !== 'ios') return;
