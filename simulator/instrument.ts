@@ -105,6 +105,7 @@ export class SimulatedInstrument {
     if (last) last.durationS = this.elapsedS % SECONDS_A_POINT || SECONDS_A_POINT;
     const planned = this.plan?.points.length;
     const report = this.addReport(`Run ${this.run}`, points, this.startedAt, this.now, planned);
+    report.planId = this.plan?.id;
     if (this.state === 'error') report.endedByAlarm = true;
     this.enter('idle');
   }

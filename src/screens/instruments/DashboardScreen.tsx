@@ -7,6 +7,7 @@ import {Panel} from '../../components/base/Panel';
 import {Text} from '../../components/base/Text';
 import {ConnectionBadge, StateBadge} from '../../components/instruments/badges';
 import {LiveFigures} from '../../components/instruments/LiveFigures';
+import {PlanOriginFigure} from '../shared/PlanOriginFigure';
 import type {StackProps} from '../../navigation/routes';
 import {describeSerialAndFirmware} from '../../services/instruments/instrument';
 import {modelOf} from '../../services/instruments/models';
@@ -14,6 +15,7 @@ import {dateTime, dateTimeSeconds} from '../../services/text/dates';
 import {ConfirmDialog} from '../shared/ConfirmDialog';
 import {InstrumentMarks} from '../shared/InstrumentMarks';
 import {useServices} from '../shared/services';
+import {usePlanOrigin} from '../shared/usePlanOrigin';
 import {useRecord} from '../shared/useRecord';
 import {ClockDialog} from './ClockDialog';
 import {LinkNotice} from './LinkNotice';
@@ -25,6 +27,7 @@ export function DashboardScreen({navigation, route}: StackProps<'Dashboard'>): R
   const instrument = useRecord(database.instruments, id);
   const connection = fleet.connection(id);
   const {phase, status, heardAt} = useStore(connection.state);
+  const origin = usePlanOrigin(status?.plan?.id);
   const [dialog, setDialog] = useState<'clock' | 'remove'>();
   useEffect(() => connection.connect(), [connection]);
   if (!instrument) return null;
@@ -59,6 +62,7 @@ export function DashboardScreen({navigation, route}: StackProps<'Dashboard'>): R
           </Text>
         )}
         {status && <LiveFigures status={status} isokinetic={isokinetic} stale={!live} />}
+        {origin && <PlanOriginFigure origin={origin} />}
       </Panel>
       <Panel>
         {isokinetic && (

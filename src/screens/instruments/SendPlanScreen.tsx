@@ -7,6 +7,7 @@ import {StatusBadge} from '../../components/check/StatusBadge';
 import type {StackProps} from '../../navigation/routes';
 import {planCommand} from '../../services/instruments/commands';
 import type {Connection} from '../../services/instruments/connection';
+import {newPlanId, pointsToSend} from '../../services/instruments/planOrigin';
 import {savedAssessment} from '../../services/calculation/outcome';
 import type {Calculation} from '../../services/calculation/calculation';
 import {describeNozzle} from '../../services/library/items';
@@ -34,8 +35,10 @@ function SendDialog({calculation, connection, onSent, onClose}: DialogProps): Re
   const results = calculation.outcome.results;
   const nozzle = chosenNozzle(results);
   const send = async (): Promise<void> => {
-    if (nozzle && (await connection.commands.send(planCommand(nozzle.diameterMm, plan.points))))
-      onSent();
+    if (!nozzle) return;
+    const id = newPlanId(calculation);
+    const command = planCommand(nozzle.diameterMm, pointsToSend(calculation), id);
+    if (await connection.commands.send(command)) onSent();
   };
   return (
     <Dialog

@@ -3,51 +3,53 @@ import {Figure, FigureGrid} from '../../components/base/Figure';
 import {Notice} from '../../components/base/Notice';
 import {Panel} from '../../components/base/Panel';
 import {Text} from '../../components/base/Text';
-import {VerdictBadge, WholeRunRatio} from '../../components/instruments/badges';
+import {PlanOriginFigure} from '../shared/PlanOriginFigure';
+import {RunChecks} from '../../components/runs/RunChecks';
+import {RunVerdict} from '../../components/runs/RunVerdict';
 import {describeSerialAndFirmware} from '../../services/instruments/instrument';
 import {modelOf} from '../../services/instruments/models';
 import type {Identity} from '../../services/instruments/messages';
+import type {PlanOrigin} from '../../services/instruments/planOrigin';
 import type {StoredReport} from '../../services/reports/file';
 import {titleOf} from '../../services/reports/report';
 import {samplingTimeS} from '../../services/reports/sheet';
-import {gapsOf, verify} from '../../services/reports/verification';
-import {describeGap, describeJudgement, describeRatio} from '../../services/runs/verdictWords';
+import {checksOf, gapsOf, ratedPoints, verify} from '../../services/reports/verification';
+import {describeGap, describeRatio} from '../../services/runs/verdictWords';
 import {dateTime, duration} from '../../services/text/dates';
 import {figure, mm} from '../../services/text/numbers';
 import {InstrumentMarks} from '../shared/InstrumentMarks';
 
-export function ReportHeader({
-  instrument,
-  content,
-}: {
-  instrument: Identity;
-  content: StoredReport;
-}): ReactElement {
-  const {name, isokinetic} = modelOf(instrument);
+type Props = {instrument: Identity; content: StoredReport; origin?: PlanOrigin};
+
+export function ReportHeader({instrument, content, origin}: Props): ReactElement {
+  const {name, isokinetic, preliminary} = modelOf(instrument);
   const verification = isokinetic ? verify(content) : undefined;
-  const {verdict, wholePct, meanPct} = verification ?? {};
+  const checks = checksOf(content);
   const gapsWithoutVerdict = verification ? [] : gapsOf(content);
   return (
-    <Panel title={titleOf(content)}>
-      <InstrumentMarks of={instrument}>
-        {verdict && <VerdictBadge verdict={verdict} />}
-        {wholePct !== undefined && <WholeRunRatio ratioPct={wholePct} />}
-      </InstrumentMarks>
-      {verification && <Text>{describeJudgement(verification)}</Text>}
-      {gapsWithoutVerdict.length > 0 && (
-        <Notice tone="caution" text={gapsWithoutVerdict.map(describeGap).join(' ')} />
-      )}
-      <Text face="small" tone="muted">
-        {`${name}\n${describeSerialAndFirmware(instrument)}\n${dateTime(content.startedAt)} to ${dateTime(content.endedAt)}`}
-      </Text>
-      <FigureGrid>
-        {meanPct !== undefined && (
-          <Figure label="Mean of the ratios" value={describeRatio(meanPct)} />
+    <>
+      <Panel title={titleOf(content)}>
+        {(instrument.simulated || preliminary) && <InstrumentMarks of={instrument} />}
+        {verification && (
+          <RunVerdict judgement={verification} checks={checks} points={ratedPoints(content)} />
         )}
-        <Figure label="Sampling time" value={duration(samplingTimeS(content))} />
-        <Figure label="Points" value={figure(content.points.length)} />
-        {content.nozzleMm !== undefined && <Figure label="Nozzle" value={mm(content.nozzleMm)} />}
-      </FigureGrid>
-    </Panel>
+        {gapsWithoutVerdict.length > 0 && (
+          <Notice tone="caution" text={gapsWithoutVerdict.map(describeGap).join(' ')} />
+        )}
+        <Text face="small" tone="muted">
+          {`${name}\n${describeSerialAndFirmware(instrument)}\n${dateTime(content.startedAt)} to ${dateTime(content.endedAt)}`}
+        </Text>
+        <FigureGrid>
+          {verification?.meanPct !== undefined && (
+            <Figure label="Mean of the ratios" value={describeRatio(verification.meanPct)} />
+          )}
+          <Figure label="Sampling time" value={duration(samplingTimeS(content))} />
+          <Figure label="Points" value={figure(content.points.length)} />
+          {content.nozzleMm !== undefined && <Figure label="Nozzle" value={mm(content.nozzleMm)} />}
+        </FigureGrid>
+        {origin && <PlanOriginFigure origin={origin} />}
+      </Panel>
+      {verification && <RunChecks checks={checks} />}
+    </>
   );
 }

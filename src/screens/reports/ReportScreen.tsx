@@ -11,6 +11,7 @@ import type {StackProps} from '../../navigation/routes';
 import {reportParts} from '../../services/export/report';
 import {modelOf} from '../../services/instruments/models';
 import type {Identity} from '../../services/instruments/messages';
+import type {PlanOrigin} from '../../services/instruments/planOrigin';
 import type {StoredPoint, StoredReport} from '../../services/reports/file';
 import {titleOf} from '../../services/reports/report';
 import {columnsOf} from '../../services/reports/sheet';
@@ -20,10 +21,15 @@ import {ConfirmDialog} from '../shared/ConfirmDialog';
 import {useServices} from '../shared/services';
 import {ShareDialog} from '../shared/ShareDialog';
 import {useLoaded} from '../shared/useLoaded';
+import {usePlanOrigin} from '../shared/usePlanOrigin';
 import {useRecord} from '../shared/useRecord';
 import {ReportHeader} from './ReportHeader';
 
-function Sheet(props: {instrument: Identity; content: StoredReport}): ReactElement {
+function Sheet(props: {
+  instrument: Identity;
+  content: StoredReport;
+  origin?: PlanOrigin;
+}): ReactElement {
   const {instrument, content} = props;
   const hasLargeText = useLargeText();
   const columns = columnsOf(instrument);
@@ -54,6 +60,7 @@ export function ReportScreen({navigation, route}: StackProps<'Report'>): ReactEl
   const report = useRecord(database.reports, route.params.id);
   const file = report?.copy?.file;
   const opened = useLoaded(file ? () => archive.open(file) : undefined);
+  const origin = usePlanOrigin(opened.value?.planId);
   const [dialog, setDialog] = useState<'share' | 'delete'>();
   if (!report) return null;
 
@@ -76,7 +83,7 @@ export function ReportScreen({navigation, route}: StackProps<'Report'>): ReactEl
   return (
     <Frame footer={footer}>
       {content ? (
-        <Sheet instrument={instrument} content={content} />
+        <Sheet instrument={instrument} content={content} origin={origin} />
       ) : (
         <Panel title={titleOf(report)}>
           {opened.failure ? (
@@ -96,7 +103,7 @@ export function ReportScreen({navigation, route}: StackProps<'Report'>): ReactEl
           kind={instrument.simulated ? 'simulated-report' : 'report'}
           name={titleOf(content)}
           date={content.startedAt}
-          document={() => reportParts(instrument, content)}
+          document={() => reportParts(instrument, content, origin)}
           onClose={close}
         />
       )}

@@ -8,20 +8,21 @@ export type Reading<T> =
 
 const LOADING = {kind: 'loading'} as const;
 
-/** Reads one record, and again whenever it is written in any tab. */
+/** Reads one record, and again whenever it is written in any tab. Without an id it reads nothing. */
 export function useStoredRecord<T extends Identified, Summary extends Identified>(
   collection: IndexedCollection<T, Summary>,
-  id: string,
+  id: string | undefined,
 ): Reading<T> {
   const [last, setLast] = useState<{id: string; reading: Reading<T>}>();
   useEffect(() => {
+    if (id === undefined) return undefined;
     let isShown = true;
     const show = (reading: Reading<T>): void => void (isShown && setLast({id, reading}));
-    function read(): void {
+    const read = (): void => {
       collection
         .read(id)
         .then(show, error => show({kind: 'unreadable', failure: messageOf(error), retry: read}));
-    }
+    };
     read();
     const stopWatching = collection.watch(id, read);
     return () => {
@@ -29,5 +30,5 @@ export function useStoredRecord<T extends Identified, Summary extends Identified
       stopWatching();
     };
   }, [collection, id]);
-  return last?.id === id ? last.reading : LOADING;
+  return last && last.id === id ? last.reading : LOADING;
 }

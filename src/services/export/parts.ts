@@ -3,6 +3,11 @@ import {describeRange, rounded, type Figure} from '../calculation/figures';
 import type {Fact, HistoryEntry} from '../calculation/history';
 import type {Table} from '../calculation/table';
 import type {Step} from '../calculation/steps';
+import type {RunCheck} from '../runs/checks';
+import {CHECK_OUTCOME_WORDS, CHECK_TITLES, CHECKS_NOTE, describeCheck} from '../runs/checkWords';
+import type {Judgement} from '../runs/verdict';
+import {describeJudgement, VERDICT_WORDS} from '../runs/verdictWords';
+import {ratioDecimals} from '../sampling';
 import {columnTitle, type Cell, type Part} from './document';
 
 export const noteRows = (...notes: (string | undefined)[]): Cell[][] =>
@@ -42,6 +47,33 @@ export function tableRows({columns, rows, flag}: Table): Cell[][] {
     flag.rows.includes(position) ? flag.word : '',
   ]);
   return [[...titles, 'Note'], ...noted];
+}
+
+function ratioRows(label: string, pct: number | undefined): Cell[][] {
+  return pct === undefined ? [] : [[label, Number(pct.toFixed(ratioDecimals(pct))), '%']];
+}
+
+/** The same for a typed run and a downloaded report. */
+export function verdictParts(
+  judgement: Judgement & {meanPct?: number},
+  checks: readonly RunCheck[],
+): Part[] {
+  const checkRows = checks.map(check => [
+    CHECK_TITLES[check.id],
+    CHECK_OUTCOME_WORDS[check.outcome],
+    describeCheck(check),
+  ]);
+  return [
+    {
+      title: 'Isokinetic verification',
+      rows: [
+        ['Verdict', VERDICT_WORDS[judgement.verdict], describeJudgement(judgement)],
+        ...ratioRows('Whole-run ratio', judgement.wholePct),
+        ...ratioRows('Mean of the ratios', judgement.meanPct),
+      ],
+    },
+    {title: 'Run checks', rows: [...checkRows, [CHECKS_NOTE]]},
+  ];
 }
 
 export function workingParts(steps: readonly Step[], assumptions: readonly string[]): Part[] {

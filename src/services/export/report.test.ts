@@ -39,3 +39,22 @@ test('a flow sampler has no verdict, but says what is missing', () => {
   expect(csv).toContain('The run has 1 of 2 planned points.');
   expect(csv).not.toMatch(/pass|fail/i);
 });
+
+test('a report has its time checks, and names the calculation of its plan', () => {
+  const content = reportOf([
+    [10, 10, {durationS: 900}],
+    [10, 10, {durationS: 899}],
+  ]);
+  const origin = {state: 'plan-changed', calculationId: 'c1', name: 'Kiln A'};
+  const text = toText(() =>
+    reportParts({model: 'isoStd', serial: 'S', firmware: 'F'}, content, origin),
+  );
+  expect(text.split('\n')).toEqual(
+    expect.arrayContaining([
+      'Plan from calculation | Kiln A | Its nozzle or points now differ from those that were sent.',
+      'Verdict | Pass | Every point is within 95 to 115 %.',
+      'Equal time at each point | Pass | From 14 min 59 s to 15 min, which is equal in whole-second timing.',
+      'Time in all | Fail | 29 min 59 s. At least 30 min are needed.',
+    ]),
+  );
+});

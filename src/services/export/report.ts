@@ -1,13 +1,14 @@
 import {modelOf} from '../instruments/models';
 import type {Identity} from '../instruments/messages';
+import {describeOrigin, type PlanOrigin} from '../instruments/planOrigin';
 import type {StoredPoint, StoredReport} from '../reports/file';
 import {titleOf} from '../reports/report';
 import {columnsOf, samplingTimeS, SIMULATED_NOTE, type Column} from '../reports/sheet';
-import {gapsOf, pointVerdict, verify} from '../reports/verification';
-import {describeGap, describeJudgement, VERDICT_WORDS} from '../runs/verdictWords';
-import {ratioDecimals} from '../sampling';
+import {checksOf, gapsOf, pointVerdict, verify} from '../reports/verification';
+import {describeGap, VERDICT_WORDS} from '../runs/verdictWords';
 import {dateTime} from '../text/dates';
 import {columnTitle, type Cell, type Part} from './document';
+import {verdictParts} from './parts';
 
 function cellOf({of, decimals, derived}: Column, point: StoredPoint): Cell {
   const value = of(point);
@@ -15,20 +16,20 @@ function cellOf({of, decimals, derived}: Column, point: StoredPoint): Cell {
   return derived ? Number(value.toFixed(decimals?.(value))) : value;
 }
 
-function ratioRows(label: string, pct: number | undefined): Cell[][] {
-  return pct === undefined ? [] : [[label, Number(pct.toFixed(ratioDecimals(pct))), '%']];
-}
-
-function verificationRows(content: StoredReport): Cell[][] {
-  const verification = verify(content);
+function originRows(origin: PlanOrigin | undefined): Cell[][] {
+  if (!origin) return [];
+  const {name, note} = describeOrigin(origin);
   return [
-    ['Verdict', VERDICT_WORDS[verification.verdict], describeJudgement(verification)],
-    ...ratioRows('Whole-run ratio', verification.wholePct),
-    ...ratioRows('Mean of the ratios', verification.meanPct),
+    ['Plan from calculation', name, ...(note ? [note] : [])],
+    ...(origin.state === 'unknown' ? [] : [['Calculation’s record', origin.calculationId]]),
   ];
 }
 
-export function reportParts(instrument: Identity, content: StoredReport): Part[] {
+export function reportParts(
+  instrument: Identity,
+  content: StoredReport,
+  origin?: PlanOrigin,
+): Part[] {
   const {name, isokinetic, preliminary} = modelOf(instrument);
   const columns = columnsOf(instrument);
   return [
@@ -45,10 +46,11 @@ export function reportParts(instrument: Identity, content: StoredReport): Part[]
         ['Ended', dateTime(content.endedAt), content.endedAt],
         ['Sampling time', samplingTimeS(content), 's'],
         ...(content.nozzleMm === undefined ? [] : [['Nozzle', content.nozzleMm, 'mm']]),
+        ...originRows(origin),
         ...(isokinetic ? [] : gapsOf(content).map(gap => [describeGap(gap)])),
       ],
     },
-    ...(isokinetic ? [{title: 'Isokinetic verification', rows: verificationRows(content)}] : []),
+    ...(isokinetic ? verdictParts(verify(content), checksOf(content)) : []),
     {
       title: 'Points',
       rows: [

@@ -1,5 +1,4 @@
-import type {ProbePoint} from '../sampling';
-import type {Identity, InstrumentStatus, Listing, ReportContent, State} from './messages';
+import type {Identity, InstrumentStatus, Listing, ReportContent, State, SentPlan} from './messages';
 
 export type Progress = {bytesDone: number; bytesTotal: number};
 
@@ -20,7 +19,7 @@ export interface InstrumentClient {
   pause(): Promise<void>;
   stop(): Promise<void>;
   /** The status names the plan by `planId` once the instrument has it. */
-  sendPlan(nozzleMm: number, points: ProbePoint[], planId: string): Promise<void>;
+  sendPlan(nozzleMm: number, points: SentPlan['points'], planId: string): Promise<void>;
   getClock(): Promise<Date>;
   setClock(date: Date): Promise<void>;
   listReports(): Promise<Listing>;

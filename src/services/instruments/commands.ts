@@ -1,8 +1,7 @@
 import {v4 as uuid} from 'uuid';
-import type {ProbePoint} from '../sampling';
 import type {InstrumentClient} from './client';
 import {ClockUnchanged} from './errors';
-import type {InstrumentStatus, State} from './messages';
+import type {InstrumentStatus, SentPlan, State} from './messages';
 
 /** A clock within this of the phone's counts as set. */
 const CLOCK_TOLERANCE_MS = 2000;
@@ -46,8 +45,12 @@ export function runCommand(action: RunAction, run: number): Command {
   };
 }
 
-export function planCommand(nozzleMm: number, points: ProbePoint[]): Command {
-  const id = uuid();
+/** `id` has to be new, since the status showing it is what confirms the command. */
+export function planCommand(
+  nozzleMm: number,
+  points: SentPlan['points'],
+  id: string = uuid(),
+): Command {
   const isNeedlessAfter = (now: InstrumentStatus): boolean => now.plan?.id === id;
   return {
     action: 'sendPlan',

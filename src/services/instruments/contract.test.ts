@@ -96,6 +96,9 @@ describe.each([
       await sent;
       expect((await client.getStatus()).plan).toEqual({id: 'plan-1', nozzleMm: 5.5, pointCount: 2});
       expect(instrument.plan.points).toEqual(POINTS);
+      await client.start();
+      await client.stop();
+      expect((await client.downloadReport('3', build, jest.fn())).planId).toBe('plan-1');
     });
 
     test('runs, unless it is preliminary, and refuses the clock meanwhile', async () => {

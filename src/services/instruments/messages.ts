@@ -97,7 +97,16 @@ export const planSchema = z.object({
   id: exactTextSchema,
   nozzleMm: measured.positive(),
   points: z
-    .array(z.object({line: count, index: count, depthMm: measured, offsetMm: measured.optional()}))
+    .array(
+      z.object({
+        line: count,
+        index: count,
+        depthMm: measured,
+        offsetMm: measured.optional(),
+        /** Given where a line has two ports. The depth is from this one. */
+        port: exactTextSchema.optional(),
+      }),
+    )
     .min(1),
 });
 export type SentPlan = z.infer<typeof planSchema>;
@@ -130,6 +139,7 @@ export const reportContentSchema = listedReportSchema.extend({
   endedByAlarm: z.boolean().optional(),
   nozzleMm: measured.optional(),
   plannedPoints: count.optional(),
+  planId: exactTextSchema.min(1).optional().catch(undefined),
   points: boundedList(reportPointSchema, MOST_REPORT_POINTS, 'points'),
 });
 export type ReportContent = z.infer<typeof reportContentSchema>;

@@ -26,6 +26,7 @@ const storedReportSchema = headingSchema.extend({
   endedByAlarm: z.boolean().optional(),
   nozzleMm: z.number().optional(),
   plannedPoints: count.optional(),
+  planId: z.string().optional(),
   points: z.array(pointSchema),
 });
 export type StoredReport = z.infer<typeof storedReportSchema>;

@@ -1,3 +1,4 @@
+import {timeChecks, type RunCheck} from '../runs/checks';
 import {isOutside, judgeRun} from '../runs/verdict';
 import type {Gap, Judgement, PointGapId, Verdict} from '../runs/verdict';
 import {isokineticPct, wholeRunPct} from '../sampling';
@@ -53,12 +54,21 @@ export function pointVerdict(point: StoredPoint): Verdict {
   return !hasRatio(point) || hasNoDuration(point) || hasNoFlow(point) ? 'incomplete' : 'pass';
 }
 
+export function ratedPoints({points}: StoredReport): {index: number; ratioPct?: number}[] {
+  return points.map(point => ({index: point.index, ratioPct: ratioOf(point)}));
+}
+
+/** An instrument counts whole seconds, so equal times can be reported one second apart. It reports no leak rate. */
+export function checksOf({points}: StoredReport): RunCheck[] {
+  return timeChecks({minutes: points.map(point => point.durationS / 60), resolutionS: 1});
+}
+
 /** The plain mean of the ratios, like the whole-run ratio, is given only when every point has one. */
 export type Verification = Judgement & {meanPct?: number};
 
 /** Works from the velocities: an instrument's own ratio or verdict is never taken. */
 export function verify(report: StoredReport): Verification {
-  const rated = report.points.map(point => ({index: point.index, ratioPct: ratioOf(point)}));
+  const rated = ratedPoints(report);
   const unrated = numbersOf(report.points.filter(point => !hasRatio(point)));
   const allRated = rated.length > 0 && unrated.length === 0;
   const sumPct = rated.reduce((sum, {ratioPct = 0}) => sum + ratioPct, 0);

@@ -80,28 +80,39 @@ const status = z.codec(
 );
 
 const planRow = z.tuple([number, number, number, number.nullable()]);
-const plan = z.codec(z.object({id: z.string(), noz: number, pts: z.array(planRow)}), planSchema, {
-  decode: ({id, noz, pts}) => ({
-    id,
-    nozzleMm: noz,
-    points: pts.map(([line, index, depthMm, offset]) => ({
-      line,
-      index,
-      depthMm,
-      offsetMm: offset ?? undefined,
-    })),
+const plan = z.codec(
+  z.object({
+    id: z.string(),
+    noz: number,
+    pts: z.array(planRow),
+    ports: z.array(z.string()).optional(),
   }),
-  encode: ({id, nozzleMm, points}) => ({
-    id,
-    noz: nozzleMm,
-    pts: points.map((point): z.infer<typeof planRow> => [
-      point.line,
-      point.index,
-      point.depthMm,
-      point.offsetMm ?? null,
-    ]),
-  }),
-});
+  planSchema,
+  {
+    decode: ({id, noz, pts, ports}) => ({
+      id,
+      nozzleMm: noz,
+      points: pts.map(([line, index, depthMm, offset], position) => ({
+        line,
+        index,
+        depthMm,
+        offsetMm: offset ?? undefined,
+        port: ports?.[position],
+      })),
+    }),
+    encode: ({id, nozzleMm, points}) => ({
+      id,
+      noz: nozzleMm,
+      pts: points.map((point): z.infer<typeof planRow> => [
+        point.line,
+        point.index,
+        point.depthMm,
+        point.offsetMm ?? null,
+      ]),
+      ports: points.some(point => point.port) ? points.map(point => point.port ?? '') : undefined,
+    }),
+  },
+);
 
 const reportRow = z.tuple([number, number, number, number.nullable(), number.nullable()]);
 const report = z.codec(
@@ -110,6 +121,7 @@ const report = z.codec(
     alarm: z.boolean().optional(),
     noz: number.optional(),
     planned: number.optional(),
+    plan: reportContentSchema.shape.planId,
     pts: boundedList(reportRow, MOST_REPORT_POINTS, 'points'),
   }),
   reportContentSchema,
@@ -120,6 +132,7 @@ const report = z.codec(
       endedByAlarm: wire.alarm,
       nozzleMm: wire.noz,
       plannedPoints: wire.planned,
+      planId: wire.plan,
       points: wire.pts.map(([index, durationS, q, duct, nozzle]) => ({
         index,
         durationS,
@@ -134,6 +147,7 @@ const report = z.codec(
       alarm: content.endedByAlarm,
       noz: content.nozzleMm,
       planned: content.plannedPoints,
+      plan: content.planId,
       pts: content.points.map((point): z.infer<typeof reportRow> => [
         point.index,
         point.durationS,

@@ -27,6 +27,11 @@ const MESSAGES = [
     {id: 'p', nozzleMm: 6, points: [{line: 1, index: 2, depthMm: 683}]},
     '{"id":"p","noz":6,"pts":[[1,2,683,null]]}',
   ],
+  [
+    'plan',
+    {id: 'p', nozzleMm: 6, points: [{line: 1, index: 2, depthMm: 117, port: 'C'}]},
+    '{"id":"p","noz":6,"pts":[[1,2,117,null]],"ports":["C"]}',
+  ],
   ['clock', {time: HEAD.startedAt}, '{"t":1777881600}'],
   ['listing', [HEAD], '[{"id":"17","name":"Kiln A","from":1777881600}]'],
   [
@@ -36,9 +41,10 @@ const MESSAGES = [
       endedAt: '2026-05-04T08:05:00.000Z',
       nozzleMm: 6,
       plannedPoints: 1,
+      planId: 'p',
       points: [{index: 1, durationS: 300, flowLmin: 22.5, ductVelMs: 13, nozzleVelMs: 13.26}],
     },
-    '{"id":"17","name":"Kiln A","from":1777881600,"to":1777881900,"noz":6,"planned":1,"pts":[[1,300,1350,13,13.26]]}',
+    '{"id":"17","name":"Kiln A","from":1777881600,"to":1777881900,"noz":6,"planned":1,"plan":"p","pts":[[1,300,1350,13,13.26]]}',
   ],
 ];
 
@@ -93,6 +99,15 @@ test.each(['', 'rev B', '3.2.1', '20201105', '11.2021'])(
     );
   },
 );
+
+test.each([7, null, ''])('a plan id of %j does not cost its report', odd => {
+  const [, report, legacy] = MESSAGES.at(-1);
+  const expected = {...report, planId: undefined};
+  expect(decodeMessage(CURRENT.report, JSON.stringify({...report, planId: odd}))).toEqual(expected);
+  expect(decodeMessage(LEGACY.report, JSON.stringify({...JSON.parse(legacy), plan: odd}))).toEqual(
+    expected,
+  );
+});
 
 describe('one odd value in a status costs only itself', () => {
   const [[, status, legacy]] = MESSAGES;
@@ -157,7 +172,7 @@ test('one bad entry in a listing costs only itself', () => {
 });
 
 test('a report with a long title and an offset in its times can be read', () => {
-  const report = {...MESSAGES[4][1], title: 'x'.repeat(300), endedAt: '2026-05-04T03:05:00-05:00'};
+  const report = {...MESSAGES.at(-1)[1], title: 'x'.repeat(300), endedAt: '2026-05-04T03:05:00-05:00'};
   expect(decodeMessage(CURRENT.report, JSON.stringify(report))).toMatchObject({
     title: 'x'.repeat(199) + '…',
     endedAt: '2026-05-04T08:05:00.000Z',
