@@ -7,7 +7,7 @@ import {openQuestion} from '../../../services/editor/draftChanges';
 import {reduceDraft, type Edit} from '../../../services/editor/edits';
 import type {Section} from '../../../services/sampling';
 import {useLeaveGuard} from '../../shared/useLeaveGuard';
-import {EditorStatus} from './EditorStatus';
+import {EditorStatus, SUMMARY_LINES} from './EditorStatus';
 import {EditorTabs} from './EditorTabs';
 import {NozzleStep} from './NozzleStep';
 import {RecalculationNotice} from './RecalculationNotice';
@@ -24,7 +24,7 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
   const {changed, ...editing} = useDraft(opened, params.resumed);
   const {draft, state, dispatch} = editing;
   const {assessment, problems} = state;
-  const statusHeight = useStatusHeight(2);
+  const statusHeight = useStatusHeight(SUMMARY_LINES);
   const {page, showStep, showField, showCheck} = useStepMoves(draft.step, dispatch);
   const {savedId, ...saving} = useSave(opened);
   const [asking, setAsking] = useState(false);
@@ -58,7 +58,11 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
         onPress={showCheck}
       >
         {assessment && (
-          <EditorStatus verdict={assessment.verdict} step={draft.step} lines={problem ? 0 : 2} />
+          <EditorStatus
+            verdict={assessment.verdict}
+            step={draft.step}
+            hasProblem={problem !== undefined}
+          />
         )}
       </SaveBar>
     </>
