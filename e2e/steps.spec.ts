@@ -77,7 +77,9 @@ test('Next walks through the gas and the readings, and a failure shows as it is 
   await expect(field(page, 'Diameter')).toHaveCount(0);
   await page.screenshot({path: info.outputPath('gas.png')});
   await field(page, 'Gas temp').focus();
-  await typeAndGoOn(page, '150', '0', '1013', '', '0', '100', '100', '100', '2');
+  await typeAndGoOn(page, '150', '0', '1013', '', '', '', '0', '100', '100', '100', '2');
+  await expect(field(page, 'Temperature 1')).toBeFocused();
+  await typeAndGoOn(page, '', '', '', '');
   await expect(field(page, 'Largest flow')).toBeFocused();
   await expectProgress(page, {Section: 'complete', Traverse: 'fails a rule'});
   await expect(seen(page, 'save-bar')).toContainText('Fails: lowest pitot pressure');
