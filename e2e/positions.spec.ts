@@ -8,7 +8,7 @@ test('acceptance 7: a tapped point shows the depth in the table', async ({page},
   await button(page, 'Save').click();
   await expect(page.getByTestId('table-row').nth(2)).toHaveText('31A900');
   await button(page, 'View positions').click();
-  const numbers = page.getByTestId('probe-diagram').locator('text');
+  const numbers = page.getByTestId('probe-diagram').getByText(/^\d+$/);
   await expect(numbers).toHaveCount(8);
   await numbers.nth(2).click();
   await expect(page.getByTestId('depth')).toHaveText('Depth 900 mm');
@@ -21,7 +21,7 @@ test('20 points are all numbered, with the outer ones held clear of the wall', a
   await enter(page, {Diameter: '2500', Upstream: '20000', Downstream: '20000'});
   await button(page, 'Save').click();
   await button(page, 'View positions').click();
-  await expect(page.getByTestId('probe-diagram').locator('text')).toHaveCount(20);
+  await expect(page.getByTestId('probe-diagram').getByText(/^\d+$/)).toHaveCount(20);
   await button(page, 'Previous').click();
   await expect(page.getByTestId('depth')).toHaveText('Depth 2425 mm');
   await page.screenshot({path: info.outputPath('twenty.png')});
@@ -74,7 +74,7 @@ test.describe('on a small phone', () => {
     await button(page, 'Accept').click();
     await button(page, 'Save').click();
     await button(page, 'View positions').click();
-    await expect(diagram(page).locator('text')).toHaveCount(20);
+    await expect(diagram(page).getByText(/^\d+$/)).toHaveCount(20);
     await number(page, '12').click();
     await shows(page, 'Point 12 of 20 · line 2');
     await shows(page, 'Points 11 and 12 share this spot. Sample each for its full time.');

@@ -1,17 +1,17 @@
 import {useRef, type ReactElement} from 'react';
 import type {ViewInstance} from 'react-native';
 import {positionAt, probeScene} from '../../services/drawing';
-import type {Plan, Size} from '../../services/sampling';
+import type {Plan, Section} from '../../services/sampling';
 import type {Touch} from '../base/doubleTap';
 import {Tappable} from '../base/Tappable';
 import {SceneView} from './SceneView';
 
-type Props = {size: Size; plan: Plan; selected: number; onSelect: (position: number) => void};
+type Props = {section: Section; plan: Plan; selected: number; onSelect: (position: number) => void};
 
 /** The numbered points. They are too close for a target each, so a tap picks the nearest. */
-export function ProbeDiagram({size, plan, selected, onSelect}: Props): ReactElement {
+export function ProbeDiagram({section, plan, selected, onSelect}: Props): ReactElement {
   const picture = useRef<ViewInstance>(null);
-  const scene = probeScene(size, plan, selected);
+  const scene = probeScene(section, plan, selected);
   const pick = (touch?: Touch): void => {
     if (!touch) return;
     const {pageX, pageY} = touch;

@@ -1,7 +1,7 @@
 import type {ReactElement, Ref} from 'react';
 import {StyleSheet, View, type ViewInstance} from 'react-native';
 import Svg, {Path, Text as SvgText} from 'react-native-svg';
-import type {Scene} from '../../services/drawing';
+import type {Label, Layer, Scene} from '../../services/drawing';
 import {Text} from '../base/Text';
 import {colours, fonts} from '../theme';
 
@@ -9,6 +9,34 @@ import {colours, fonts} from '../theme';
 const BASELINE = 0.36;
 /** On a tablet, a drawing grows no more than this. */
 const MOST_ZOOM = 1.4;
+
+// A component each, so that a scene that is drawn again redraws only the parts that changed.
+function LayerPath({path, fill, stroke, strokeWidth, dashed}: Layer): ReactElement {
+  return (
+    <Path
+      d={path}
+      fill={fill ? colours[fill] : 'none'}
+      stroke={stroke && colours[stroke]}
+      strokeWidth={strokeWidth}
+      strokeDasharray={dashed ? '4 3' : undefined}
+    />
+  );
+}
+
+function LabelText({x, y, text, size, paint, strong}: Label): ReactElement {
+  return (
+    <SvgText
+      x={x}
+      y={y + size * BASELINE}
+      textAnchor="middle"
+      fontSize={size}
+      fontFamily={strong ? fonts.strong : fonts.regular}
+      fill={colours[paint]}
+    >
+      {text}
+    </SvgText>
+  );
+}
 
 /** Draws any scene at the width that it is given. `ref` is the picture, without its caption. */
 export function SceneView({scene, ref}: {scene: Scene; ref?: Ref<ViewInstance>}): ReactElement {
@@ -23,28 +51,11 @@ export function SceneView({scene, ref}: {scene: Scene; ref?: Ref<ViewInstance>})
         style={{aspectRatio: width / height}}
       >
         <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
-          {layers.map(({id, path, fill, stroke, strokeWidth, dashed}) => (
-            <Path
-              key={id}
-              d={path}
-              fill={fill ? colours[fill] : 'none'}
-              stroke={stroke && colours[stroke]}
-              strokeWidth={strokeWidth}
-              strokeDasharray={dashed ? '4 3' : undefined}
-            />
+          {layers.map(layer => (
+            <LayerPath key={layer.id} {...layer} />
           ))}
-          {labels.map(({x, y, text, size, paint, strong}, place) => (
-            <SvgText
-              key={place}
-              x={x}
-              y={y + size * BASELINE}
-              textAnchor="middle"
-              fontSize={size}
-              fontFamily={strong ? fonts.strong : fonts.regular}
-              fill={colours[paint]}
-            >
-              {text}
-            </SvgText>
+          {labels.map((label, place) => (
+            <LabelText key={place} {...label} />
           ))}
         </Svg>
       </View>

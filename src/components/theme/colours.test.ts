@@ -1,4 +1,4 @@
-import {grounds, inks} from './colours';
+import {grounds, inks, levels} from './colours';
 
 /** Relative luminance as WCAG defines it. */
 function luminance(hex) {
@@ -12,4 +12,8 @@ function luminance(hex) {
 test.each(Object.entries(inks))('%s keeps 7 : 1 on every ground', (_, ink) => {
   for (const ground of Object.values(grounds))
     expect((luminance(ground) + 0.05) / (luminance(ink) + 0.05)).toBeGreaterThanOrEqual(7);
+});
+
+test.each(Object.entries(levels))('text keeps 7 : 1 on %s', (_, level) => {
+  expect((luminance(level) + 0.05) / (luminance(inks.text) + 0.05)).toBeGreaterThanOrEqual(7);
 });

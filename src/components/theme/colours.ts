@@ -17,9 +17,19 @@ export const grounds = {
   cautionTint: '#fff3d6',
 } as const;
 
+/** From low to high, for a quantity shown by colour. Only the `text` ink is written on them. */
+export const levels = {
+  level1: '#e3eef9',
+  level2: '#c9def3',
+  level3: '#afceed',
+  level4: '#93bce6',
+  level5: '#78abdf',
+} as const;
+
 export const colours = {
   ...inks,
   ...grounds,
+  ...levels,
   rule: '#cfd6dd',
   outline: '#66727e',
   scrim: 'rgba(16, 24, 32, 0.6)',

@@ -50,7 +50,7 @@ function Positions({calculation}: {calculation: Calculation}): ReactElement | nu
       <Panel>
         <View style={styles.point}>
           <PointReadout section={section} plan={plan} point={point} number={selected + 1} />
-          <ProbeDiagram size={section} plan={plan} selected={selected} onSelect={select} />
+          <ProbeDiagram section={section} plan={plan} selected={selected} onSelect={select} />
           {/* Under the diagram, so that a warning never moves it from under the finger. */}
           <PointWarnings size={section} plan={plan} point={point} />
           <View style={styles.status}>

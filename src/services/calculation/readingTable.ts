@@ -16,7 +16,9 @@ function traverseTable({rows}: Traverse, flow: Results['flow']): Table {
 }
 
 /** Each traverse, the plan's own first. The one that the results come from has its velocities. */
-export function readingTables(calculation: Calculation): (Table & {title: string})[] {
+export function readingTables(
+  calculation: Calculation,
+): (Table & {title: string; isOwn: boolean})[] {
   const {own, earlier} = traversesOf(calculation);
   const {flow, preliminary} = calculation.outcome.results;
   const isInUse = (traverse: Traverse): boolean =>
@@ -24,6 +26,7 @@ export function readingTables(calculation: Calculation): (Table & {title: string
   return [...(own ? [own] : []), ...earlier].map(traverse => ({
     title:
       traverse === own ? 'Traverse' : `Earlier traverse, ${describeGrid(traverse.shape, traverse)}`,
+    isOwn: traverse === own,
     ...traverseTable(traverse, isInUse(traverse) ? flow : undefined),
   }));
 }

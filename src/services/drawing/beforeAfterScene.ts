@@ -17,6 +17,7 @@ import {
   linesPath,
   spotOf,
   STRETCHED_CAPTION,
+  type PortedSize,
 } from './crossSection';
 import {textWidth} from './labels';
 import {arrowRight, circle, diamond, polyline} from './paths';
@@ -25,7 +26,7 @@ import {withoutEmpty, type Box, type Label, type Layer, type Paint, type Scene} 
 
 const WIDTH = 300;
 const PORT_LENGTH = 6;
-const TITLE_ROW = 24;
+const TITLE_ROW = 26;
 const LEGEND_ROW = 20;
 const LEGEND_SIZE = 12;
 const ROOM_PER_POINT = 14;
@@ -69,7 +70,7 @@ function legendOf({marked, legend, mark}: Side, x: number, y: number): Legend {
   };
 }
 
-function panel(size: Size, side: Side, finest: Plan, room: Box, showMargin: boolean): Panel {
+function panel(size: PortedSize, side: Side, finest: Plan, room: Box, showMargin: boolean): Panel {
   const {name, plan, marked} = side;
   // Both plans are fitted to the finer one, so that the two ducts and their dots match.
   const view = crossSection(size, finest, {...room, y: room.y + TITLE_ROW}, ROOM_PER_POINT);
@@ -123,7 +124,7 @@ function describe(size: Size, {name, plan, marked, legend}: Side): string {
 }
 
 /** The old plan and the new one apart, with what was too near the wall and what was moved. */
-export function beforeAfterScene(size: Size, before: Plan, after: Plan): Scene {
+export function beforeAfterScene(size: PortedSize, before: Plan, after: Plan): Scene {
   const old: Side = {
     name: 'Old',
     plan: before,
@@ -146,7 +147,9 @@ export function beforeAfterScene(size: Size, before: Plan, after: Plan): Scene {
     ? {x: 2, y: 0, width: WIDTH - 4, height: 90}
     : {x: PORT_LENGTH, y: 0, width: 131, height: 180};
   const first = panel(size, old, after, room, showMargin);
-  const nextRoom = stacked ? {...room, y: first.bottom + 10} : {...room, x: WIDTH - room.width - 1};
+  const nextRoom = stacked
+    ? {...room, y: first.bottom + 10}
+    : {...room, x: WIDTH - room.width - PORT_LENGTH};
   const second = panel(size, fresh, after, nextRoom, showMargin);
   return {
     width: WIDTH,

@@ -1,11 +1,20 @@
 import {clearanceMm} from '../en15259';
-import {breadthMm, lineLengthMm, type Plan, type ProbePoint, type Size} from '../sampling';
+import {
+  breadthMm,
+  lineLengthMm,
+  type Plan,
+  type ProbePoint,
+  type Section,
+  type Size,
+} from '../sampling';
 import {clamp} from './labels';
 import {circle, grown, polyline, rectangle} from './paths';
 import type {Box, Layer, Spot} from './scene';
 
+export type PortedSize = Size & Pick<Section, 'portsOnBothSides'>;
+
 /** A duct seen along the flow, with its ports at the bottom and a second diameter's at the left. */
-export type CrossSection = {size: Size; box: Box; stretched: boolean};
+export type CrossSection = {size: PortedSize; box: Box; stretched: boolean};
 
 export const STRETCHED_CAPTION = 'Not to scale: the short side is drawn larger.';
 
@@ -19,7 +28,7 @@ const NARROW_MARGIN = 5;
  * each point `roomPerPoint` units, as far as the room allows.
  */
 export function crossSection(
-  size: Size,
+  size: PortedSize,
   plan: Plan,
   room: Box,
   roomPerPoint: number,
@@ -50,10 +59,27 @@ export function spotOf({size, box}: CrossSection, point: ProbePoint): Spot {
   return {x: box.x + across * box.width, y: box.y + (1 - along) * box.height};
 }
 
-/** On the point's line, `length` units outside the wall at its port. */
-export function outsidePort(view: CrossSection, point: ProbePoint, length: number): Spot {
-  const {x, y} = spotOf(view, {...point, depthMm: 0});
-  return isSideways(view.size, point) ? {x: x - length, y} : {x, y: y + length};
+/** On the point's line, `length` units outside the wall at its port, or at the opposite one. */
+export function outsidePort(
+  view: CrossSection,
+  point: ProbePoint,
+  length: number,
+  isOpposite = false,
+): Spot {
+  const {x, y} = spotOf(view, {...point, depthMm: isOpposite ? lineLengthMm(view.size) : 0});
+  const out = isOpposite ? -length : length;
+  return isSideways(view.size, point) ? {x: x - out, y} : {x, y: y + out};
+}
+
+/** A port, by the first point of its line. */
+export type Port = {point: ProbePoint; isOpposite: boolean};
+
+/** In the order of their letters. */
+export function portsOf({portsOnBothSides}: PortedSize, plan: Plan): Port[] {
+  const starts = firstOfEachLine(plan);
+  return (portsOnBothSides ? [false, true] : [false]).flatMap(isOpposite =>
+    starts.map(point => ({point, isOpposite})),
+  );
 }
 
 export function firstOfEachLine(plan: Plan): ProbePoint[] {
@@ -115,8 +141,10 @@ export function ductLayers(
   return [
     {
       id: 'ports',
-      path: starts
-        .map(point => polyline(outsidePort(view, point, portLength), outsidePort(view, point, 0)))
+      path: portsOf(size, plan)
+        .map(({point, isOpposite}) =>
+          polyline(...[portLength, 0].map(out => outsidePort(view, point, out, isOpposite))),
+        )
         .join(''),
       stroke: 'outline',
       strokeWidth: Math.min(portLength, box.width / plan.lines / 2),

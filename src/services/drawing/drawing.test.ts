@@ -19,6 +19,7 @@ const plan = (size, lines, pointsPerLine) => layOut(size, {lines, pointsPerLine}
 const held = (size, ...grid) => clearOfWall(size, plan(size, ...grid));
 
 const texts = scene => scene.labels.map(label => label.text);
+const numbers = scene => texts(scene).filter(text => /^\d/.test(text));
 const label = (scene, text) => scene.labels.find(each => each.text === text);
 /** The numbers of each shape in a layer. */
 const shapes = (scene, id) =>
@@ -59,8 +60,12 @@ const anyLayout = fc
       fc.tuple(anyBox, divisions, divisions),
     ),
     fc.constantFrom(plan, held),
+    fc.boolean(),
   )
-  .map(([input, make]) => ({size: input[0], plan: make(...input)}));
+  .map(([input, make, portsOnBothSides]) => ({
+    size: {...input[0], portsOnBothSides},
+    plan: make(...input),
+  }));
 
 test('spread moves crowded things apart evenly, and keeps them between the ends', () => {
   const centres = (...wanted) =>
@@ -90,7 +95,7 @@ describe('the probe diagram', () => {
     for (const size of [round(100), round(400), round(2500)]) {
       for (let perLine = 2; perLine <= 24; perLine += 2) {
         const scene = probeScene(size, held(size, 2, perLine));
-        expect(texts(scene)).toEqual(Array.from({length: 2 * perLine}, (_, i) => String(i + 1)));
+        expect(numbers(scene)).toEqual(Array.from({length: 2 * perLine}, (_, i) => String(i + 1)));
         expect(flawsOf(scene)).toEqual([]);
       }
     }
@@ -98,8 +103,8 @@ describe('the probe diagram', () => {
 
   test('numbers a dense grid at the ends of evenly spaced lines, and at the selected point', () => {
     const size = box(3000, 3000);
-    expect(texts(probeScene(size, plan(size, 30, 30), 444)).join(' ')).toBe(
-      '1 30 121 150 241 270 361 390 481 510 601 630 721 750 841 870 445',
+    expect(numbers(probeScene(size, plan(size, 30, 30), 444)).join(' ')).toBe(
+      '1 30 151 180 301 330 451 480 601 630 751 780 445',
     );
   });
 
@@ -150,7 +155,7 @@ describe('the probe diagram', () => {
         const scene = probeScene(size, plan, selected);
         expect(texts(scene)).toContain(String(selected + 1));
         expect(flawsOf(scene)).toEqual([]);
-        expect(scene.height).toBeLessThan(280.01);
+        expect(scene.height).toBeLessThan(plan.pointsPerLine > 20 ? 300 : 270.01);
       }),
       SEEDED,
     );
@@ -167,7 +172,7 @@ describe('the probe diagram', () => {
           picked.push(positionAt(scene, plan, scene.markers[wanted], picked.at(-1)));
         }
         expect(picked.slice(1)).toContain(wanted);
-        const number = scene.labels[pick % scene.labels.length];
+        const number = scene.labels[pick % numbers(scene).length];
         expect(positionAt(scene, plan, number, 0)).toBe(Number(number.text) - 1);
       }),
       SEEDED,

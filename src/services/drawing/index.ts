@@ -5,3 +5,6 @@ export type {Label, Layer, Paint, Scene, Spot} from './scene';
 export {sideScene} from './sideScene';
 export {blankPreviewScene, PREVIEW_SIDE, previewScene} from './previewScene';
 export {ratioScene, type RatedPoint} from './ratioScene';
+export {profileLayout, type ProfileLayout} from './profileLayout';
+export {profileScene} from './profileScene';
+export {textWidth} from './labels';

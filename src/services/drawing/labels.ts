@@ -22,6 +22,13 @@ export function clamp(value: number, least: number, most: number): number {
   return Math.min(Math.max(value, least), most);
 }
 
+/** The least n for which every nth of these rising places is `gap` or more from the next. */
+export function stepToFit(places: readonly number[], gap: number, step = 1): number {
+  const kept = places.filter((_, i) => i % step === 0);
+  const fit = kept.every((place, i) => place - (kept[i - 1] ?? -Infinity) >= gap);
+  return fit ? step : stepToFit(places, gap, step + 1);
+}
+
 type Extent = {centre: number; length: number};
 
 /**

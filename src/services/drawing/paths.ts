@@ -16,6 +16,33 @@ export function diamond({x, y}: Spot, radius: number): string {
   return `${polyline({x: x - radius, y}, {x, y: y - radius}, {x: x + radius, y}, {x, y: y + radius})}z`;
 }
 
+/** Points up for a positive `radius`, and down for a negative one. */
+export function triangle({x, y}: Spot, radius: number): string {
+  const base = y + radius * 0.75;
+  return `${polyline({x: x - radius, y: base}, {x, y: y - radius}, {x: x + radius, y: base})}z`;
+}
+
+/** The part of a ring between two angles, in radians clockwise from the right, at most a half turn apart. */
+export function ringPart(
+  centre: Spot,
+  [inner, outer]: [number, number],
+  [from, to]: [number, number],
+): string {
+  const at = (radius: number, angle: number): string =>
+    `${toTenths(centre.x + radius * Math.cos(angle))} ${toTenths(centre.y + radius * Math.sin(angle))}`;
+  const arc = (radius: number, sweep: number, angle: number): string =>
+    `A${toTenths(radius)} ${toTenths(radius)} 0 0 ${sweep} ${at(radius, angle)}`;
+  return `M${at(outer, from)}${arc(outer, 1, to)}L${at(inner, to)}${arc(inner, 0, from)}z`;
+}
+
+export function boxAround({x, y}: Spot, width: number, height = width): Box {
+  return {x: x - width / 2, y: y - height / 2, width, height};
+}
+
+export function overlap(a: Box, b: Box): boolean {
+  return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+}
+
 export function rectangle({x, y, width, height}: Box): string {
   return `M${toTenths(x)} ${toTenths(y)}h${toTenths(width)}v${toTenths(height)}h${toTenths(-width)}z`;
 }

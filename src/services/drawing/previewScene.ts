@@ -1,5 +1,5 @@
-import {describeGrid, describeSize, type Plan, type Shape, type Size} from '../sampling';
-import {crossSection, dotRadius, ductLayers, spotOf} from './crossSection';
+import {describeGrid, describeSize, type Plan, type Shape} from '../sampling';
+import {crossSection, dotRadius, ductLayers, spotOf, type PortedSize} from './crossSection';
 import {circle, diamond, grown, rectangle} from './paths';
 import {wallBreaches} from './pointFacts';
 import {withoutEmpty, type Scene} from './scene';
@@ -10,7 +10,7 @@ const FRAME = {width: PREVIEW_SIDE, height: PREVIEW_SIDE, labels: []};
 const ROOM = grown({x: 0, y: 0, width: PREVIEW_SIDE, height: PREVIEW_SIDE}, -PORT_LENGTH - 1);
 
 /** The cross-section to scale, small and without numbers. Its frame is the same for every duct. */
-export function previewScene(size: Size, plan: Plan): Scene {
+export function previewScene(size: PortedSize, plan: Plan): Scene {
   const fitted = crossSection(size, plan, ROOM, 0);
   const view = {...fitted, box: {...fitted.box, y: (PREVIEW_SIDE - fitted.box.height) / 2}};
   const radius = dotRadius(view, plan, 3);

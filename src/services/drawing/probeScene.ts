@@ -1,4 +1,11 @@
-import {describeGrid, describeSize, type Plan, type Size} from '../sampling';
+import {
+  accessTo,
+  describeGrid,
+  describeSize,
+  outOfReach,
+  type Plan,
+  type Section,
+} from '../sampling';
 import {
   crossSection,
   dotRadius,
@@ -9,7 +16,7 @@ import {
   type CrossSection,
 } from './crossSection';
 import {boxOf} from './labels';
-import {circle, diamond, grown, pill, polyline} from './paths';
+import {boxAround, circle, diamond, grown, pill, polyline, rectangle} from './paths';
 import {positionsOnSpot, wallBreaches} from './pointFacts';
 import {
   atLineEnds,
@@ -19,25 +26,39 @@ import {
   numberAt,
   onPoints,
   paddingOf,
-  PORT_LENGTH,
   type Numbering,
   type NumberPlace,
 } from './pointNumbers';
-import {withoutEmpty, type Label, type Scene, type Spot} from './scene';
+import {PORT_LENGTH, portTabs} from './portTabs';
+import {withoutEmpty, type Box, type Label, type Scene, type Spot} from './scene';
 
 /** A scene with its tap targets: each point's marker, and the numbers that are always shown. */
 export type ProbeScene = Scene & {markers: NumberPlace[]; numbers: NumberPlace[]};
 
 /** With this height, the picture, the probe mark and a warning fit a 360 × 640 screen together. */
-const MOST_HEIGHT = 280;
+const MOST_HEIGHT = 270;
+/** A smaller circle has no room for the numbers of more than 20 points on a line. */
+const CROWDED_DIAMETER = 262;
 const WIDTH = 328;
 const ROOM_PER_POINT = 28;
+const REACH_CAPTION = 'Squares are out of the probe’s reach.';
 
-function arrange(size: Size, plan: Plan): {view: CrossSection; numbers: Numbering; height: number} {
+function arrange(
+  size: Section,
+  plan: Plan,
+): {view: CrossSection; numbers: Numbering; height: number} {
   const fit = (x: number, y: number): {view: CrossSection; height: number} => {
-    const room = {x, y, width: WIDTH - 2 * x, height: MOST_HEIGHT - PORT_LENGTH - 2 * y};
+    const top = y + (size.portsOnBothSides ? PORT_LENGTH : 0);
+    const around = top + PORT_LENGTH + y;
+    const isCrowded = size.shape === 'circular' && plan.pointsPerLine > 20;
+    const room = {
+      x,
+      y: top,
+      width: WIDTH - 2 * x,
+      height: isCrowded ? CROWDED_DIAMETER : MOST_HEIGHT - around,
+    };
     const view = crossSection(size, plan, room, ROOM_PER_POINT);
-    return {view, height: view.box.height + PORT_LENGTH + 2 * y};
+    return {view, height: view.box.height + around};
   };
   const whole = fit(4, 2);
   const numbers =
@@ -48,17 +69,25 @@ function arrange(size: Size, plan: Plan): {view: CrossSection; numbers: Numberin
 }
 
 /** The numbered points, with the probe drawn from its port to the selected one, if any. */
-export function probeScene(size: Size, plan: Plan, selected?: number): ProbeScene {
+export function probeScene(size: Section, plan: Plan, selected?: number): ProbeScene {
   const {view, numbers, height} = arrange(size, plan);
+  const missed = new Set(outOfReach(size, plan)?.points);
   const markers = plan.points.map((point, position) => ({
     ...spotOf(view, point),
     position,
     point,
     tooNear: wallBreaches(size, point).length > 0,
+    isMissed: missed.has(position + 1),
   }));
-  const clear = markers.filter(marker => !marker.tooNear);
+  const clear = markers.filter(marker => !marker.tooNear && !marker.isMissed);
   const tooNear = markers.filter(marker => marker.tooNear);
   const chosen = markers.filter(marker => marker.position === selected);
+  const [access] = chosen.map(({point}) => accessTo(size, plan, point));
+  const tabs = portTabs(view, plan, {
+    sceneWidth: WIDTH,
+    lineStep: numbers.lineStep,
+    inUse: access?.port,
+  });
   const places = [
     ...numbers.places,
     ...chosen
@@ -76,24 +105,50 @@ export function probeScene(size: Size, plan: Plan, selected?: number): ProbeScen
   });
   const padding = paddingOf(numbers.size);
   const [sides, ends] = numbers.onPoints ? [padding, padding] : [3.5, 2.5];
-  const plate = (place: NumberPlace): string => pill(grown(boxOf(labelOf(place)), sides, ends));
+  const plateBox = (place: NumberPlace): Box => grown(boxOf(labelOf(place)), sides, ends);
+  const plate = (place: NumberPlace): string => pill(plateBox(place));
   const radius = dotRadius(view, plan, 4.5);
   const pathOf = <T>(items: T[], shape: (item: T) => string): string => items.map(shape).join('');
-  const chosenPaint = chosen.some(marker => marker.tooNear) ? 'fail' : 'accent';
+  const square = (place: NumberPlace): string => {
+    const {width, height: tall} = plateBox(place);
+    return rectangle(
+      numbers.onPoints
+        ? boxAround(place, Math.max(width, tall), tall)
+        : boxAround(place, radius * 2),
+    );
+  };
+  const isChosenMissed = chosen.some(marker => marker.isMissed);
+  const probePaint = isChosenMissed ? 'caution' : 'accent';
+  const chosenPaint = chosen.some(marker => marker.tooNear) ? 'fail' : probePaint;
+  const captions = [missed.size > 0 && REACH_CAPTION, view.stretched && STRETCHED_CAPTION];
 
   return {
     width: WIDTH,
     height,
     description: `${describeSize(size)} with ${describeGrid(size.shape, plan)}`,
-    caption: view.stretched ? STRETCHED_CAPTION : undefined,
+    caption: captions.filter(Boolean).join(' ') || undefined,
     layers: withoutEmpty([
       ...ductLayers(view, plan, {portLength: PORT_LENGTH, showMargin: tooNear.length > 0}),
       {id: 'leaders', path: numbers.leaders ?? '', stroke: 'outline', strokeWidth: 0.8},
       {
         id: 'probe',
-        path: pathOf(chosen, at => polyline(outsidePort(view, at.point, PORT_LENGTH), at)),
-        stroke: 'accent',
+        path: pathOf(chosen, at =>
+          polyline(outsidePort(view, at.point, PORT_LENGTH, access?.isOpposite), at),
+        ),
+        stroke: probePaint,
+        dashed: isChosenMissed,
         strokeWidth: Math.max(radius * 0.7, 2.5),
+      },
+      ...tabs.layers,
+      {
+        id: 'out-of-reach',
+        path: pathOf(
+          markers.filter(marker => marker.isMissed),
+          square,
+        ),
+        fill: 'cautionTint',
+        stroke: 'caution',
+        strokeWidth: Math.min(radius / 2, 1.5),
       },
       numbers.onPoints
         ? {id: 'points', path: pathOf(clear, plate), fill: 'accentTint', stroke: 'accent'}
@@ -124,7 +179,7 @@ export function probeScene(size: Size, plan: Plan, selected?: number): ProbeScen
         stroke: 'surface',
       },
     ]),
-    labels: places.map(labelOf),
+    labels: [...places.map(labelOf), ...tabs.labels],
     markers,
     numbers: numbers.places,
   };

@@ -9,13 +9,15 @@ export type Paint =
   | 'accent'
   | 'pass'
   | 'fail'
+  | 'caution'
   | 'outline'
   | 'surface'
   | 'page'
   | 'accentTint'
   | 'passTint'
   | 'failTint'
-  | 'cautionTint';
+  | 'cautionTint'
+  | `level${1 | 2 | 3 | 4 | 5}`;
 
 /** All the shapes of one kind as one SVG path, which draws far faster than a node each. */
 export type Layer = {
