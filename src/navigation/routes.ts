@@ -1,5 +1,6 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Draft} from '../services/editor/draft';
+import type {Run} from '../services/runs/run';
 import type {Section} from '../services/sampling';
 
 export type Routes = {
@@ -12,6 +13,13 @@ export type Routes = {
   Nozzle: {id?: string};
   Result: {id: string};
   Positions: {id: string};
+  /** `fresh` is a new run, which is stored once something is entered. */
+  RunSetup: {id: string; fresh?: Run};
+  RunPoint: {id: string};
+  /** Any run, finished or not. It opens at the weights if asked to. */
+  RunTable: {id: string; part?: 'weights'};
+  /** A finished run. */
+  Run: {id: string};
   Settings: undefined;
   AddInstrument: undefined;
   /** These three take the instrument's id. */

@@ -15,6 +15,9 @@ import {
   type Pitot,
 } from './library/items';
 import {reportSchema, type Report} from './reports/report';
+import {runSchema} from './runs/run';
+import {runNumberSchema, type RunNumber, type Runs} from './runs/store';
+import {RUN_SUMMARY_VERSION, runSummaryOf} from './runs/summary';
 import {Collection} from './storage/collection';
 import {IndexedCollection} from './storage/indexed/indexedCollection';
 import {MIGRATIONS} from './storage/migrations';
@@ -24,6 +27,8 @@ export type Database = {
   /** Changes several collections at once, or none. */
   transact: Storage['transact'];
   calculations: Calculations;
+  runs: Runs;
+  runNumbers: Collection<RunNumber>;
   editor: Collection<OpenEditor>;
   ducts: Collection<Duct>;
   pitots: Collection<Pitot>;
@@ -53,6 +58,15 @@ export async function openDatabase({
       summaryOf,
       summaryVersion: SUMMARY_VERSION,
     }),
+    runs: new IndexedCollection(storage, {
+      key: 'runs',
+      label: 'runs',
+      schema: runSchema,
+      migrations: MIGRATIONS.runs,
+      summaryOf: runSummaryOf,
+      summaryVersion: RUN_SUMMARY_VERSION,
+    }),
+    runNumbers: collection('runNumbers', runNumberSchema, 'run numbers'),
     editor: collection('editor', openEditorSchema, 'editor contents'),
     ducts: collection('ducts', ductSchema),
     pitots: collection('pitots', pitotSchema),

@@ -6,7 +6,7 @@ import {resultsOf, resultsSchema} from './results';
 import {gridSchema} from './traverse';
 import {APP_VERSION} from './version';
 
-const planSchema = gridSchema.extend({
+export const planSchema = gridSchema.extend({
   points: z.array(
     z.object({line: z.int(), index: z.int(), depthMm: z.number(), offsetMm: z.number().optional()}),
   ),

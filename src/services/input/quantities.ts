@@ -160,6 +160,44 @@ const METER = {
   },
 } satisfies Group;
 
+const MINUTES = {unit: 'min', min: 0.1, max: 1440} as const;
+// Above this, a number no longer holds the eight decimals that figures are compared to.
+const METER_READING = {unit: 'L', min: 0, max: 30_000_000} as const;
+const LEAK = {unit: 'L/min', hint: 'Optional', min: 0, max: 200, threeDecimals: true} as const;
+const DUST = {unit: 'mg', min: -1000, max: 100_000} as const;
+
+/** What only a sampling run asks for. A weighing can come out below zero. */
+const SAMPLING_RUN = {
+  minutesPerPoint: {label: 'Minutes per point', ...MINUTES},
+  minutes: {label: 'Minutes', ...MINUTES},
+  meterFactor: {
+    label: 'Meter factor Y',
+    hint: 'From its calibration',
+    unit: '',
+    min: 0.5,
+    max: 1.5,
+    threeDecimals: true,
+  },
+  meterStartL: {label: 'First meter reading', ...METER_READING},
+  meterL: {label: 'Meter reading', ...METER_READING},
+  meterEndL: {label: 'Last meter reading', ...METER_READING},
+  meterHPa: {
+    label: 'Meter pressure',
+    unit: 'hPa',
+    min: -450,
+    max: 450,
+    mistakenFor: ['Pa'],
+    doubtBeyond: 50,
+  },
+  leakBeforeLmin: {label: 'Leak rate before', ...LEAK},
+  leakAfterLmin: {label: 'Leak rate after', ...LEAK},
+  waterG: {label: 'Water collected', unit: 'g', min: -1000, max: 100_000},
+  filterMg: {label: 'Dust on the filter', ...DUST},
+  rinseMg: {label: 'Dust in the rinse', ...DUST},
+  measuredO2Pct: {label: 'Measured O₂', noun: 'measured O₂', hint: 'Dry', ...SHARE},
+  o2RefPct: {label: 'Reference O₂', hint: 'From the permit', unit: '% vol', min: 0, max: 20.9},
+} satisfies Group;
+
 const TABLE = {
   ...SECTION,
   ...SECTION_OPTIONS,
@@ -167,6 +205,7 @@ const TABLE = {
   ...GAS,
   ...TARGET,
   ...METER,
+  ...SAMPLING_RUN,
   points: {
     label: 'Points',
     ...COUNT,

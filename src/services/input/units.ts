@@ -7,6 +7,8 @@ type Dimension =
   | 'share'
   | 'molarMass'
   | 'angle'
+  | 'time'
+  | 'mass'
   | 'none';
 
 type Unit = {
@@ -84,6 +86,12 @@ const TABLE = {
 
   'g/mol': {dimension: 'molarMass', size: 1, spellings: ['kg/kmol']},
   'kg/mol': {dimension: 'molarMass', size: 1000},
+
+  min: {dimension: 'time', size: 1, spellings: ['mins', 'minute', 'minutes']},
+  s: {dimension: 'time', size: 1 / 60, spellings: ['sec', 'seconds']},
+
+  mg: {dimension: 'mass', size: 1},
+  g: {dimension: 'mass', size: 1000},
 
   '°': {dimension: 'angle', size: 1, spellings: ['deg', 'degree', 'degrees']},
   '': {dimension: 'none', size: 1},

@@ -1,15 +1,28 @@
+import {z} from 'zod';
 import {isIsokinetic} from '../sampling';
 
 export const VERDICTS = ['pass', 'pass-whole-run', 'incomplete', 'fail'] as const;
 export type Verdict = (typeof VERDICTS)[number];
 
-export type PointGapId = 'no-ratio' | 'no-duration' | 'no-flow' | 'repeated' | 'skipped-after';
+const pointGapIdSchema = z.enum([
+  'no-ratio',
+  'no-duration',
+  'no-flow',
+  'no-delta-p',
+  'repeated',
+  'skipped-after',
+]);
+export type PointGapId = z.infer<typeof pointGapIdSchema>;
 
 /** Something that a run lacks, or that cannot be true of it. */
-export type Gap =
-  | {id: 'no-points' | 'alarm' | 'ends-before-start' | 'no-whole-ratio'}
-  | {id: 'planned-points'; done: number; planned: number}
-  | {id: PointGapId; points: readonly number[]};
+const gapSchema = z.union([
+  z.object({
+    id: z.enum(['no-points', 'alarm', 'ends-before-start', 'no-whole-ratio', 'no-last-reading']),
+  }),
+  z.object({id: z.literal('planned-points'), done: z.int(), planned: z.int()}),
+  z.object({id: pointGapIdSchema, points: z.array(z.number()).readonly()}),
+]);
+export type Gap = z.infer<typeof gapSchema>;
 
 export type RunFacts = {
   /** A point without a ratio is no gap by itself: a lab may note only the first and last meter reading. */
@@ -20,14 +33,15 @@ export type RunFacts = {
   finished: boolean;
 };
 
-export type Judgement = {
-  verdict: Verdict;
-  wholePct?: number;
+export const judgementSchema = z.object({
+  verdict: z.enum(VERDICTS),
+  wholePct: z.number().optional(),
   /** The points whose ratio is outside the limits. */
-  outside: readonly number[];
-  wholeOutside: boolean;
-  gaps: readonly Gap[];
-};
+  outside: z.array(z.number()).readonly(),
+  wholeOutside: z.boolean(),
+  gaps: z.array(gapSchema).readonly(),
+});
+export type Judgement = z.infer<typeof judgementSchema>;
 
 /** A point without a ratio is not known to be outside. */
 export function isOutside(ratioPct: number | undefined): boolean {

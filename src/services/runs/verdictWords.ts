@@ -26,6 +26,10 @@ export function describeGap(gap: Gap): string {
       return 'The run’s end time is before its start time.';
     case 'no-whole-ratio':
       return 'There is no whole-run ratio.';
+    case 'no-last-reading':
+      return 'The last meter reading is missing.';
+    case 'no-delta-p':
+      return `No Δp at ${numbered('point', gap.points)}.`;
     case 'planned-points':
       return `The run has ${gap.done} of ${counted(gap.planned, 'planned point')}.`;
     case 'no-ratio':

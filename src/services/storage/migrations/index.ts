@@ -11,6 +11,8 @@ import {reportsToReverify} from './reportsToReverify';
 export const MIGRATIONS = {
   calculations: [calculations2, calculations3],
   editor: [editor2],
+  runs: [],
+  runNumbers: [],
   ducts: [],
   pitots: [],
   nozzles: [],
