@@ -26,7 +26,11 @@ const LONG_LIST_ITEMS = 50;
 const USUAL_ROW_HEIGHT = 72;
 
 /** Draws only the rows near the screen, so a list costs the same however long it is. */
-export function List<T>({reusesRows = false, keyExtractor, ...props}: Props<T>): ReactElement {
+export function List<T extends object | string>({
+  reusesRows = false,
+  keyExtractor,
+  ...props
+}: Props<T>): ReactElement {
   const {data, renderItem} = props;
   // A search changes `data` at every key. Rows out of sight would be most of that work, so a list
   // that has been long draws ahead only once it is scrolled.

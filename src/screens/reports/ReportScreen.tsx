@@ -25,6 +25,8 @@ import {usePlanOrigin} from '../shared/usePlanOrigin';
 import {useRecord} from '../shared/useRecord';
 import {ReportHeader} from './ReportHeader';
 
+const COLUMN_NAMES = 'column names';
+
 function Sheet(props: {
   instrument: Identity;
   content: StoredReport;
@@ -33,8 +35,8 @@ function Sheet(props: {
   const {instrument, content} = props;
   const hasLargeText = useLargeText();
   const columns = columnsOf(instrument);
-  const row = ({item}: {item: StoredPoint | null}): ReactElement => {
-    if (!item) return <TableHeader columns={columns} />;
+  const row = ({item}: {item: StoredPoint | typeof COLUMN_NAMES}): ReactElement => {
+    if (item === COLUMN_NAMES) return <TableHeader columns={columns} />;
     const cells = columns.map(({of, decimals}) => {
       const value = of(item);
       return value === undefined ? '–' : figure(value, decimals?.(value));
@@ -43,9 +45,9 @@ function Sheet(props: {
     return <TableRow columns={columns} cells={cells} failing={failing} />;
   };
   return (
-    <List
+    <List<StoredPoint | typeof COLUMN_NAMES>
       // The column names are the first row, so that they can stay in view.
-      data={[null, ...content.points]}
+      data={[COLUMN_NAMES, ...content.points]}
       stickyHeaderIndices={hasLargeText ? undefined : [0]}
       renderItem={row}
       keyExtractor={(_, position) => String(position)}
