@@ -1,20 +1,41 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {colours, space, useLargeText, useTextScale} from '../theme';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {textWidth} from '../../services/drawing';
+import {colours, space, tints, useLargeText, useTextScale} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {useFirstFew} from './useFirstFew';
 
 export type Column = {name: string; unit?: string};
 
-type RowProps = {columns: readonly Column[]; cells: readonly string[]; failing?: boolean};
+const ICON_SIZE = 16;
+const ICON_ROOM = ICON_SIZE + space.xs;
 
-export function TableHeader({columns}: {columns: readonly Column[]}): ReactElement | null {
+type HeaderProps = {
+  columns: readonly Column[];
+  /** The least width of each column. Without them, all are equal. */
+  widths?: readonly number[];
+};
+
+type RowProps = HeaderProps & {
+  cells: readonly string[];
+  failing?: boolean;
+  /** Says why the row needs attention, though it does not fail. */
+  flag?: string;
+  stacked?: boolean;
+};
+
+export function TableHeader({columns, widths}: HeaderProps): ReactElement | null {
   if (useLargeText()) return null;
   return (
     <View aria-hidden style={[styles.row, styles.header]}>
-      {columns.map(({name, unit}) => (
-        <Text key={name} face="smallStrong" tone="muted" style={styles.cell}>
+      {columns.map(({name, unit}, column) => (
+        <Text
+          key={name}
+          face="smallStrong"
+          tone="muted"
+          style={[styles.cell, {flexBasis: widths?.[column] ?? 0}]}
+        >
           {unit ? `${name}\n${unit}` : name}
         </Text>
       ))}
@@ -26,18 +47,29 @@ export function TableHeader({columns}: {columns: readonly Column[]}): ReactEleme
 const ROW_CHARACTERS = 36;
 const MARK_CHARACTERS = 3;
 
-function fitsInColumns({cells, failing}: RowProps, textScale: number): boolean {
+function fitsEqualColumns({cells, failing}: RowProps, textScale: number): boolean {
   const room = ROW_CHARACTERS / textScale / cells.length;
   return cells.every(
     (cell, column) => cell.length + (failing && column === 0 ? MARK_CHARACTERS : 0) <= room,
   );
 }
 
+function Flag({word}: {word: string}): ReactElement {
+  return (
+    <View style={styles.flag}>
+      <Icon name="warning" colour={colours.caution} size={ICON_SIZE} />
+      <Text face="smallStrong" tone="caution" style={styles.flagWord}>
+        {word}
+      </Text>
+    </View>
+  );
+}
+
 /** Read out with its column names, and laid out that way too where a figure would otherwise wrap. */
 export function TableRow(props: RowProps): ReactElement {
-  const {columns, cells, failing} = props;
+  const {columns, cells, widths, failing, flag} = props;
   const textScale = useTextScale();
-  const stacked = useLargeText() || !fitsInColumns(props, textScale);
+  const stacked = useLargeText() || (props.stacked ?? !fitsEqualColumns(props, textScale));
   const named = columns.map(({name, unit = ''}, column) =>
     `${name}: ${cells[column]} ${unit}`.trim(),
   );
@@ -46,12 +78,22 @@ export function TableRow(props: RowProps): ReactElement {
       testID="table-row"
       accessible
       role="group"
-      aria-label={[...named, ...(failing ? ['fails'] : [])].join(', ')}
-      style={[styles.row, stacked && styles.stacked, failing && styles.failing]}
+      aria-label={[...named, failing && 'fails', flag].filter(Boolean).join(', ')}
+      style={[
+        styles.row,
+        stacked && styles.stacked,
+        flag !== undefined && styles.flagged,
+        failing && styles.failing,
+      ]}
     >
       {failing && (
         <View style={!stacked && styles.mark}>
           <Icon name="fail" colour={colours.fail} size={18} />
+        </View>
+      )}
+      {flag !== undefined && !stacked && (
+        <View style={styles.flagMark}>
+          <Icon name="warning" colour={colours.caution} size={ICON_SIZE} />
         </View>
       )}
       {(stacked ? named : cells).map((cell, column) => (
@@ -59,31 +101,60 @@ export function TableRow(props: RowProps): ReactElement {
           key={column}
           face="cell"
           tone={failing ? 'fail' : 'text'}
-          style={!stacked && styles.cell}
+          style={!stacked && [styles.cell, {flexBasis: widths?.[column] ?? 0}]}
         >
           {cell}
         </Text>
       ))}
+      {flag !== undefined && stacked && <Flag word={flag} />}
     </View>
   );
 }
 
-export function Table({
-  columns,
-  rows,
-  testID,
-}: {
+/** Font sizes, less the margin by which `textWidth` errs on the wide side. */
+const HEADER_SIZE = 13;
+const CELL_SIZE = 14.6;
+
+function columnWidths({columns, rows, flag}: Props, textScale: number): number[] {
+  return columns.map(({name, unit = ''}, column) => {
+    const iconRoom = column === 0 && flag?.rows.length ? ICON_ROOM : 0;
+    const cells = rows.map(row => textWidth(row[column] ?? '', CELL_SIZE) + iconRoom);
+    return (
+      textScale * Math.max(textWidth(name, HEADER_SIZE), textWidth(unit, HEADER_SIZE), ...cells)
+    );
+  });
+}
+
+type Props = {
   columns: readonly Column[];
   rows: readonly string[][];
+  /** The positions of the rows that need attention, and the word that says why. */
+  flag?: {word: string; rows: readonly number[]};
   testID?: string;
-}): ReactElement {
+};
+
+/** For a panel. Each column is as wide as its contents need, so that many narrow ones fit. */
+export function Table(props: Props): ReactElement {
+  const {columns, rows, flag, testID} = props;
   const {shown, more} = useFirstFew(rows, 'points');
+  const textScale = useTextScale();
+  const hasLargeText = useLargeText();
+  const room =
+    useWindowDimensions().width - 2 * space.l - space.s - (columns.length - 1) * space.xs;
+  const widths = columnWidths(props, textScale);
+  const stacked = hasLargeText || widths.reduce((sum, each) => sum + each, 0) > room;
+  const flagged = new Set(flag?.rows);
   return (
     <View testID={testID}>
-      <TableHeader columns={columns} />
+      {!stacked && <TableHeader columns={columns} widths={widths} />}
       {shown.map((cells, position) => (
-        <TableRow key={position} columns={columns} cells={cells} />
+        <TableRow
+          key={position}
+          {...{columns, cells, widths, stacked}}
+          flag={flagged.has(position) ? flag?.word : undefined}
+        />
       ))}
+      {flag && flagged.size > 0 && !stacked && <Flag word={flag.word} />}
       {more}
     </View>
   );
@@ -102,6 +173,10 @@ const styles = StyleSheet.create({
   header: {borderColor: colours.outline},
   stacked: {flexDirection: 'column', paddingLeft: space.l},
   failing: {backgroundColor: colours.failTint},
+  flagged: {backgroundColor: tints.caution},
   mark: {position: 'absolute', left: space.s, top: space.s},
-  cell: {flex: 1, textAlign: 'right'},
+  flagMark: {position: 'absolute', left: 2, top: 0, bottom: 0, justifyContent: 'center'},
+  flag: {flexDirection: 'row', alignItems: 'center', gap: 6, paddingTop: space.xs, paddingLeft: 2},
+  flagWord: {flexShrink: 1},
+  cell: {flexGrow: 1, flexShrink: 1, textAlign: 'right'},
 });

@@ -4,6 +4,7 @@ import {Button, ButtonRow} from '../../components/base/Button';
 import {Page} from '../../components/base/Page';
 import {Panel} from '../../components/base/Panel';
 import {Text} from '../../components/base/Text';
+import {ReachNotice} from '../../components/check/ReachNotice';
 import {StatusBadge} from '../../components/check/StatusBadge';
 import {PointReadout} from '../../components/diagram/PointReadout';
 import {PointWarnings} from '../../components/diagram/PointWarnings';
@@ -49,13 +50,20 @@ function Positions({calculation}: {calculation: Calculation}): ReactElement | nu
     <Page footer={footer}>
       <Panel>
         <View style={styles.point}>
-          <PointReadout section={section} plan={plan} point={point} number={selected + 1} />
+          <PointReadout
+            section={section}
+            plan={plan}
+            results={calculation.outcome.results}
+            point={point}
+            number={selected + 1}
+          />
           <ProbeDiagram section={section} plan={plan} selected={selected} onSelect={select} />
           {/* Under the diagram, so that a warning never moves it from under the finger. */}
-          <PointWarnings size={section} plan={plan} point={point} />
+          <PointWarnings section={section} plan={plan} point={point} number={selected + 1} />
           <View style={styles.status}>
             <StatusBadge verdict={verdict} />
           </View>
+          <ReachNotice section={section} plan={plan} />
         </View>
       </Panel>
       <Panel title={`${describeSize(section)}, ${describeGrid(section.shape, plan)}`}>

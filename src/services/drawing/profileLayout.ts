@@ -62,7 +62,8 @@ function gridCells({box}: CrossSection, plan: Plan): Cell[] {
   const [width, height] = [box.width / plan.lines, box.height / plan.pointsPerLine];
   const hasFigure = (place: number, count: number, pitch: number, needed: number): boolean => {
     const step = Math.min(Math.ceil(needed / pitch), count);
-    const kept = Math.floor(count / step);
+    const tooNearWall = Math.max(Math.ceil((needed / pitch - 1) / 2), 0);
+    const kept = Math.max(Math.floor((count - 1 - 2 * tooNearWall) / step), 0) + 1;
     const fromFirst = place - Math.floor((count - 1 - (kept - 1) * step) / 2);
     return fromFirst >= 0 && fromFirst % step === 0 && fromFirst / step < kept;
   };

@@ -1,11 +1,12 @@
 import type {ReactElement} from 'react';
 import {Button} from '../../../components/base/Button';
 import {Notice} from '../../../components/base/Notice';
+import {NozzleComparison} from '../../../components/check/NozzleComparison';
 import {Select} from '../../../components/form/Select';
 import type {NozzleCopy} from '../../../services/calculation/inputs';
 import {describeNozzle} from '../../../services/library/items';
 import {copyOfNozzle, sameNozzle} from '../../../services/calculation/libraryCopies';
-import {pickedNozzle} from '../../../services/calculation/sizing';
+import {pickedNozzle, type Sized} from '../../../services/calculation/sizing';
 import {useServices} from '../../shared/services';
 import {useRecord, useRecords} from '../../shared/useRecord';
 import {LibraryDiffers} from './LibraryDiffers';
@@ -15,18 +16,19 @@ import {NONE, useLibraryOptions} from './useLibraryOptions';
 type Props = {
   /** The draft's: the one picked, or the one that the app chose at the last Save. */
   held?: NozzleCopy;
-  /** The one that the figures are for. */
-  chosen?: NozzleCopy;
+  sized: Sized;
   dispatch: Dispatch;
 };
 
-export function NozzlePicker({held, chosen, dispatch}: Props): ReactElement {
+export function NozzlePicker({held, sized, dispatch}: Props): ReactElement {
   const {nozzles} = useServices().database;
+  const library = useRecords(nozzles);
+  const chosen = sized.chosen?.nozzle;
   const picked = pickedNozzle({nozzle: held});
   const inLibrary = useRecord(nozzles, picked?.libraryId);
   const differs = inLibrary !== undefined && !sameNozzle(inLibrary, picked);
   const choice = useLibraryOptions(
-    useRecords(nozzles),
+    library,
     describeNozzle,
     'Nearest to the ideal',
     // The picker must name the diameter that is used, so a changed library item is not shown as picked.
@@ -57,6 +59,11 @@ export function NozzlePicker({held, chosen, dispatch}: Props): ReactElement {
           />
         </Notice>
       )}
+      <NozzleComparison
+        library={library}
+        sized={sized}
+        onPick={nozzle => take({...nozzle, isNearest: undefined})}
+      />
     </>
   );
 }

@@ -2,11 +2,11 @@ import type {ReactElement} from 'react';
 import {Button} from '../../../components/base/Button';
 import {Panel} from '../../../components/base/Panel';
 import {Text} from '../../../components/base/Text';
+import {PointFlows} from '../../../components/check/PointFlows';
 import {ResultFigures} from '../../../components/check/ResultFigures';
 import {Segments} from '../../../components/form/Segments';
 import {BASIS_WORDS} from '../../../services/calculation/figures';
 import {basisSchema} from '../../../services/calculation/inputs';
-import {chosenNozzle} from '../../../services/calculation/results';
 import {METER_FIELDS, TARGET_FIELDS} from '../../../services/input/quantities';
 import {capitalised} from '../../../services/text/words';
 import {ConditionInputs} from './ConditionInputs';
@@ -37,7 +37,7 @@ export function NozzleStep({
         />
         <ConditionInputs {...inputs} fields={meterFields} />
         {results?.sizing?.kind === 'sized' && (
-          <NozzlePicker held={nozzle} chosen={chosenNozzle(results)} dispatch={dispatch} />
+          <NozzlePicker held={nozzle} sized={results.sizing} dispatch={dispatch} />
         )}
         <Button kind="quiet" icon="add" label="Add a nozzle" onPress={onAddNozzle} />
       </Panel>
@@ -48,6 +48,7 @@ export function NozzleStep({
           <Text tone="muted">The figures appear once the entries are complete and valid.</Text>
         )}
       </Panel>
+      {results && <PointFlows results={results} />}
     </>
   );
 }

@@ -19,7 +19,7 @@ export function PositionsPanel({calculation}: Props): ReactElement {
   const table = positionsOf(assessment.section, assessment.plan, results);
   return (
     <Panel title="Probe positions">
-      <Table testID="positions" columns={table.columns} rows={shownRows(table)} />
+      <Table testID="positions" flag={table.flag} columns={table.columns} rows={shownRows(table)} />
       <Text face="small" tone="muted">
         {positionsKey(assessment.section, results)}
       </Text>
