@@ -1,6 +1,7 @@
 // One import per icon: the package's index would add over 2 MB of bytecode.
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -70,6 +71,7 @@ const ICONS = {
   simulated: FlaskConical,
   start: Play,
   stop: Square,
+  tick: Check,
   undo: Undo2,
   warning: TriangleAlert,
 };

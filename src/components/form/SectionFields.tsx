@@ -18,6 +18,7 @@ import type {Shape} from '../../services/sampling';
 import {Button} from '../base/Button';
 import {Notice} from '../base/Notice';
 import {space, useLargeText} from '../theme';
+import {Checkbox} from './Checkbox';
 import {NumberField} from './NumberField';
 import type {Option} from './Segments';
 import {Select} from './Select';
@@ -60,7 +61,7 @@ type Props = {
 
 /** The duct's shape, size, straight run and ports. */
 export function SectionFields({
-  form: {shape, texts, endsAtOutlet},
+  form: {shape, texts, endsAtOutlet, portsOnBothSides},
   problems,
   onEdit,
   autoFocus,
@@ -112,6 +113,12 @@ export function SectionFields({
         </Notice>
       )}
       {inputs(SECTION_OPTION_FIELDS)}
+      <Checkbox
+        label="Ports on both sides"
+        hint="Each point is worked from its nearer port"
+        isChecked={portsOnBothSides === true}
+        onChange={isChecked => onEdit(old => ({...old, portsOnBothSides: isChecked || undefined}))}
+      />
     </>
   );
 }

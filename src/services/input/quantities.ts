@@ -71,7 +71,7 @@ const SECTION_OPTIONS = {
   distanceToOutletMm: {label: 'Distance to the outlet', hint: 'Optional', ...LENGTH},
   portCount: {
     label: 'Usable ports',
-    hint: 'Optional',
+    hint: 'Optional. Opposite ports count once',
     ...COUNT,
     nouns: ['port', 'ports'],
     min: 0,

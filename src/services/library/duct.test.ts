@@ -1,4 +1,4 @@
-import {readSection, sectionForm, sectionSchema, typeInSection} from './duct';
+import {isSameSection, readSection, sectionForm, sectionSchema, typeInSection} from './duct';
 import {FormReader} from '../input/form';
 
 const SECTION = {
@@ -46,4 +46,9 @@ test('a stored section is never questioned', () => {
     portLengthMm: 0.15,
   });
   expect(read(sectionForm(stored)).value).toEqual(stored);
+});
+
+test('ports on both sides make another section, and unticked is the same as never ticked', () => {
+  expect(isSameSection(SECTION, {...SECTION, portsOnBothSides: true})).toBe(false);
+  expect(isSameSection(SECTION, {...SECTION, portsOnBothSides: false})).toBe(true);
 });

@@ -56,9 +56,14 @@ export function describeDuct(size: Size, origin?: Origin): string {
 export type SectionField = (typeof SECTION_FIELDS)[number];
 type SectionNumbers = Partial<Record<SectionField, number>>;
 
-/** The same numbers. The answer about the outlet counts only through the distance that it sets. */
-export function isSameSection(a: SectionNumbers, b: SectionNumbers): boolean {
-  return SECTION_FIELDS.every(field => a[field] === b[field]);
+type Compared = SectionNumbers & Pick<Section, 'portsOnBothSides'>;
+
+/** The same numbers and ports. The answer about the outlet counts only through the distance that it sets. */
+export function isSameSection(a: Compared, b: Compared): boolean {
+  return (
+    SECTION_FIELDS.every(field => a[field] === b[field]) &&
+    Boolean(a.portsOnBothSides) === Boolean(b.portsOnBothSides)
+  );
 }
 
 export const sectionFormSchema = z.object({

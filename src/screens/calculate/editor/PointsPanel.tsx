@@ -5,6 +5,7 @@ import {Panel} from '../../../components/base/Panel';
 import {SuggestedMoves} from '../../../components/check/PlanNotices';
 import {NumberField} from '../../../components/form/NumberField';
 import {Segments} from '../../../components/form/Segments';
+import {reachNote} from '../../../services/calculation/positions';
 import {gridForm, type GridForm} from '../../../services/editor/draft';
 import {correctionSetAside} from '../../../services/editor/readingNotices';
 import type {Problem} from '../../../services/input/typedNumber';
@@ -84,11 +85,12 @@ function GridFields({
 }
 
 export function PointsPanel({draft, state, dispatch}: DraftProps): ReactElement {
-  const {grid, problems, assessment} = state;
+  const {grid, section, plan, problems, assessment} = state;
   const {shape} = draft.section;
   const byHand = draft.grids[shape];
   const {lines, points} = byHand ?? (grid ? gridForm(shape, grid) : {lines: '', points: ''});
   const setAside = correctionSetAside(draft, state);
+  const reach = section && plan && reachNote(section, plan);
   const followSuggestion = (): void => dispatch({type: 'followSuggestion'});
   return (
     <Panel title="Sampling plan">
@@ -105,6 +107,7 @@ export function PointsPanel({draft, state, dispatch}: DraftProps): ReactElement 
         <Button kind="quiet" label="Use the suggested points" onPress={followSuggestion} />
       )}
       <ReadingNotices {...{draft, state, dispatch}} />
+      {reach && <Notice tone="caution" text={reach} />}
       {setAside && <Notice text={setAside} />}
       {assessment && <SuggestedMoves assessment={assessment} />}
     </Panel>
