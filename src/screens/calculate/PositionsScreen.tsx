@@ -60,10 +60,10 @@ function Positions({calculation}: {calculation: Calculation}): ReactElement | nu
           <ProbeDiagram section={section} plan={plan} selected={selected} onSelect={select} />
           {/* Under the diagram, so that a warning never moves it from under the finger. */}
           <PointWarnings section={section} plan={plan} point={point} number={selected + 1} />
+          <ReachNotice section={section} plan={plan} />
           <View style={styles.status}>
             <StatusBadge verdict={verdict} />
           </View>
-          <ReachNotice section={section} plan={plan} />
         </View>
       </Panel>
       <Panel title={`${describeSize(section)}, ${describeGrid(section.shape, plan)}`}>
