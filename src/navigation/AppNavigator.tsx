@@ -23,6 +23,7 @@ import {DuctScreen, NozzleScreen, PitotScreen} from '../screens/libraries/FormSc
 import {LibrariesScreen} from '../screens/libraries/LibrariesScreen';
 import {ReportScreen} from '../screens/reports/ReportScreen';
 import {ReportsScreen} from '../screens/reports/ReportsScreen';
+import {RunScreen} from '../screens/runs/RunScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {useServices} from '../screens/shared/services';
 import {hasEditor, stateResuming} from './openEditor';
@@ -145,6 +146,7 @@ export function AppNavigator(): ReactElement {
           options={{title: 'Stored reports'}}
         />
         <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="Run" component={RunScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -130,12 +130,13 @@ type Props = {
   rows: readonly string[][];
   /** The positions of the rows that need attention, and the word that says why. */
   flag?: {word: string; rows: readonly number[]};
+  failingRows?: readonly number[];
   testID?: string;
 };
 
 /** For a panel. Each column is as wide as its contents need, so that many narrow ones fit. */
 export function Table(props: Props): ReactElement {
-  const {columns, rows, flag, testID} = props;
+  const {columns, rows, flag, failingRows, testID} = props;
   const {shown, more} = useFirstFew(rows, 'points');
   const textScale = useTextScale();
   const hasLargeText = useLargeText();
@@ -151,6 +152,7 @@ export function Table(props: Props): ReactElement {
         <TableRow
           key={position}
           {...{columns, cells, widths, stacked}}
+          failing={failingRows?.includes(position)}
           flag={flagged.has(position) ? flag?.word : undefined}
         />
       ))}

@@ -44,7 +44,9 @@ export function StateBadge({state, stale}: {state: State; stale: boolean}): Reac
 }
 
 export function VerdictBadge({verdict}: {verdict: Verdict}): ReactElement {
-  const label = `Isokinetic: ${VERDICT_WORDS[verdict].toLowerCase()}`;
+  const words = VERDICT_WORDS[verdict];
+  // With the prefix, the longest verdict would not fit on one line.
+  const label = verdict === 'pass-whole-run' ? words : `Isokinetic: ${words.toLowerCase()}`;
   return <Badge testID="verdict" label={label} {...VERDICTS[verdict]} />;
 }
 

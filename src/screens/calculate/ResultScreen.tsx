@@ -9,8 +9,10 @@ import type {Calculation} from '../../services/calculation/calculation';
 import {detailFacts, settingFacts} from '../../services/calculation/facts';
 import {calculationParts} from '../../services/export/calculation';
 import {ShareDialog} from '../shared/ShareDialog';
+import {useRunsOf} from '../shared/useRunsOf';
 import {WithCalculation} from '../shared/WithCalculation';
 import {Actions} from './result/Actions';
+import {RunsPanel} from './result/RunsPanel';
 import {SavedCheckPanel} from './result/SavedCheckPanel';
 import {FlowPanel, LeadPanel} from './result/SummaryPanels';
 import {PositionsPanel, ReadingPanels} from './result/TablePanels';
@@ -29,6 +31,7 @@ type Props = Pick<StackProps<'Result'>, 'navigation'> & {calculation: Calculatio
 /** Shows the saved record. Nothing here is worked out again, except to say that it would differ. */
 function Result({navigation, calculation}: Props): ReactElement {
   const {id, name, updatedAt, history} = calculation;
+  const runs = useRunsOf(id);
   const [sharing, setSharing] = useState(false);
   const footer = (
     <ButtonRow>
@@ -46,6 +49,7 @@ function Result({navigation, calculation}: Props): ReactElement {
       <LeadPanel calculation={calculation}>
         <VersionNotice calculation={calculation} />
       </LeadPanel>
+      <RunsPanel runs={runs} onOpen={run => navigation.navigate('Run', {id: run})} />
       <FlowPanel calculation={calculation} />
       <SavedCheckPanel calculation={calculation} />
       <PositionsPanel calculation={calculation} />
@@ -56,6 +60,7 @@ function Result({navigation, calculation}: Props): ReactElement {
       <History id={id} history={history} />
       <Actions
         calculation={calculation}
+        runCount={runs.length}
         onEdit={opened => navigation.navigate('Editor', {opened})}
         onDeleted={() => navigation.goBack()}
       />
@@ -64,7 +69,7 @@ function Result({navigation, calculation}: Props): ReactElement {
           kind="calculation"
           name={name}
           date={updatedAt}
-          document={() => calculationParts(calculation)}
+          document={() => calculationParts(calculation, runs)}
           onClose={() => setSharing(false)}
         />
       )}

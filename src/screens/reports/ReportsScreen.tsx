@@ -1,9 +1,11 @@
 import type {ReactElement} from 'react';
+import {useStore} from 'zustand';
 import {EmptyState} from '../../components/base/EmptyState';
 import {List} from '../../components/base/List';
 import {Frame} from '../../components/base/Page';
+import {RunRow} from '../../components/runs/RunRow';
 import type {TabProps} from '../../navigation/routes';
-import {latestFirst} from '../../services/reports/report';
+import {isTypedRun, reportsAndRuns} from '../../services/reports/listed';
 import {useServices} from '../shared/services';
 import {StorageNotice} from '../shared/StorageNotice';
 import {useRecords} from '../shared/useRecord';
@@ -11,22 +13,28 @@ import {ReportRow} from './ReportRow';
 import {UnlistedFiles} from './UnlistedFiles';
 
 export function ReportsScreen({navigation}: TabProps): ReactElement {
-  const {reports} = useServices().database;
+  const {reports, runs} = useServices().database;
   const items = useRecords(reports);
+  const typed = useStore(runs.state, state => state.summaries);
   return (
     <Frame inTab>
       <List
-        data={latestFirst(items)}
-        renderItem={({item}) => (
-          <ReportRow
-            remote={item}
-            report={item}
-            onOpen={id => navigation.navigate('Report', {id})}
-          />
-        )}
+        data={reportsAndRuns(items, typed)}
+        renderItem={({item}) =>
+          isTypedRun(item) ? (
+            <RunRow run={item} isAmongReports onOpen={id => navigation.navigate('Run', {id})} />
+          ) : (
+            <ReportRow
+              remote={item}
+              report={item}
+              onOpen={id => navigation.navigate('Report', {id})}
+            />
+          )
+        }
         ListHeaderComponent={
           <>
             <StorageNotice of={reports} />
+            <StorageNotice of={runs} />
             <UnlistedFiles />
           </>
         }
@@ -34,7 +42,7 @@ export function ReportsScreen({navigation}: TabProps): ReactElement {
           <EmptyState
             icon="reports"
             title="No reports yet"
-            text="Download them from an instrument. They then open here without a network."
+            text="Runs that you type in on a calculation, and reports downloaded from an instrument, open here without a network."
           />
         }
       />

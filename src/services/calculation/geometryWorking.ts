@@ -1,10 +1,18 @@
-import {hydraulicDiameterMm, type Section} from '../sampling';
+import {hydraulicDiameterMm, type Section, type Size} from '../sampling';
 import {mm} from '../text/numbers';
 import type {Outcome} from './outcome';
 import {term, type Step} from './steps';
 
+export function areaStep(size: Size, areaM2: number): Step {
+  const [formula, numbers] =
+    size.shape === 'circular'
+      ? ['A = π·D² / 4', `π × ${term(size.diameterMm / 1000)}² / 4`]
+      : ['A = width·depth', `${term(size.widthMm / 1000)} × ${term(size.depthMm / 1000)}`];
+  return {label: 'Area', formula, numbers, result: `${term(areaM2)} m²`};
+}
+
 export function sizeSteps(section: Section, {results, verdict}: Outcome): Step[] {
-  const area = {label: 'Area', result: `${term(results.areaM2)} m²`};
+  const area = areaStep(section, results.areaM2);
   const diameter = term(hydraulicDiameterMm(section));
   const required = verdict.findings.flatMap(({rule, facts}) =>
     rule === 'upstream' || rule === 'downstream'
@@ -16,10 +24,7 @@ export function sizeSteps(section: Section, {results, verdict}: Outcome): Step[]
         }
       : [],
   );
-  if (section.shape === 'circular') {
-    const numbers = `π × ${term(section.diameterMm / 1000)}² / 4`;
-    return [...required, {...area, formula: 'A = π·D² / 4', numbers}];
-  }
+  if (section.shape === 'circular') return [...required, area];
   const {widthMm, depthMm} = section;
   const [width, depth] = [term(widthMm), term(depthMm)];
   return [
@@ -30,11 +35,7 @@ export function sizeSteps(section: Section, {results, verdict}: Outcome): Step[]
       result: `${diameter} mm`,
     },
     ...required,
-    {
-      ...area,
-      formula: 'A = width·depth',
-      numbers: `${term(widthMm / 1000)} × ${term(depthMm / 1000)}`,
-    },
+    area,
   ];
 }
 

@@ -23,10 +23,12 @@ import {positionsKey, positionsOf, reachNote} from '../calculation/positions';
 import {readingTables} from '../calculation/readingTable';
 import {assumptionsOf, workingOf} from '../calculation/working';
 import {describeDuct} from '../library/duct';
+import type {RunSummary} from '../runs/summary';
 import type {Section} from '../sampling';
 import {dateTime} from '../text/dates';
 import type {Cell, Part} from './document';
 import {factRows, figureRows, historyPart, noteRows, tableRows, workingParts} from './parts';
+import {comparisonParts} from './run';
 
 function checkRows({section, plan, verdict}: Assessment): Cell[][] {
   const advice = portAdvice(section, plan, verdict);
@@ -76,7 +78,10 @@ function headerRows(calculation: Calculation): Cell[][] {
 }
 
 /** The saved record, with everything that an assessor needs to redo the sums. */
-export function calculationParts(calculation: Calculation): Part[] {
+export function calculationParts(
+  calculation: Calculation,
+  runs: readonly RunSummary[] = [],
+): Part[] {
   const assessment = savedAssessment(calculation);
   const {section, plan, suggestedMoves} = assessment;
   const {results} = calculation.outcome;
@@ -86,6 +91,7 @@ export function calculationParts(calculation: Calculation): Part[] {
       title: 'Results',
       rows: [...noteRows(...cautionsOf(results)), ...figureRows(figuresOf(results))],
     },
+    ...comparisonParts(runs),
     {title: 'EN 15259 check', rows: checkRows(assessment)},
     {title: 'Corrections', rows: correctionRows(assessment)},
     {title: 'Held clear of the wall', rows: changeRows(suggestedMoves, section)},

@@ -1,24 +1,20 @@
 import {CALCULATION_TERMS, type Terms} from '../calculation/factWords';
 import {factsOf, type Fact} from '../calculation/history';
+import {CHECK_OUTCOME_WORDS, CHECK_TITLES} from './checkWords';
 import {fieldLabel} from './entries';
+import {roundedFigure, RUN_FIGURES, type RunFigureId} from './figures';
 import type {RunOutcome} from './outcome';
 import {VERDICT_WORDS} from './verdictWords';
-
-/** The results whose changes go into the history, to the decimals that are shown. */
-const RESULTS = {
-  wholePct: {label: 'Whole-run ratio', unit: '%', decimals: 1},
-  sampleNormalDryM3: {label: 'Sampled volume, normal dry', unit: 'm³', decimals: 4},
-  moisturePct: {label: 'Moisture', unit: '% vol', decimals: 2},
-  normalDryFlowM3h: {label: 'Flow, normal dry', unit: 'm³/h', decimals: 0},
-  concentrationMgM3: {label: 'Dust', unit: 'mg/m³', decimals: 2},
-  atReferenceO2MgM3: {label: 'Dust at reference O₂', unit: 'mg/m³', decimals: 2},
-  massFlowKgH: {label: 'Dust mass flow', unit: 'kg/h', decimals: 3},
-};
 
 /** The words for a run's facts and history. */
 export const RUN_TERMS: Terms = {
   ...CALCULATION_TERMS,
-  ...RESULTS,
+  ...RUN_FIGURES,
+  ...Object.fromEntries(
+    Object.entries(CHECK_TITLES).map(([id, label]) => [id, {label, words: CHECK_OUTCOME_WORDS}]),
+  ),
+  assumedMoisturePct: {...RUN_FIGURES.moisturePct, label: 'Moisture, assumed'},
+  pointRatioPct: {label: 'Ratio at point', unit: '%'},
   pointTempC: {label: fieldLabel('pointTempC'), unit: '°C'},
   verdict: {label: 'Verdict', words: VERDICT_WORDS},
 };
@@ -31,11 +27,13 @@ export function entryFacts({values, nozzleLabel}: RunOutcome): Fact[] {
   ];
 }
 
-export function runResultFacts({results, judgement}: RunOutcome): Fact[] {
+/** The verdict, the figures to the decimals that are shown, and each check's outcome. */
+export function runResultFacts({results, judgement, checks}: RunOutcome): Fact[] {
   const figures = {...results, wholePct: judgement.wholePct};
-  const rounded = Object.entries(RESULTS).map(([field, {decimals}]) => {
-    const value = figures[field as keyof typeof RESULTS];
-    return [field, value === undefined ? undefined : Number(value.toFixed(decimals))];
+  const rounded = (Object.keys(RUN_FIGURES) as RunFigureId[]).map(id => {
+    const value = figures[id];
+    return [id, value === undefined ? undefined : roundedFigure(id, value)];
   });
-  return factsOf({verdict: judgement.verdict, ...Object.fromEntries(rounded)});
+  const outcomes = checks.map(({id, outcome}) => [id, outcome]);
+  return factsOf({verdict: judgement.verdict, ...Object.fromEntries([...rounded, ...outcomes])});
 }

@@ -6,14 +6,27 @@ import type {Calculation} from '../../../services/calculation/calculation';
 import {draftForNewVisit, draftOfExactCopy} from '../../../services/editor/copies';
 import {draftOf, type Draft} from '../../../services/editor/draft';
 import {hasMeasurements} from '../../../services/editor/measurements';
+import {deleteCalculation} from '../../../services/runs/deleteCalculation';
 import {ConfirmDialog} from '../../shared/ConfirmDialog';
 import {useServices} from '../../shared/services';
 
-type Props = {calculation: Calculation; onEdit: (opened: Draft) => void; onDeleted: () => void};
+type Props = {
+  calculation: Calculation;
+  runCount: number;
+  onEdit: (opened: Draft) => void;
+  onDeleted: () => void;
+};
+
+function runsGoing(count: number): string {
+  if (count === 0) return '';
+  const runs = count === 1 ? 'run is' : `${count} runs are`;
+  return ` Its ${runs} deleted with it, also from Reports. Share first what you want to keep.`;
+}
 
 /** Edit, Duplicate and Delete. */
-export function Actions({calculation, onEdit, onDeleted}: Props): ReactElement {
-  const {calculations, pitots, preferences} = useServices().database;
+export function Actions({calculation, runCount, onEdit, onDeleted}: Props): ReactElement {
+  const {database} = useServices();
+  const {pitots, preferences} = database;
   const [asking, setAsking] = useState<'duplicate' | 'delete'>();
   const close = (): void => setAsking(undefined);
   const edit = (opened: Draft): void => {
@@ -34,7 +47,7 @@ export function Actions({calculation, onEdit, onDeleted}: Props): ReactElement {
       {asking === 'duplicate' && (
         <Dialog
           title="Duplicate as what?"
-          text="A new visit keeps the duct and the plan, and starts without measurements. An exact copy keeps the readings, the verdict and the date."
+          text="A new visit keeps the duct and the plan, and starts without measurements. An exact copy keeps the readings, the verdict and the date. Runs are not copied."
           actions={[
             {kind: 'primary', label: 'New visit', onPress: startNewVisit},
             {label: 'Exact copy', onPress: () => edit(draftOfExactCopy(calculation))},
@@ -45,11 +58,11 @@ export function Actions({calculation, onEdit, onDeleted}: Props): ReactElement {
       {asking === 'delete' && (
         <ConfirmDialog
           title="Delete this calculation?"
-          text={`“${calculation.name}”, its readings and its history cannot be restored.`}
+          text={`“${calculation.name}”, its readings and its history cannot be restored.${runsGoing(runCount)}`}
           label="Delete"
           lead="Not deleted."
           onClose={close}
-          onConfirm={() => calculations.remove(calculation.id).then(onDeleted)}
+          onConfirm={() => deleteCalculation(database, calculation.id).then(onDeleted)}
         />
       )}
     </Panel>

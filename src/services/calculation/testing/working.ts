@@ -5,6 +5,7 @@ export function expectToAddUp({label, numbers, result}) {
     .replace(/×/g, '*')
     .replace(/²/g, '**2')
     .replace(/√/g, 'Math.sqrt')
+    .replace(/exp/g, 'Math.exp')
     .replace(/π/g, 'Math.PI');
   const [printed, decimals = ''] = /^-?\d+(?:\.(\d+))?/.exec(digits(result));
   const lastDigit = 10 ** -decimals.length;
