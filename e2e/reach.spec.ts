@@ -14,13 +14,18 @@ import {
   test,
 } from './app';
 import {audit, setTextSize} from './audit';
-import {amendStoredSections} from './storage';
 
 test.use({viewport: {width: 360, height: 640}});
 
 // 100 Pa gives 13.01 m/s in this gas, so 81 and 144 Pa give 11.71 and 15.61 m/s.
 const GAS = {'Gas temp': '150', Static: '0', Barometric: '1013', Moisture: '0', Target: '20'};
-const STACK = {Diameter: '2400', Upstream: '30000', Downstream: '30000', 'Port length': '150'};
+const STACK = {
+  Diameter: '2400',
+  Upstream: '30000',
+  Downstream: '30000',
+  'Port length': '150',
+  'Probe length': '2000',
+};
 
 async function enterStack(page, read = 20) {
   await addNozzles(page, '4', '5', '5.5', '6', '7', '8', '10');
@@ -31,14 +36,6 @@ async function enterStack(page, read = 20) {
   for (let point = 1; point <= read; point += 1)
     await field(page, `Δp ${point}\\b`).fill({1: '81', 6: '144'}[point] ?? '100');
   await radio(page, 'At duct');
-}
-
-async function saveWithProbe(page, ports = {}) {
-  await button(page, 'Save').click();
-  await expect(button(page, 'Share')).toBeVisible();
-  await amendStoredSections(page, {probeLengthMm: 2000, ...ports});
-  await page.reload();
-  await page.getByTestId('list-row').getByRole('button').first().click();
 }
 
 async function prepare(page, info, percent) {
@@ -77,7 +74,7 @@ for (const percent of [100, 200]) {
     await expect(seen(page, 'point-flow').nth(5)).toHaveAccessibleName('Point 6: 26.48 L/min');
     await look('point-flows', page.getByText('Flow to set at each point'));
 
-    await saveWithProbe(page);
+    await button(page, 'Save').click();
     await shows(page, /A 2000 mm probe cannot reach 8 of the 20.*It takes 2478 mm/);
     await expect(status(page)).toContainText('Compliant');
     await look('result');
@@ -118,7 +115,9 @@ test('from both sides it reaches all, and a part-read traverse is marked', async
   const look = await prepare(page, info, 100);
   await enterStack(page, 9);
   await radio(page, 'Dry at 0');
-  await saveWithProbe(page, {portsOnBothSides: true});
+  await step(page, 'Section').click();
+  await page.getByRole('checkbox', {name: 'Ports on both sides'}).click();
+  await button(page, 'Save').click();
   await expect(positions(page).nth(9)).toHaveText('101C72222–');
   await expect(page.getByText(/out of reach|cannot reach/i)).toHaveCount(0);
   await look('profile', page.getByRole('img', {name: /^Velocity profile, 9 of 20/}));
@@ -145,7 +144,7 @@ test('a rectangle’s seven columns fit side by side', async ({page}, info) => {
   await fill(page, {Width: '2400', Depth, ...rest, ...GAS, 'Δp 1\\b': '100'});
   await add(page, 'Add a pitot', {Name: 'S1', Coefficient: '0,84'});
   await radio(page, 'At duct');
-  await saveWithProbe(page);
+  await button(page, 'Save').click();
   await expect(positions(page).first()).toHaveText('11A30024039022.07');
   await look('table', seen(page, 'positions'));
   const heights = await positions(page).evaluateAll(rows => rows.map(row => row.offsetHeight));

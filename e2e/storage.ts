@@ -35,25 +35,3 @@ export function putAllStored(page: Page, texts: Record<string, string>): Promise
 export function putReportFile(page: Page, name: string, text: string): Promise<void> {
   return put(page, 'isokinetic-reports', 'files', {[name]: text});
 }
-
-/** Adds values to the section of every stored calculation. They show after a reload. */
-export function amendStoredSections(page: Page, values: object): Promise<void> {
-  return page.evaluate(
-    added =>
-      new Promise<void>(resolve => {
-        const opening = indexedDB.open('isokinetic');
-        opening.onsuccess = () => {
-          const writing = opening.result.transaction('entries', 'readwrite');
-          const walking = writing.objectStore('entries').openCursor();
-          const amend = (key: string, value: object): object =>
-            key === 'section' ? {...value, ...added} : value;
-          walking.onsuccess = () => {
-            walking.result?.update(JSON.stringify(JSON.parse(walking.result.value, amend)));
-            walking.result?.continue();
-          };
-          writing.oncomplete = () => resolve();
-        };
-      }),
-    values,
-  );
-}
