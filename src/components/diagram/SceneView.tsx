@@ -55,7 +55,7 @@ export function SceneView({scene, ref}: {scene: Scene; ref?: Ref<ViewInstance>})
             <LayerPath key={layer.id} {...layer} />
           ))}
           {labels.map((label, place) => (
-            <LabelText key={place} {...label} />
+            <LabelText key={label.id ?? place} {...label} />
           ))}
         </Svg>
       </View>

@@ -26,7 +26,7 @@ describe('the velocity profile', () => {
   test('gives each figure, and names the lowest, the highest and what is not read', () => {
     const scene = profileOf(round(800), plan(round(800), 2, 2), [11.76, undefined, 14.47, 12.49]);
     expect(texts(scene).join('|')).toBe(
-      'A|B|12.5|–|11.8|14.5|Lowest, point 1|11.76 m/s|Highest, point 3|14.47 m/s|Not read',
+      'A|B|11.8|14.5|Lowest, point 1|11.76 m/s|Highest, point 3|14.47 m/s|Not read|12.5|–',
     );
     expect(scene.description).toBe(
       'Velocity profile, 3 of 4 points read. Lowest 11.76 m/s at point 1. Highest 14.47 m/s at point 3.',

@@ -8,7 +8,7 @@ import {
   type CrossSection,
   type PortedSize,
 } from './crossSection';
-import {boxAround, circle, rectangle, ringPart} from './paths';
+import {boxAround, circle, pill, rectangle, ringPart} from './paths';
 import {besideDiameters} from './pointNumbers';
 import {PORT_LENGTH, portTabs} from './portTabs';
 import type {Label, Layer, Spot} from './scene';
@@ -16,6 +16,7 @@ import type {Label, Layer, Spot} from './scene';
 export const PROFILE_WIDTH = 328;
 /** The room for a velocity such as 12.3. */
 export const FIGURE = {size: 12, width: 32};
+export const PLATE_HEIGHT = 15;
 /** The plate of a rectangle's lowest or highest: its figure and a triangle. */
 export const TALL_PLATE = 26;
 
@@ -30,8 +31,8 @@ type Cell = {
 /** All of a velocity profile that does not depend on the readings. */
 export type ProfileLayout = {
   view: CrossSection;
-  cells: Cell[];
-  dotRadius: number;
+  /** With the paths of each point's dot and of the plate under its figure. */
+  cells: (Cell & {number: number; dot: string; plate: string})[];
   /** Drawn over the cells' colours. */
   layers: Layer[];
   labels: Label[];
@@ -91,12 +92,21 @@ export function profileLayout(size: PortedSize, plan: Plan): ProfileLayout {
   const room = {x: 2, y, width: PROFILE_WIDTH - 4, height: mostHeight(size, plan)};
   const view = crossSection(size, plan, room, FIGURE.width + 4);
   const beside = size.shape === 'circular' ? besideDiameters(view, plan, FIGURE) : undefined;
+  const cells = beside ? ringCells(view, plan, beside.places) : gridCells(view, plan);
+  // A figure needs a plate wherever it lies over more than its own cell.
+  const hasPlates = beside !== undefined || cells.some(cell => !cell.figure);
+  const radius = dotRadius(view, plan, 3.5);
   const tabs = portTabs(view, plan, {sceneWidth: PROFILE_WIDTH});
   const duct = ductLayers(view, plan, {portLength: PORT_LENGTH, showMargin: false});
   return {
     view,
-    cells: beside ? ringCells(view, plan, beside.places) : gridCells(view, plan),
-    dotRadius: dotRadius(view, plan, 3.5),
+    cells: cells.map((cell, position) => ({
+      ...cell,
+      number: position + 1,
+      dot: circle(cell.spot, radius),
+      plate:
+        hasPlates && cell.figure ? pill(boxAround(cell.figure, FIGURE.width, PLATE_HEIGHT)) : '',
+    })),
     layers: [
       // A rectangle's lines would run through its figures.
       ...duct.filter(({id}) => beside || id !== 'lines'),

@@ -3,16 +3,16 @@ import {counted} from '../text/words';
 import {STRETCHED_CAPTION} from './crossSection';
 import {boxOf, clamp, spreadApart, textWidth} from './labels';
 import {boxAround, circle, overlap, pill, rectangle, triangle} from './paths';
-import {FIGURE, PROFILE_WIDTH, TALL_PLATE, type ProfileLayout} from './profileLayout';
+import {FIGURE, PLATE_HEIGHT, PROFILE_WIDTH, TALL_PLATE, type ProfileLayout} from './profileLayout';
 import {withoutEmpty, type Box, type Label, type Layer, type Scene, type Spot} from './scene';
 
 const LEVELS = ['level1', 'level2', 'level3', 'level4', 'level5'] as const;
-const PLATE_HEIGHT = 15;
 const LEGEND = {height: 44, firstRow: 15, secondRow: 34, side: 62, swatch: 15};
 
-type Reading = ProfileLayout['cells'][number] & {number: number; velocityMs: number};
+type Cell = ProfileLayout['cells'][number];
+type Reading = {cell: Cell; velocityMs: number};
 /** `sign` is 1 for the highest and −1 for the lowest, which is the way that its triangle points. */
-type Extreme = Reading & {word: string; sign: number};
+type Extreme = Cell & {velocityMs: number; word: string; sign: number};
 type Marked = {plate: Box; marker: string; label: Label};
 
 const inFull = (velocityMs: number): string => `${figure(velocityMs, 2)} m/s`;
@@ -31,8 +31,8 @@ function extremesOf(readings: Reading[]): Extreme[] {
   );
   if (lowest === highest) return [];
   return [
-    {...lowest, word: 'Lowest', sign: -1},
-    {...highest, word: 'Highest', sign: 1},
+    {...lowest.cell, velocityMs: lowest.velocityMs, word: 'Lowest', sign: -1},
+    {...highest.cell, velocityMs: highest.velocityMs, word: 'Highest', sign: 1},
   ];
 }
 
@@ -99,7 +99,7 @@ function legendOf(
       rectangle(boxAround({x: middle + (level - 2) * LEGEND.swatch, y: first}, LEGEND.swatch, 12)),
     );
   } else if (readings[0]) {
-    const where = readings.length === 1 ? `point ${readings[0].number}` : 'every point read';
+    const where = readings.length === 1 ? `point ${readings[0].cell.number}` : 'every point read';
     legend.labels.push(words(middle, first, `${inFull(readings[0].velocityMs)} at ${where}`));
   }
   if (hasUnread) {
@@ -126,13 +126,15 @@ export function profileScene(
   layout: ProfileLayout,
   velocities: ReadonlyMap<number, number>,
 ): Scene {
-  const {view, cells, dotRadius, bottom} = layout;
+  const {view, cells, bottom} = layout;
   const isRound = view.size.shape === 'circular';
-  const readings = cells.flatMap((cell, position) => {
-    const velocityMs = velocities.get(position + 1);
-    return velocityMs === undefined ? [] : {...cell, number: position + 1, velocityMs};
-  });
-  const unread = cells.filter((_, position) => !velocities.has(position + 1));
+  const readings: Reading[] = [];
+  const unread: Cell[] = [];
+  for (const cell of cells) {
+    const velocityMs = velocities.get(cell.number);
+    if (velocityMs === undefined) unread.push(cell);
+    else readings.push({cell, velocityMs});
+  }
   const extremes = extremesOf(readings);
   const legend = legendOf(bottom, readings, extremes, unread.length > 0);
 
@@ -145,20 +147,17 @@ export function profileScene(
     return Math.min(Math.floor(share * LEVELS.length), LEVELS.length - 1);
   };
   const areas = LEVELS.map((_, level) => legend.swatches[level] ?? '');
-  for (const {velocityMs, area} of readings) areas[levelOf(velocityMs)] += area;
+  for (const {velocityMs, cell} of readings) areas[levelOf(velocityMs)] += cell.area;
 
   const marked = isRound ? extremes.map(markedBeside) : markedOnCells(extremes, view.box);
-  const figures = readings
-    .flatMap(({figure: at, velocityMs}) => (at ? figureAt(at, velocityMs) : []))
-    .filter(label => !marked.some(({plate}) => overlap(plate, boxOf(label))));
-  const dots = (some: {spot: Spot}[]): string =>
-    some.map(({spot}) => circle(spot, dotRadius)).join('');
-  const blanks = isRound
-    ? unread.flatMap(({figure: at}) => (at ? {...figureAt(at, 0), text: '–'} : []))
-    : [];
-  // A figure needs a plate wherever it lies over more than its own cell.
-  const hasPlates = isRound || cells.some(cell => !cell.figure);
-  const plates = [...figures, ...blanks].map(at => pill(boxAround(at, FIGURE.width, PLATE_HEIGHT)));
+  const written = readings.flatMap(({cell: {figure: at, plate, number}, velocityMs}) => {
+    const label = at && {...figureAt(at, velocityMs), id: `point-${number}`};
+    return label && !marked.some(each => overlap(each.plate, boxOf(label))) ? {label, plate} : [];
+  });
+  const blanks = (isRound ? unread : []).flatMap(({figure: at, plate, number}) =>
+    at ? {label: {...figureAt(at, 0), text: '–', id: `point-${number}`}, plate} : [],
+  );
+  const figures = [...written, ...blanks];
   const markers = marked.map(({marker}) => marker).join('');
 
   return {
@@ -175,9 +174,14 @@ export function profileScene(
         strokeWidth: 0.6,
       })),
       ...layout.layers,
-      {id: 'unread', path: dots(unread) + legend.unread, fill: 'surface', stroke: 'muted'},
-      {id: 'plates', path: hasPlates ? plates.join('') : '', fill: 'surface'},
-      {id: 'read', path: isRound ? dots(readings) : '', fill: 'text'},
+      {
+        id: 'unread',
+        path: unread.map(({dot}) => dot).join('') + legend.unread,
+        fill: 'surface',
+        stroke: 'muted',
+      },
+      {id: 'plates', path: figures.map(({plate}) => plate).join(''), fill: 'surface'},
+      {id: 'read', path: isRound ? readings.map(({cell}) => cell.dot).join('') : '', fill: 'text'},
       {
         id: 'extreme-plates',
         path: marked.map(({plate}) => (isRound ? pill : rectangle)(plate)).join(''),
@@ -193,10 +197,9 @@ export function profileScene(
     ]),
     labels: [
       ...layout.labels,
-      ...figures,
-      ...blanks,
       ...marked.map(({label}): Label => ({...label, paint: 'surface', strong: true})),
       ...legend.labels,
+      ...figures.map(({label}) => label),
     ],
   };
 }

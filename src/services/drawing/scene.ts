@@ -30,7 +30,14 @@ export type Layer = {
 };
 
 /** One line of text, centred on its spot. */
-export type Label = Spot & {text: string; size: number; paint: Paint; strong?: boolean};
+export type Label = Spot & {
+  text: string;
+  size: number;
+  paint: Paint;
+  strong?: boolean;
+  /** Lets a label stay as drawn while others come and go. */
+  id?: string;
+};
 
 /** A finished picture that any SVG writer can draw: the layers in order, then the labels. */
 export type Scene = {
