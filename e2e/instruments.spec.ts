@@ -110,6 +110,7 @@ test('a plan goes to a unit on old firmware, with its nozzle', async ({page, ser
   await row(page, 'Calculation').click();
   await button(page, 'Send').click();
   await shows(page, '5.5 mm, 4 points');
+  await expect(seen(page, 'plan-origin')).toHaveText(/^Calculation/);
 });
 
 test('a preliminary model offers only status, clock and reports', async ({page, served}) => {

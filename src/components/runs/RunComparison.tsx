@@ -1,6 +1,11 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {describeMean, rowLabel, WEIGHED, type Comparison} from '../../services/runs/comparison';
+import {
+  describeBlank,
+  describeMean,
+  rowLabel,
+  type Comparison,
+} from '../../services/runs/comparison';
 import {decimalsOf, NOT_ENTERED, RUN_FIGURES} from '../../services/runs/figures';
 import {figure} from '../../services/text/numbers';
 import {Text} from '../base/Text';
@@ -16,8 +21,7 @@ function columnsOf({finished, rows, hasMean}: Comparison): Column[] {
     name: `Run ${run.number}`,
     cells: rows.map(({id, values}) => {
       const value = values[place];
-      if (value !== undefined) return figure(value, decimalsOf(id, value));
-      return WEIGHED.includes(id) ? NOT_ENTERED : '–';
+      return value === undefined ? describeBlank(id, run) : figure(value, decimalsOf(id, value));
     }),
   }));
   const means = rows.map(({id, mean}) =>

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {ratioScene, type RatedPoint} from '../../services/drawing';
 import {countFailed, type RunCheck} from '../../services/runs/checks';
 import {describeFailedChecks} from '../../services/runs/checkWords';
@@ -14,16 +14,23 @@ export function FailedChecksBadge({count}: {count: number}): ReactElement | null
   return <Badge label={describeFailedChecks(count)} tone="caution" icon="warning" />;
 }
 
-type Props = {judgement: Judgement; checks: readonly RunCheck[]; points: readonly RatedPoint[]};
+type Props = {
+  judgement: Judgement;
+  checks: readonly RunCheck[];
+  points: readonly RatedPoint[];
+  /** More badges. */
+  children?: ReactNode;
+};
 
 /** The verdict, its reason and the chart: the same for a typed run and a downloaded report. */
-export function RunVerdict({judgement, checks, points}: Props): ReactElement {
+export function RunVerdict({judgement, checks, points, children}: Props): ReactElement {
   const {verdict, wholePct} = judgement;
   return (
     <>
       <BadgeRow>
         <VerdictBadge verdict={verdict} />
         <FailedChecksBadge count={countFailed(checks)} />
+        {children}
       </BadgeRow>
       {wholePct !== undefined && (
         <Text face="display" testID="whole-run">{`Whole run ${describeRatio(wholePct)}`}</Text>

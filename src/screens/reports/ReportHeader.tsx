@@ -17,21 +17,24 @@ import {checksOf, gapsOf, ratedPoints, verify} from '../../services/reports/veri
 import {describeGap, describeRatio} from '../../services/runs/verdictWords';
 import {dateTime, duration} from '../../services/text/dates';
 import {figure, mm} from '../../services/text/numbers';
-import {InstrumentMarks} from '../shared/InstrumentMarks';
+import {InstrumentBadges, InstrumentMarks} from '../shared/InstrumentMarks';
 
 type Props = {instrument: Identity; content: StoredReport; origin?: PlanOrigin};
 
 export function ReportHeader({instrument, content, origin}: Props): ReactElement {
-  const {name, isokinetic, preliminary} = modelOf(instrument);
+  const {name, isokinetic} = modelOf(instrument);
   const verification = isokinetic ? verify(content) : undefined;
   const checks = checksOf(content);
   const gapsWithoutVerdict = verification ? [] : gapsOf(content);
   return (
     <>
       <Panel title={titleOf(content)}>
-        {(instrument.simulated || preliminary) && <InstrumentMarks of={instrument} />}
-        {verification && (
-          <RunVerdict judgement={verification} checks={checks} points={ratedPoints(content)} />
+        {verification ? (
+          <RunVerdict judgement={verification} checks={checks} points={ratedPoints(content)}>
+            <InstrumentBadges of={instrument} />
+          </RunVerdict>
+        ) : (
+          <InstrumentMarks of={instrument} />
         )}
         {gapsWithoutVerdict.length > 0 && (
           <Notice tone="caution" text={gapsWithoutVerdict.map(describeGap).join(' ')} />

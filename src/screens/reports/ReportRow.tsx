@@ -7,6 +7,7 @@ import {ProgressBar} from '../../components/base/ProgressBar';
 import {Row} from '../../components/base/Row';
 import {Text} from '../../components/base/Text';
 import {VerdictBadge, WholeRunRatio} from '../../components/instruments/badges';
+import {FailedChecksBadge} from '../../components/runs/RunVerdict';
 import {describeRetry} from '../../services/instruments/retry';
 import {transferKey, type Transfer} from '../../services/reports/downloads';
 import {titleOf, type RemoteReport, type Report} from '../../services/reports/report';
@@ -110,6 +111,7 @@ export function ReportRow({remote, report, highSpeed, onOpen}: Props): ReactElem
       <InstrumentMarks of={remote.instrument}>
         {copy?.verdict && <VerdictBadge verdict={copy.verdict} />}
         {copy?.wholePct !== undefined && <WholeRunRatio ratioPct={copy.wholePct} />}
+        <FailedChecksBadge count={copy?.failedChecks ?? 0} />
         {copy?.unverified && <Badge label="Not yet verified" tone="muted" icon="retry" />}
         {copy && highSpeed !== undefined && (
           <Badge label="Downloaded" tone="muted" icon="reports" />

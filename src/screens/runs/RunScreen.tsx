@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
 import {Button, ButtonRow} from '../../components/base/Button';
 import {Notice} from '../../components/base/Notice';
@@ -29,7 +30,9 @@ import {useStoredRecord} from '../shared/useStoredRecord';
 /** A finished run. One that is not finished is handed on to where it stopped. */
 export function RunScreen({navigation, route}: StackProps<'Run'>): ReactElement | null {
   const {id} = route.params;
-  const reading = useStoredRecord(useServices().database.runs, id);
+  // The table of entries opens over this screen, and stores the run at every keystroke.
+  const isCovered = !useIsFocused();
+  const reading = useStoredRecord(useServices().database.runs, id, isCovered);
   const run = reading.kind === 'whole' ? reading.record : undefined;
   useEffect(() => {
     if (run && !isFinished(run))

@@ -8,14 +8,18 @@ export type Reading<T> =
 
 const LOADING = {kind: 'loading'} as const;
 
-/** Reads one record, and again whenever it is written in any tab. Without an id it reads nothing. */
+/**
+ * Reads one record, and again whenever it is written in any tab. Without an id it reads nothing.
+ * While `isPaused` it keeps what it last read, and it catches up afterwards.
+ */
 export function useStoredRecord<T extends Identified, Summary extends Identified>(
   collection: IndexedCollection<T, Summary>,
   id: string | undefined,
+  isPaused = false,
 ): Reading<T> {
   const [last, setLast] = useState<{id: string; reading: Reading<T>}>();
   useEffect(() => {
-    if (id === undefined) return undefined;
+    if (id === undefined || isPaused) return undefined;
     let isShown = true;
     const show = (reading: Reading<T>): void => void (isShown && setLast({id, reading}));
     const read = (): void => {
@@ -29,6 +33,6 @@ export function useStoredRecord<T extends Identified, Summary extends Identified
       isShown = false;
       stopWatching();
     };
-  }, [collection, id]);
+  }, [collection, id, isPaused]);
   return last && last.id === id ? last.reading : LOADING;
 }

@@ -95,8 +95,7 @@ function pointNumbers(columns: readonly Column[], y: number): Label[] {
 }
 
 function scaleLabels(scale: Scale): Label[] {
-  const hasRoomFor100 = heightOf(least, scale) - heightOf(100, scale) >= TEXT;
-  return [scale.low, least, ...(hasRoomFor100 ? [100] : []), most, scale.high].map(pct => {
+  return [scale.low, least, most, scale.high].map(pct => {
     const isLimit = pct === least || pct === most;
     const text = figure(pct);
     const x = PLOT.x - 5 - textWidth(text, TEXT) / 2;

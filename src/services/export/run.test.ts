@@ -57,7 +57,7 @@ describe('a calculation’s export', () => {
     expect(text).toContain('Dust, normal dry (mg/m³) | 11.29 | 22.57 | 22.96 | 16.93');
     expect(text).toContain('Moisture (% vol) | not entered | not entered | not entered | –');
     expect(text).toContain(
-      'The mean is of runs 1 and 2. Runs 1 and 2 failed, and are included. Left out as not complete: runs 3 and 4.',
+      'The mean is of runs 1 and 2. Included despite a failed verdict or check: runs 1 and 2. Left out as not complete: runs 3 and 4.',
     );
     expect(text).toContain('Run 4 | Not finished');
   });

@@ -1,9 +1,8 @@
 import {describeSize} from '../sampling';
 import {describeFailedChecks} from '../runs/checkWords';
-import {compareRuns, describeMean, rowLabel, WEIGHED} from '../runs/comparison';
+import {compareRuns, describeBlank, describeMean, rowLabel} from '../runs/comparison';
 import {RUN_TERMS} from '../runs/facts';
 import {
-  NOT_ENTERED,
   roundedFigure,
   RUN_FIGURES,
   runCautionsOf,
@@ -82,7 +81,7 @@ export function comparisonParts(runs: readonly RunSummary[]): Part[] {
       value === undefined ? blank : roundedFigure(id, value);
     return [
       columnTitle({name: rowLabel(id, comparison), unit: RUN_FIGURES[id].unit}),
-      ...values.map(value => cell(value, WEIGHED.includes(id) ? NOT_ENTERED : '–')),
+      ...values.map((value, place) => cell(value, describeBlank(id, finished[place]))),
       ...(hasMean ? [cell(mean, '–')] : []),
     ];
   });

@@ -2,6 +2,7 @@ import {v4 as uuid} from 'uuid';
 import {modelOf} from '../instruments/models';
 import {identitySchema, type Identity} from '../instruments/messages';
 import type {Files} from '../platform/types';
+import {countFailed} from '../runs/checks';
 import {stamp} from '../storage/stamps';
 import type {Collection} from '../storage/collection';
 import {StorageFull} from '../storage/storage';
@@ -14,7 +15,7 @@ import {
   type StoredReport,
 } from './file';
 import {isListedAlike, type Copy, type RemoteReport, type Report} from './report';
-import {verify} from './verification';
+import {checksOf, verify} from './verification';
 
 const INTERRUPTED = 'The app was closed during the download.';
 
@@ -27,7 +28,7 @@ export type UnlistedFile = {file: string; heading?: Heading; instrument?: Identi
 export function copyOf(file: string, instrument: Identity, content: StoredReport): Copy {
   if (!modelOf(instrument).isokinetic) return {file};
   const {verdict, wholePct} = verify(content);
-  return {file, verdict, wholePct};
+  return {file, verdict, wholePct, failedChecks: countFailed(checksOf(content))};
 }
 
 /** A record with neither a copy nor a failure has nothing to show, so it goes. */

@@ -31,7 +31,7 @@ async function launch(device) {
 test('format 1 opens whole, and gains the whole-run ratio', async () => {
   const archive = await launch(format1([failed, stored], midday.report));
   // The durations are equal, so this is 106.80 / 105.54 m/s.
-  const copy = {file, verdict: 'fail', wholePct: expect.closeTo(101.194, 3)};
+  const copy = {file, verdict: 'fail', wholePct: expect.closeTo(101.194, 3), failedChecks: 0};
   expect(archive.reports.state.getState()).toEqual({
     items: [failed, {...stored, copy}],
     setAside: [],

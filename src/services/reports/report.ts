@@ -6,9 +6,10 @@ import {headingSchema, type Heading} from './file';
 
 const copySchema = z.object({
   file: z.uuid(),
-  /** What lists show. A model that does not sample isokinetically has neither. */
+  /** What lists show. A model that does not sample isokinetically has none of these. */
   verdict: z.enum(VERDICTS).optional(),
   wholePct: z.number().optional(),
+  failedChecks: z.int().optional(),
   /** Set by a migration: the verdict has to be worked out again from the file. */
   unverified: z.literal(true).optional(),
 });

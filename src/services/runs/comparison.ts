@@ -1,7 +1,7 @@
 import {mean} from '../sampling';
 import {figure} from '../text/numbers';
-import {capitalised, numbered} from '../text/words';
-import {RUN_FIGURES, type RunFigureId} from './figures';
+import {numbered} from '../text/words';
+import {NOT_ENTERED, RUN_FIGURES, type RunFigureId} from './figures';
 import type {RunSummary, RunSummaryFigures} from './summary';
 
 export type ComparedRun = RunSummary & {outcome: RunSummaryFigures};
@@ -18,7 +18,7 @@ const COMPARED = [
 type ComparedId = (typeof COMPARED)[number];
 
 /** Shown even while no run has them, to say that the weights are still to come. */
-export const WEIGHED: readonly RunFigureId[] = ['moisturePct', 'concentrationMgM3'];
+const WEIGHED: readonly RunFigureId[] = ['moisturePct', 'concentrationMgM3'];
 
 /** `values` has one for each finished run. */
 export type ComparisonRow = {id: ComparedId; values: (number | undefined)[]; mean?: number};
@@ -28,6 +28,7 @@ export type Comparison = {
   rows: ComparisonRow[];
   /** The numbers of the runs in the mean: those that lack nothing, whatever their verdict. */
   counted: number[];
+  /** Of those, the ones that failed the verdict or a run check. */
   countedAlthoughFailed: number[];
   leftOut: number[];
   hasMean: boolean;
@@ -35,8 +36,9 @@ export type Comparison = {
   referencesPct: number[];
 };
 
-/** An assumed moisture is no result of the run. */
+/** An assumed moisture is no result of the run, and without a meter reading it has no volume. */
 function valueOf({outcome}: ComparedRun, id: ComparedId): number | undefined {
+  if (id === 'sampleNormalDryM3' && outcome[id] === 0) return undefined;
   return id === 'moisturePct' && outcome.moistureFrom === 'assumed' ? undefined : outcome[id];
 }
 
@@ -67,7 +69,9 @@ export function compareRuns(runs: readonly RunSummary[]): Comparison {
       mean: meanOf(id),
     })).filter(({id, values}) => WEIGHED.includes(id) || values.some(each => each !== undefined)),
     counted: numbersOf(counted),
-    countedAlthoughFailed: numbersOf(counted.filter(({outcome}) => outcome.verdict === 'fail')),
+    countedAlthoughFailed: numbersOf(
+      counted.filter(({outcome}) => outcome.verdict === 'fail' || outcome.failedChecks > 0),
+    ),
     leftOut: numbersOf(runs.filter(({outcome}) => !outcome?.isComplete)),
     hasMean,
     referencesPct: referencesOf(finished),
@@ -81,6 +85,11 @@ export function rowLabel(id: ComparedId, {referencesPct}: Comparison): string {
     : RUN_FIGURES[id].label;
 }
 
+/** What stands in the place of a figure that a run lacks. */
+export function describeBlank(id: ComparedId, run: ComparedRun | undefined): string {
+  return WEIGHED.includes(id) && run?.outcome.sampleNormalDryM3 ? NOT_ENTERED : '–';
+}
+
 /** Says which runs the mean is of, and why a figure has none. */
 export function describeMean(comparison: Comparison): string | undefined {
   const {finished, rows, counted, countedAlthoughFailed, leftOut, referencesPct} = comparison;
@@ -91,9 +100,9 @@ export function describeMean(comparison: Comparison): string | undefined {
   return [
     `The mean is of ${numbered('run', counted)}.`,
     countedAlthoughFailed.length > 0 &&
-      `${capitalised(numbered('run', countedAlthoughFailed))} failed, and ${countedAlthoughFailed.length > 1 ? 'are' : 'is'} included.`,
+      `Included despite a failed verdict or check: ${numbered('run', countedAlthoughFailed)}.`,
     leftOut.length > 0 && `Left out as not complete: ${numbered('run', leftOut)}.`,
-    rows.some(isPartlyKnown) && 'A figure has a mean once each of the runs in it has the figure.',
+    rows.some(isPartlyKnown) && 'A figure has no mean while an included run lacks it.',
     referencesPct.length > 1 &&
       `The runs differ in their reference O₂: ${referencesPct.map(pct => `${figure(pct)} %`).join(' and ')}.`,
   ]

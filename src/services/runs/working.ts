@@ -65,7 +65,7 @@ function volumeSteps({input, results}: RunOutcome): Step[] {
     ...figureStep(
       'sampleNormalDryM3',
       results.sampleNormalDryM3,
-      'V = Σ Δreading·k',
+      'V = Σ Δreading·k / 1000',
       `${litres} / 1000`,
     ),
   ];
@@ -77,7 +77,7 @@ function moistureSteps(outcome: RunOutcome): Step[] {
   const waterG = Math.max(input.waterG ?? 0, 0);
   const perGram = term(VAPOUR_L_PER_G);
   const vapour = `${perGram} × ${term(waterG)}`;
-  const formula = `100·${perGram}·g / (${perGram}·g + V)`;
+  const formula = `100·${perGram}·g / (${perGram}·g + 1000·V)`;
   const numbers = `100 × ${vapour} / (${vapour} + ${sampleLitres(outcome)})`;
   if (results.moistureFrom === 'water')
     return figureStep('moisturePct', results.moisturePct, formula, numbers);
@@ -165,7 +165,7 @@ function wholeRunSteps(outcome: RunOutcome, points: readonly ReadPoint[]): Step[
     ...figureStep(
       'wholePct',
       wholePct,
-      '100·V / Σ qᵢ·t',
+      '100·(1000·V) / Σ qᵢ·t',
       `100 × ${sampleLitres(outcome)} / ${wanted}`,
     ),
   ];
