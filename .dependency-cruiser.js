@@ -92,7 +92,7 @@ module.exports = {
       'only-platform-touches-the-device',
       {path: '^src/', pathNot: `${TESTS}|^src/services/platform/`},
       {
-        path: 'node_modules/(@react-native-async-storage|idb-keyval|react-native-(fs|share|permissions|wifi-reborn|network-info))/',
+        path: 'node_modules/(@react-native-async-storage|@sayem314|idb-keyval|react-native-(fs|share|permissions|wifi-reborn|network-info))/',
       },
     ),
     forbid(

@@ -103,6 +103,7 @@ export function newPhoneState() {
     fs: downloadingFs(),
     insets: {top: 24, bottom: 16, left: 0, right: 0},
     shared: [],
+    isKeptAwake: false,
     faults: [],
     /** Jobs that cut a process off from the network, so that it does nothing more. */
     onKill: [],
@@ -124,6 +125,10 @@ export function fakeNativeModules(native) {
       }),
     }),
     '@react-native-picker/picker': pickerModule,
+    '@sayem314/react-native-keep-awake': () => ({
+      activateKeepAwake: () => void (native.isKeptAwake = true),
+      deactivateKeepAwake: () => void (native.isKeptAwake = false),
+    }),
     'react-native/Libraries/Modal/Modal': () => modalModule(native),
     'react-native/Libraries/Network/RCTNetworking': () => networkingModule(native),
     'react-native-fs': () => native.fs,

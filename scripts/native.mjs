@@ -23,6 +23,7 @@ const ANDROID_PERMISSIONS = [
   'CHANGE_NETWORK_STATE',
   'CHANGE_WIFI_STATE',
   'INTERNET',
+  'VIBRATE',
 ];
 const IOS_PURPOSES = ['LocalNetwork', 'LocationWhenInUse', 'PhotoLibrary'];
 const IOS_ENTITLEMENTS = ['HotspotConfiguration', 'wifi-info'];

@@ -24,6 +24,8 @@ import {LibrariesScreen} from '../screens/libraries/LibrariesScreen';
 import {ReportScreen} from '../screens/reports/ReportScreen';
 import {ReportsScreen} from '../screens/reports/ReportsScreen';
 import {RunScreen} from '../screens/runs/RunScreen';
+import {RunPointScreen} from '../screens/runs/entry/RunPointScreen';
+import {RunTableScreen} from '../screens/runs/entry/RunTableScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {useServices} from '../screens/shared/services';
 import {hasEditor, stateResuming} from './openEditor';
@@ -125,6 +127,8 @@ export function AppNavigator(): ReactElement {
           component={PositionsScreen}
           options={{title: 'Probe positions'}}
         />
+        <Stack.Screen name="RunPoint" component={RunPointScreen} options={{title: 'Run'}} />
+        <Stack.Screen name="RunTable" component={RunTableScreen} options={{title: 'Run'}} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Duct" component={DuctScreen} />
         <Stack.Screen name="Pitot" component={PitotScreen} />

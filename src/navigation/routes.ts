@@ -1,6 +1,5 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Draft} from '../services/editor/draft';
-import type {Run} from '../services/runs/run';
 import type {Section} from '../services/sampling';
 
 export type Routes = {
@@ -13,8 +12,7 @@ export type Routes = {
   Nozzle: {id?: string};
   Result: {id: string};
   Positions: {id: string};
-  /** `fresh` is a new run, which is stored once something is entered. */
-  RunSetup: {id: string; fresh?: Run};
+  /** An unfinished run, a step at a time: the set-up, each point, and "After". */
   RunPoint: {id: string};
   /** Any run, finished or not. It opens at the weights if asked to. */
   RunTable: {id: string; part?: 'weights'};

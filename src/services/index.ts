@@ -5,6 +5,7 @@ import type {Device} from './platform/types';
 import {Archive} from './reports/archive';
 import {Downloads} from './reports/downloads';
 import {reverifyMarkedReports} from './reports/reverify';
+import {RunKeepers} from './runs/keepers';
 import {openDatabase, type Database} from './database';
 import {EditorKeeper} from './editor/editorKeeper';
 
@@ -12,6 +13,7 @@ export type Services = {
   device: Device;
   database: Database;
   editorKeeper: EditorKeeper;
+  runKeepers: RunKeepers;
   fleet: Fleet;
   archive: Archive;
   downloads: Downloads;
@@ -42,6 +44,7 @@ export async function startServices(
     device,
     database,
     editorKeeper,
+    runKeepers: new RunKeepers(database, device),
     fleet,
     archive,
     downloads: new Downloads(archive),

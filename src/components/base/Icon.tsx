@@ -28,6 +28,7 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Square from 'lucide-react-native/icons/square';
+import Table from 'lucide-react-native/icons/table';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -72,6 +73,7 @@ const ICONS = {
   start: Play,
   stop: Square,
   tick: Check,
+  table: Table,
   undo: Undo2,
   warning: TriangleAlert,
 };

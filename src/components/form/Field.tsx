@@ -15,10 +15,11 @@ import {
   type ViewInstance,
 } from 'react-native';
 import type {Problem} from '../../services/input/typedNumber';
-import {Button, ButtonRow, type ButtonProps} from '../base/Button';
+import type {ButtonProps} from '../base/Button';
 import {PageContext} from '../base/pageController';
 import {Text} from '../base/Text';
 import {colours, faces, RADIUS, space, TARGET, useLargeText, useTextScale} from '../theme';
+import {FieldMessage} from './FieldMessage';
 import {keepLineBreaks} from './keepLineBreaks';
 
 export type FieldProps<Id extends string> = {
@@ -42,6 +43,8 @@ export type FieldProps<Id extends string> = {
   echo?: string;
   /** A control beside the box. */
   aside?: ReactNode;
+  /** The box alone, for a table whose heading gives the label and the unit. */
+  isCell?: boolean;
 } & Pick<
   TextInputProps,
   | 'keyboardType'
@@ -69,6 +72,7 @@ export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
     hideUnit,
     echo,
     aside,
+    isCell,
     ...input
   } = props;
   const isFigure = unit !== undefined;
@@ -88,18 +92,20 @@ export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
   const isWrong = shown !== undefined && !(shown.unfinished && focused);
   const hasLargeText = useLargeText();
   const height = Math.max(TARGET, (input.multiline ? 4 : 1) * LINE * useTextScale());
-  const beside = isFigure && !hasLargeText;
+  const beside = isFigure && !hasLargeText && !isCell;
   return (
     <View ref={whole} collapsable={false} style={styles.field}>
       <View style={beside ? styles.beside : aside ? styles.withAside : styles.field}>
-        <View style={beside ? styles.words : aside ? styles.wholeLine : undefined}>
-          <Text>{label}</Text>
-          {hint ? (
-            <Text face="small" tone="muted">
-              {hint}
-            </Text>
-          ) : null}
-        </View>
+        {!isCell && (
+          <View style={beside ? styles.words : aside ? styles.wholeLine : undefined}>
+            <Text>{label}</Text>
+            {hint ? (
+              <Text face="small" tone="muted">
+                {hint}
+              </Text>
+            ) : null}
+          </View>
+        )}
         <View
           style={[
             styles.box,
@@ -138,7 +144,7 @@ export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
               }}
             />
           </View>
-          {unit && !hideUnit ? (
+          {unit && !hideUnit && !isCell ? (
             <Text face="small" tone="muted" style={styles.unit} aria-hidden>
               {unit}
             </Text>
@@ -151,24 +157,7 @@ export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
           {echo}
         </Text>
       ) : null}
-      {shown && (
-        <Text face="small" tone={isWrong ? 'fail' : 'muted'} role={isWrong ? 'alert' : undefined}>
-          {shown.message}
-        </Text>
-      )}
-      {shown && (shown.choices || action) && (
-        <ButtonRow>
-          {shown.choices?.map(choice => (
-            <Button
-              key={choice.text}
-              grow
-              label={`Use ${choice.label}`}
-              onPress={() => onChange(choice.text)}
-            />
-          ))}
-          {action && <Button grow {...action} />}
-        </ButtonRow>
-      )}
+      {shown && !isCell && <FieldMessage problem={shown} {...{isWrong, action, onChange}} />}
     </View>
   );
 }

@@ -12,6 +12,8 @@ type Props = {
   problem: FieldProblem | undefined;
   failure?: string;
   busy: boolean;
+  /** The button's, where it is not "Save". */
+  label?: string;
   onSave: () => void;
   onShowProblem: (field: string) => void;
   /** What to show beside Save, and where a tap on it leads. */
@@ -26,6 +28,7 @@ export function SaveBar({
   problem,
   failure,
   busy,
+  label = 'Save',
   onSave,
   onShowProblem,
   children,
@@ -35,7 +38,7 @@ export function SaveBar({
   const save = (
     <Button
       kind="primary"
-      label="Save"
+      label={label}
       grow={!problem && !children}
       disabled={busy || Boolean(problem)}
       onPress={onSave}

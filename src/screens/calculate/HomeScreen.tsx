@@ -5,6 +5,7 @@ import type {TabProps} from '../../navigation/routes';
 import {newDraft} from '../../services/editor/draft';
 import type {OpenEditor} from '../../services/editor/openEditor';
 import {stamp} from '../../services/storage/stamps';
+import {UnfinishedRuns} from '../runs/entry/UnfinishedRuns';
 import {CalculationList} from '../shared/CalculationList';
 import {useServices} from '../shared/services';
 import {StorageNotice} from '../shared/StorageNotice';
@@ -38,6 +39,7 @@ export function HomeScreen({navigation}: TabProps): ReactElement {
         <StorageNotice of={calculations} />
         <StorageNotice of={editor} />
         <StorageNotice of={preferences} />
+        <UnfinishedRuns navigation={navigation} />
         <LeftDrafts onResume={resume} />
       </CalculationList>
     </Frame>

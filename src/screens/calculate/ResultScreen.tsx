@@ -8,6 +8,7 @@ import type {StackProps} from '../../navigation/routes';
 import type {Calculation} from '../../services/calculation/calculation';
 import {detailFacts, settingFacts} from '../../services/calculation/facts';
 import {calculationParts} from '../../services/export/calculation';
+import {NewRunButton} from '../runs/entry/NewRunButton';
 import {ShareDialog} from '../shared/ShareDialog';
 import {useRunsOf} from '../shared/useRunsOf';
 import {WithCalculation} from '../shared/WithCalculation';
@@ -41,7 +42,8 @@ function Result({navigation, calculation}: Props): ReactElement {
         label="View positions"
         onPress={() => navigation.navigate('Positions', {id})}
       />
-      <Button grow label="Share" onPress={() => setSharing(true)} />
+      <NewRunButton {...{calculation, navigation}} />
+      <Button icon="share" iconOnly label="Share" onPress={() => setSharing(true)} />
     </ButtonRow>
   );
   return (

@@ -35,8 +35,7 @@ export function RunScreen({navigation, route}: StackProps<'Run'>): ReactElement 
   const reading = useStoredRecord(useServices().database.runs, id, isCovered);
   const run = reading.kind === 'whole' ? reading.record : undefined;
   useEffect(() => {
-    if (run && !isFinished(run))
-      navigation.replace(run.position === undefined ? 'RunSetup' : 'RunPoint', {id});
+    if (run && !isFinished(run)) navigation.replace('RunPoint', {id});
   }, [navigation, run, id]);
   if (reading.kind === 'loading') return null;
   if (reading.kind === 'whole')

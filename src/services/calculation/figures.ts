@@ -115,7 +115,7 @@ export function figuresOf({gas, densityKgM3, flow, sizing}: Results): Figure[] {
   return figures;
 }
 
-function describeMissing(input: MissingInput): string {
+export function describeMissing(input: MissingInput): string {
   if (input === 'readings') return 'Δp readings';
   if (input === 'pitot') return input;
   if (input === 'basis') return 'flow basis';

@@ -1,12 +1,16 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
-import {AppState} from 'react-native';
+import {AppState, Vibration} from 'react-native';
 import {download} from './download';
 import {files} from './files';
+import {keepAwake} from './keepAwake';
 import {request} from './request';
 import {sharing} from './sharing';
 import {tabs} from './tabs';
 import type {Device} from './types';
 import {wifi} from './wifi';
+
+/** Long enough to feel through a jacket. iOS has one length only. */
+const VIBRATION_MS = 1000;
 
 export const device: Device = {
   store: createAsyncStorage('isokinetic'),
@@ -16,6 +20,8 @@ export const device: Device = {
   download,
   request,
   wifi,
+  keepAwake,
+  vibrate: () => Vibration.vibrate(VIBRATION_MS),
   onForeground(then) {
     AppState.addEventListener('change', state => state === 'active' && then());
   },

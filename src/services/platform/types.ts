@@ -87,6 +87,9 @@ export type Device = {
   download: Download;
   request: Request;
   wifi: Wifi;
+  /** Keeps the screen on until the function given back is called. */
+  keepAwake(): () => void;
+  vibrate(): void;
   /** Calls back whenever the app returns to the foreground. */
   onForeground(then: () => void): void;
 };

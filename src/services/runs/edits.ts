@@ -17,8 +17,7 @@ export type RunEdit =
   | {type: 'goTo'; position: number}
   | {type: 'startTimer'; position: number; atMs: number}
   | {type: 'pauseTimer'; atMs: number}
-  | {type: 'resetTimer'; position: number}
-  | {type: 'conclude'; signature: Signature};
+  | {type: 'resetTimer'; position: number};
 
 function typed(run: Run, cell: Cell, text: string): Run {
   const entries = withText(run.entries, cell, text);
@@ -79,7 +78,5 @@ export function edited(run: Run, edit: RunEdit): Run {
       return {...run, timers: paused(run.timers, edit.atMs)};
     case 'resetTimer':
       return {...run, timers: withoutTimer(run.timers, edit.position)};
-    case 'conclude':
-      return concluded(run, edit.signature);
   }
 }

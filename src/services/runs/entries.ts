@@ -37,7 +37,7 @@ export const POINT_FIELDS = [
 export type PointField = (typeof POINT_FIELDS)[number];
 
 /** The whole run's entry that a blank at a point takes. Δp and the meter reading have none. */
-export const FALLBACKS: Partial<Record<PointField, WholeRunField>> = {
+const FALLBACKS: Partial<Record<PointField, WholeRunField>> = {
   pointTempC: 'tempC',
   meterTempC: 'meterTempC',
   meterHPa: 'meterHPa',
@@ -58,6 +58,12 @@ export const valuesSchema = z.object({
   points: z.array(z.object(optionalNumbers(POINT_FIELDS))),
 });
 export type Values = z.infer<typeof valuesSchema>;
+
+/** What a blank at a point stands for. The meter's pressure is that of the air unless given. */
+export function fallbackOf({whole}: Values, field: PointField): number | undefined {
+  const source = FALLBACKS[field];
+  return source && (whole[source] ?? (field === 'meterHPa' ? 0 : undefined));
+}
 
 /** Where one entry goes. */
 export type Cell =

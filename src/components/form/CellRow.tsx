@@ -1,0 +1,56 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text} from '../base/Text';
+import {space, useLargeText} from '../theme';
+
+type Props = {
+  /** Says which point the row is. */
+  lead: ReactNode;
+  /** Each is a `NumberField` with `isCell`, or a heading. */
+  first: ReactNode;
+  second: ReactNode;
+  /** What the cells come to. */
+  result: ReactNode;
+  /** The cells' messages. */
+  children?: ReactNode;
+};
+
+/** One row of a table that is typed in. In large text, the cells get a line of their own. */
+export function CellRow({lead, first, second, result, children}: Props): ReactElement {
+  const hasLargeText = useLargeText();
+  return (
+    <View style={styles.whole}>
+      {hasLargeText && (
+        <View style={styles.above}>
+          {lead}
+          {result}
+        </View>
+      )}
+      <View style={styles.line}>
+        {!hasLargeText && <View style={styles.lead}>{lead}</View>}
+        <View style={styles.first}>{first}</View>
+        <View style={styles.second}>{second}</View>
+        {!hasLargeText && <View style={styles.result}>{result}</View>}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+export function CellHeading({children}: {children: string}): ReactElement {
+  return (
+    <Text face="smallStrong" tone="muted">
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  whole: {gap: space.xs},
+  above: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m},
+  line: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  lead: {width: 56},
+  first: {flex: 4},
+  second: {flex: 5},
+  result: {width: 52, alignItems: 'flex-end'},
+});

@@ -1,0 +1,41 @@
+import {createStore, type StoreApi} from 'zustand/vanilla';
+import type {Device} from '../platform/types';
+import {alarmOf} from './alarm';
+import type {Run} from './run';
+import {RunKeeper} from './keeper';
+import type {RunStore} from './store';
+
+/** The runs opened since launch. They outlive their screens, and so do unstored edits and countdowns. */
+export class RunKeepers {
+  /** The keepers whose last write failed. */
+  readonly unstored: StoreApi<readonly RunKeeper[]> = createStore<readonly RunKeeper[]>(() => []);
+  private readonly keepers = new Map<string, RunKeeper>();
+
+  constructor(
+    private readonly store: RunStore,
+    private readonly device: Pick<Device, 'vibrate' | 'onForeground'>,
+  ) {
+    device.onForeground(() => this.unstored.getState().forEach(keeper => keeper.retry()));
+  }
+
+  open(id: string): RunKeeper {
+    return this.keepers.get(id) ?? this.add(new RunKeeper(this.store, id));
+  }
+
+  /** Holds a new run, which is stored once something is entered. */
+  begin(run: Run): RunKeeper {
+    return this.add(new RunKeeper(this.store, run.id, run));
+  }
+
+  private add(keeper: RunKeeper): RunKeeper {
+    const setAlarm = alarmOf(() => this.device.vibrate());
+    keeper.state.subscribe(({run, failure}, before) => {
+      setAlarm(run);
+      if (failure === before.failure) return;
+      const others = this.unstored.getState().filter(each => each !== keeper);
+      this.unstored.setState(failure === undefined ? others : [...others, keeper], true);
+    });
+    this.keepers.set(keeper.id, keeper);
+    return keeper;
+  }
+}
