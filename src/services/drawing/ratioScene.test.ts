@@ -53,3 +53,9 @@ test('up to 48 points each have a mark, and no labels overlap or leave the pictu
   });
   fc.assert(property, {seed: 15259, numRuns: 200});
 });
+
+test('an outlier’s figure stays out of the band, however far another stretches the scale', () => {
+  const {labels} = sceneOf([100, 92, 100, 300]);
+  const heightOf = text => labels.find(label => label.text === text).y;
+  expect(heightOf('92.0')).toBeGreaterThan(heightOf('95'));
+});

@@ -24,6 +24,8 @@ const {least, most} = ISOKINETIC_PCT;
 
 type Scale = {low: number; high: number};
 
+type Mark = Spot & {pct: number};
+
 /** One point, or several neighbours with their lowest and highest ratio. */
 type Column = {x: number; firstIndex: number; extremes: number[]; lacksRatio: boolean};
 
@@ -48,11 +50,16 @@ function columnsOf(points: readonly RatedPoint[], perColumn: number): Column[] {
   });
 }
 
+/** Kept free beyond a ratio that is outside the band, for its figure. */
+const LABEL_ROOM_PCT = 13;
+
 function scaleOf(ratios: readonly number[]): Scale {
-  const [lowest, highest] = [Math.min(least, ...ratios), Math.max(most, ...ratios)];
+  const outside = ratios.filter(pct => !isIsokinetic(pct));
+  const lowest = Math.min(...outside) - LABEL_ROOM_PCT;
+  const highest = Math.max(...outside) + LABEL_ROOM_PCT;
   return {
-    low: clamp(Math.floor((lowest - 7) / 5) * 5, MOST_SCALE.low, LEAST_SCALE.low),
-    high: clamp(Math.ceil((highest + 7) / 5) * 5, LEAST_SCALE.high, MOST_SCALE.high),
+    low: clamp(Math.floor(lowest / 5) * 5, MOST_SCALE.low, LEAST_SCALE.low),
+    high: clamp(Math.ceil(highest / 5) * 5, LEAST_SCALE.high, MOST_SCALE.high),
   };
 }
 
@@ -106,6 +113,30 @@ function scaleLabels(scale: Scale): Label[] {
 
 const shown = (ratioPct: number): string => figure(ratioPct, ratioDecimals(ratioPct));
 
+/**
+ * The figures of the marks below the band (`side` 1) or above it (−1). Each stands on the far side from the
+ * band, unless the plot ends there. One that would cover a mark is left to the table.
+ */
+function valueLabels(outside: readonly Mark[], radius: number, side: -1 | 1): Label[] {
+  const labels = outside
+    .filter(({pct}) => (pct < least ? 1 : -1) === side)
+    .map(({x, y, pct}): Label => {
+      const text = shown(pct);
+      const half = textWidth(text, TEXT) / 2;
+      const away = y + side * (radius + 8);
+      const fits = away > PLOT.y + TEXT / 2 && away < PLOT_BOTTOM - TEXT / 2;
+      return {
+        x: clamp(x, PLOT.x + half, PLOT.x + PLOT.width - half),
+        y: fits ? away : y - side * (2 * radius + 8),
+        ...{text, size: TEXT, paint: 'fail', strong: true},
+      };
+    });
+  const covers = (label: Label, mark: Mark): boolean =>
+    Math.abs(mark.x - label.x) < textWidth(label.text, TEXT) / 2 + radius &&
+    Math.abs(mark.y - label.y) < TEXT / 2 + radius;
+  return withRoom(labels.filter(label => !outside.some(mark => covers(label, mark))));
+}
+
 function descriptionOf(points: readonly RatedPoint[]): string {
   const numbersWhere = (holds: (ratioPct?: number) => boolean): number[] =>
     points.filter(({ratioPct}) => holds(ratioPct)).map(({index}) => index);
@@ -138,24 +169,6 @@ export function ratioScene(points: readonly RatedPoint[], wholePct?: number): Sc
   const offScale = outside.filter(({pct}) => !isOnScale(pct));
   const unrated = columns.filter(column => column.lacksRatio);
   const showsWhole = wholePct !== undefined && isOnScale(wholePct);
-
-  // A value stands on the side of its mark that is away from the band, unless the plot ends there.
-  const values = (side: -1 | 1): Label[] =>
-    withRoom(
-      outside
-        .filter(({pct}) => pct < least === (side === 1))
-        .map(({x, y, pct}) => {
-          const text = shown(pct);
-          const half = textWidth(text, TEXT) / 2;
-          const away = y + side * (outsideRadius + 8);
-          const fits = away > PLOT.y + TEXT / 2 && away < PLOT_BOTTOM - TEXT / 2;
-          return {
-            x: clamp(x, PLOT.x + half, PLOT.x + PLOT.width - half),
-            y: fits ? away : y - side * (2 * outsideRadius + 8),
-            ...{text, size: TEXT, paint: 'fail', strong: true},
-          };
-        }),
-    );
 
   const unratedY = PLOT_BOTTOM + ROW_HEIGHT / 2 + 2;
   const numbersY = unratedY + (unrated.length > 0 ? ROW_HEIGHT - 2 : 2);
@@ -224,8 +237,8 @@ export function ratioScene(points: readonly RatedPoint[], wholePct?: number): Sc
       {x: PLOT.x + PLOT.width / 2, y: 9, text: title, size: TEXT, paint: 'muted'},
       ...scaleLabels(scale),
       ...pointNumbers(columns, numbersY),
-      ...values(-1),
-      ...values(1),
+      ...valueLabels(outside, outsideRadius, -1),
+      ...valueLabels(outside, outsideRadius, 1),
     ],
   };
 }
