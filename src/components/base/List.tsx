@@ -1,6 +1,7 @@
 import {LegendList} from '@legendapp/list/react-native';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {WhileFocused} from './WhileFocused';
 
 type Props<T> = {
   data: readonly T[];
@@ -38,21 +39,24 @@ export function List<T extends object | string>({
   const [scrolledData, setScrolledData] = useState<readonly T[]>();
   if (data.length > LONG_LIST_ITEMS && !hasBeenLong) setHasBeenLong(true);
   const drawsAhead = !hasBeenLong || scrolledData === data;
+  // Behind another screen a browser measures every row as 0, and the list would draw all of them to fill itself.
   return (
-    <LegendList
-      {...props}
-      keyExtractor={keyExtractor ?? idOf}
-      extraData={renderItem}
-      recycleItems={reusesRows}
-      drawDistance={drawsAhead ? DRAWN_AHEAD : 0}
-      onScroll={() => setScrolledData(data)}
-      estimatedItemSize={USUAL_ROW_HEIGHT}
-      showImmediately
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      style={styles.list}
-      contentContainerStyle={styles.content}
-    />
+    <WhileFocused>
+      <LegendList
+        {...props}
+        keyExtractor={keyExtractor ?? idOf}
+        extraData={renderItem}
+        recycleItems={reusesRows}
+        drawDistance={drawsAhead ? DRAWN_AHEAD : 0}
+        onScroll={() => setScrolledData(data)}
+        estimatedItemSize={USUAL_ROW_HEIGHT}
+        showImmediately
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        style={styles.list}
+        contentContainerStyle={styles.content}
+      />
+    </WhileFocused>
   );
 }
 
