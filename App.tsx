@@ -7,6 +7,7 @@ import {TextSizeProvider} from './src/components/theme';
 import {AppNavigator} from './src/navigation/AppNavigator';
 import {CrashScreen} from './src/screens/shared/CrashScreen';
 import {ServicesContext} from './src/screens/shared/services';
+import {UnitsProvider} from './src/screens/shared/UnitsProvider';
 import {startServices, type Services} from './src/services';
 import {device} from './src/services/platform';
 
@@ -26,7 +27,9 @@ export default function App(): ReactElement {
           <ServicesContext value={services}>
             <TextSizeProvider>
               <ErrorBoundary FallbackComponent={CrashScreen}>
-                <AppNavigator />
+                <UnitsProvider>
+                  <AppNavigator />
+                </UnitsProvider>
               </ErrorBoundary>
             </TextSizeProvider>
           </ServicesContext>

@@ -6,6 +6,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
@@ -61,6 +63,7 @@ const ICONS = {
   next: ChevronRight,
   notChecked: CircleMinus,
   pass: CircleCheck,
+  paste: ClipboardPaste,
   pause: Pause,
   previous: ChevronLeft,
   question: CircleQuestionMark,
@@ -72,6 +75,7 @@ const ICONS = {
   simulated: FlaskConical,
   start: Play,
   stop: Square,
+  switch: ChevronsUpDown,
   tick: Check,
   table: Table,
   undo: Undo2,

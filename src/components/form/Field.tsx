@@ -1,5 +1,6 @@
 import {
   useContext,
+  useEffectEvent,
   useLayoutEffect,
   useRef,
   useState,
@@ -27,6 +28,10 @@ export type FieldProps<Id extends string> = {
   label: string;
   value: string;
   onChange: (text: string) => void;
+  /** Takes what is typed, so that `onChange` gets only the answers to a problem. */
+  onType?: (text: string) => void;
+  /** Takes a paste of several lines, which a browser's one-line input would run together. */
+  onPasteLines?: (text: string) => void;
   problem?: Problem;
   /** One more way out of the problem, as a button under its message. */
   action?: Pick<ButtonProps, 'label' | 'onPress'>;
@@ -37,6 +42,8 @@ export type FieldProps<Id extends string> = {
   onDone?: () => void;
   /** Makes it a short figure beside its label, even when empty. Without it, a full line of text. */
   unit?: string;
+  /** Stands in the box in place of a hidden unit. */
+  unitSwitch?: ReactNode;
   /** Leaves the unit out of the box, for text that states one itself. */
   hideUnit?: boolean;
   /** What the text was read as. It goes under the box. */
@@ -54,6 +61,7 @@ export type FieldProps<Id extends string> = {
   | 'secureTextEntry'
   | 'multiline'
   | 'selectTextOnFocus'
+  | 'readOnly'
 >;
 
 /** A labelled input with its message. It shows no problem until it has been typed in. */
@@ -63,12 +71,15 @@ export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
     label,
     value,
     onChange,
+    onType = onChange,
+    onPasteLines,
     problem,
     action,
     hint,
     next,
     onDone,
     unit,
+    unitSwitch,
     hideUnit,
     echo,
     aside,
@@ -81,12 +92,19 @@ export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
   const [focused, setFocused] = useState(false);
   const [touched, setTouched] = useState(false);
   const textInput = useRef<TextInputInstance>(null);
+  const offerLines = useEffectEvent((text: string): boolean => {
+    onPasteLines?.(text);
+    return onPasteLines !== undefined;
+  });
+  useLayoutEffect(() => {
+    if (textInput.current && isFigure)
+      return keepLineBreaks(textInput.current, text => offerLines(text));
+  }, [isFigure]);
   // Not in the input's ref, where an awaited focus would arrive before `whole` is set.
   useLayoutEffect(() => {
-    if (textInput.current && isFigure) keepLineBreaks(textInput.current);
     page?.register(field, textInput.current);
     return () => page?.register(field, null);
-  }, [page, field, isFigure]);
+  }, [page, field]);
 
   const shown = touched || value !== '' ? problem : undefined;
   const isWrong = shown !== undefined && !(shown.unfinished && focused);
@@ -111,6 +129,7 @@ export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
             styles.box,
             beside && (hideUnit ? styles.roomForUnit : styles.short),
             aside !== undefined && styles.roomForAside,
+            input.readOnly && styles.readOnly,
             focused && styles.focused,
             isWrong && styles.wrong,
           ]}
@@ -128,10 +147,10 @@ export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
               placeholderTextColor={colours.muted}
               returnKeyType={next ? 'next' : 'done'}
               submitBehavior={next ? 'submit' : 'blurAndSubmit'}
-              style={[styles.input, isFigure && styles.figure, input.multiline && styles.lines]}
+              style={[styles.input, isFigure && styles.figure, value === '' && styles.blank, input.multiline && styles.lines]}
               onChangeText={text => {
                 setTouched(true);
-                onChange(text);
+                onType(text);
               }}
               onSubmitEditing={() => (next ? page?.focus(next) : onDone?.())}
               onFocus={() => {
@@ -149,6 +168,7 @@ export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
               {unit}
             </Text>
           ) : null}
+          {unitSwitch}
         </View>
         {aside}
       </View>
@@ -186,6 +206,7 @@ const styles = StyleSheet.create({
   short: {width: 140},
   // Enough for “-126.6 mmH2O”, whose minus must not be cut off.
   roomForUnit: {width: 172},
+  readOnly: {borderColor: colours.rule, backgroundColor: colours.page},
   focused: {borderColor: colours.accent, backgroundColor: colours.accentTint},
   wrong: {borderColor: colours.fail},
   // The input takes its size from the slot, so typing in it does not lay the page out again.
@@ -203,6 +224,8 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   figure: {...figureFace, textAlign: 'right'},
+  // A placeholder in a figure's bold face would pass for a reading.
+  blank: bodyFace,
   echo: {textAlign: 'right'},
   unit: {paddingRight: space.s},
 });

@@ -48,6 +48,16 @@ export function mayBeGrouped(digits: string): boolean {
   return GROUPED.test(digits);
 }
 
+/** Text that is no one number, but several with something between them. */
+export function isSeveralNumbers(text: string): boolean {
+  const typed = tidy(text);
+  if (/[\t;][+-]?[ .,]?\d/.test(typed)) return true;
+  const parts = partsOf(typed);
+  const groups = parts.digits.split(/[ ,]+/).length;
+  // Read as one number, “105 110 120” would be larger than any quantity.
+  return groups > 1 && meaningsOf(parts).every(number => Math.abs(number) >= 1e8);
+}
+
 /** Every number that the text can mean: none, one, or the thousands and then the decimals. */
 export function meaningsOf({sign, digits}: NumberText): number[] {
   const grouped = GROUPED.exec(digits);

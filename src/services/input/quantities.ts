@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {MOST_DIVISIONS, MOST_POINTS_ON_A_DIAMETER} from '../sampling';
 import type {UnitId} from './units';
+import type {UnitSwitchId} from './unitSwitches';
 
 /** The rules of one numeric input. The form, the stored record and the messages all come from it. */
 export type Quantity = {
@@ -8,6 +9,8 @@ export type Quantity = {
   /** Its name inside a sentence, where that is not the label in lower case. */
   noun?: string;
   unit: UnitId;
+  /** It can be typed and shown in other units. */
+  unitSwitch?: UnitSwitchId;
   /** It is measured on the day, so a new visit starts without it. */
   measured?: boolean;
   /** Stands under the label, unless the screen has a hint of its own. */
@@ -96,7 +99,7 @@ const SECTION_OPTIONS = {
 
 /** What is read at each point of a traverse. */
 const READINGS = {
-  deltaPPa: {label: 'Δp', unit: 'Pa', min: 0, max: 10_000},
+  deltaPPa: {label: 'Δp', unit: 'Pa', unitSwitch: 'deltaP', min: 0, max: 10_000},
   pointTempC: {label: 'Temperature', ...TEMPERATURE},
 } satisfies Group;
 
@@ -106,6 +109,7 @@ const GAS = {
   staticHPa: {
     label: 'Static pressure',
     unit: 'hPa',
+    unitSwitch: 'static',
     hint: 'Against the air outside',
     min: -500,
     max: 500,
@@ -117,6 +121,7 @@ const GAS = {
   baroHPa: {
     label: 'Barometric pressure',
     unit: 'hPa',
+    unitSwitch: 'barometer',
     hint: 'At the site, not at sea level',
     min: 500,
     max: 1200,
@@ -162,7 +167,7 @@ const METER = {
 
 const MINUTES = {unit: 'min', min: 0.1, max: 1440} as const;
 // Above this, a number no longer holds the eight decimals that figures are compared to.
-const METER_READING = {unit: 'L', min: 0, max: 30_000_000} as const;
+const METER_READING = {unit: 'L', unitSwitch: 'meter', min: 0, max: 30_000_000} as const;
 const LEAK = {unit: 'L/min', hint: 'Optional', min: 0, max: 200, threeDecimals: true} as const;
 const DUST = {unit: 'mg', min: -1000, max: 100_000} as const;
 

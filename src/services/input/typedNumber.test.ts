@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {QUANTITIES} from './quantities';
-import {readNumber, shownOf, textOf} from './typedNumber';
+import {shownOf} from './shownNumber';
+import {readNumber, textOf} from './typedNumber';
 
 const read = (id, text) => readNumber(text, QUANTITIES[id]);
 

@@ -1,5 +1,5 @@
 import {figure, plain, withoutNoise} from '../text/numbers';
-import {isAmbiguous, mayBeGrouped, meaningsOf, partsOf, tidy, type NumberText} from './numberText';
+import {isAmbiguous, meaningsOf, partsOf, tidy, type NumberText} from './numberText';
 import {accepts, isDoubtful, type Quantity} from './quantities';
 import {convert, spellingOf, spellingsOf, UNITS, unitsLike, type UnitId} from './units';
 
@@ -35,6 +35,26 @@ const CONFIRMED = '\u2063';
 export const confirmed = (text: string): string => (isConfirmed(text) ? text : text + CONFIRMED);
 export const isConfirmed = (text: string): boolean => text.endsWith(CONFIRMED);
 
+/**
+ * Joins typed text to the unit that its field showed, where that was not the stored one. So a text
+ * means the same whatever unit is on show later, or on another phone.
+ */
+const UNDER = '\u2064';
+
+export function typedUnder(unit: UnitId, text: string, quantity: Quantity): string {
+  return unit === quantity.unit || text.trim() === '' ? text : text + UNDER + unit;
+}
+
+/** A form's text as it was typed, and the unit that was on show if that was not the stored one. */
+export function withoutMarks(formText: string): {text: string; typedUnder?: UnitId} {
+  const text = formText.replace(CONFIRMED, '');
+  const at = text.lastIndexOf(UNDER);
+  const unit = text.slice(at + 1);
+  return at >= 0 && Object.hasOwn(UNITS, unit)
+    ? {text: text.slice(0, at), typedUnder: unit as UnitId}
+    : {text};
+}
+
 const refuse = (message: string, more?: Omit<Problem, 'message'>): Typed => ({
   problem: {message, ...more},
 });
@@ -68,28 +88,32 @@ export function otherMeanings(number: number, quantity: Quantity): Meaning[] {
     .filter(({value}) => value !== 0 && accepts(quantity, value));
 }
 
-/** One choice for each distinct value. */
-function choicesOf(meanings: readonly Meaning[], quantity: Quantity): Choice[] {
+/** One choice for each distinct value. A meaning in `labelledIn` keeps that unit on its button. */
+function choicesOf(
+  meanings: readonly Meaning[],
+  quantity: Quantity,
+  labelledIn = quantity.echoIn,
+): Choice[] {
   return meanings
     .filter(({value}, place) => meanings.findIndex(other => other.value === value) === place)
     .map(({number, unit, value}) => ({
       ...choiceOf(value, quantity),
-      ...(unit === quantity.echoIn && {label: withUnit(number, {unit})}),
+      ...(unit === labelledIn && {label: withUnit(number, {unit})}),
     }));
 }
 
 /** The unit that follows the digits, if the field can take it. */
-function statedUnit(suffix: string, quantity: Quantity): UnitId | undefined {
+export function statedUnit(suffix: string, quantity: Quantity): UnitId | undefined {
   if (!suffix) return undefined;
   const spelling = spellingOf(suffix);
   if (quantity.nouns?.includes(spelling)) return quantity.unit;
   return unitsLike(quantity.unit).find(unit => spellingsOf(unit).includes(spelling));
 }
 
-function refuseSuffix(suffix: string, quantity: Quantity): Typed {
+function refuseSuffix(suffix: string, quantity: Quantity, onShow = quantity.unit): Typed {
   if (/^e[+-]?\d+$/i.test(suffix))
     return refuse('Exponents are not read. Type the number in full.');
-  const unit = quantity.unit ? `a number in ${quantity.unit}` : 'a number alone';
+  const unit = onShow ? `a number in ${onShow}` : 'a number alone';
   const begun = spellingOf(suffix);
   const spellings = unitsLike(quantity.unit).flatMap(spellingsOf);
   return refuse(`“${suffix}” is not understood. This field takes ${unit}.`, {
@@ -118,7 +142,9 @@ function refuseRange(
     });
   }
   if (unit === quantity.unit) return refuse(range, {unfinished});
-  return refuse(`${withUnit(number, {unit})} is ${withUnit(value, quantity)}. ${range}`);
+  return refuse(`${withUnit(number, {unit})} is ${withUnit(value, quantity)}. ${range}`, {
+    unfinished,
+  });
 }
 
 /** Offers the likelier units first, and the number as typed too if it is in range. */
@@ -153,6 +179,7 @@ function judgeAmbiguous(
   {sign, digits}: NumberText,
   quantity: Quantity,
   unitIsSure: boolean,
+  onShow?: UnitId,
 ): Typed {
   const fits = ({value}: Meaning): boolean =>
     accepts(quantity, value) && (unitIsSure || !isDoubtful(quantity, value));
@@ -166,7 +193,7 @@ function judgeAmbiguous(
   ]);
   if (possible.length === 0)
     return refuseRange(decimalsAreNormal ? decimals : thousands, quantity, false);
-  const choices = choicesOf(possible, quantity);
+  const choices = choicesOf(possible, quantity, onShow);
   const either = `“${sign}${digits}” can mean ${figure(thousands.number)} or ${figure(decimals.number)}.`;
   return refuse(`${either} ${choices.length > 1 ? 'Which did you mean?' : rangeOf(quantity)}`, {
     choices,
@@ -174,7 +201,8 @@ function judgeAmbiguous(
 }
 
 /** Reads a number as people type it, in the field's own unit, or says why it cannot. It never guesses. */
-export function readNumber(text: string, quantity: Quantity): Typed {
+export function readNumber(formText: string, quantity: Quantity): Typed {
+  const {text, typedUnder: onShow} = withoutMarks(formText);
   if (text.length > MOST_NUMBER_CHARACTERS) return refuse('Too long to be a number.');
   const typed = tidy(text);
   if (typed === '') return {};
@@ -190,47 +218,18 @@ export function readNumber(text: string, quantity: Quantity): Typed {
       : refuse('Type the digits.', {unfinished: true});
   }
   const stated = statedUnit(suffix, quantity);
-  if (suffix && stated === undefined) return refuseSuffix(suffix, quantity);
+  if (suffix && stated === undefined) return refuseSuffix(suffix, quantity, onShow);
 
   const [first, second] = meaningsOf(parts).map(number =>
-    meaningIn(stated ?? quantity.unit, number, quantity),
+    meaningIn(stated ?? onShow ?? quantity.unit, number, quantity),
   );
   if (!first) {
     return /[ ']/.test(digits)
       ? refuse('Digits are grouped in threes, as in 1 200.')
       : refuse('There is more than one decimal mark.');
   }
-  const unitIsSure = stated !== undefined || isConfirmed(text);
+  const unitIsSure = (stated ?? onShow) !== undefined || isConfirmed(formText);
   return second
-    ? judgeAmbiguous([first, second], parts, quantity, unitIsSure)
+    ? judgeAmbiguous([first, second], parts, quantity, unitIsSure, onShow)
     : judge(first, quantity, unitIsSure, /^\d+[.,]?$/.test(typed));
-}
-
-export type Shown = {
-  text: string;
-  /** The text ends in a unit, so the field must not add its own. */
-  statesUnit: boolean;
-  /** What the text was read as, where that is not plain to see. */
-  echo?: string;
-};
-
-/** How a field presents a form's text. */
-export function shownOf(text: string, quantity: Quantity): Shown {
-  const {digits, suffix} = partsOf(tidy(text));
-  const stated = statedUnit(suffix, quantity);
-  const typedIn = stated ?? quantity.unit;
-  const {value} = readNumber(text, quantity);
-  const {unit, echoIn = typedIn} = quantity;
-  const echoUnits = new Set<UnitId>();
-  if (typedIn !== unit || mayBeGrouped(digits)) echoUnits.add(unit);
-  if (typedIn !== echoIn) echoUnits.add(echoIn);
-  const echoes =
-    value === undefined
-      ? []
-      : [...echoUnits].map(to => `= ${withUnit(convert(value, unit, to), {unit: to})}`);
-  return {
-    text: text.replace(CONFIRMED, ''),
-    statesUnit: stated !== undefined,
-    echo: echoes.join(' ') || undefined,
-  };
 }

@@ -1,6 +1,8 @@
 import {z} from 'zod';
 import {basisSchema} from '../calculation/inputs';
 import {nameSchema} from '../input/form';
+import type {UnitId} from '../input/units';
+import {unitChoicesSchema, type UnitSwitchId} from '../input/unitSwitches';
 import type {Collection} from '../storage/collection';
 
 export const preferencesSchema = z.object({
@@ -9,6 +11,8 @@ export const preferencesSchema = z.object({
   basis: basisSchema.optional(),
   /** Who uses this phone. New calculations and every Save carry the name. */
   operator: nameSchema.optional(),
+  /** The units that fields show. No stored number depends on them. */
+  units: unitChoicesSchema.optional(),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
@@ -18,4 +22,14 @@ export function remember(
   changes: Omit<Preferences, 'id'>,
 ): Promise<void> {
   return preferences.update(([old]) => [{...old, ...changes, id: 'preferences'}]);
+}
+
+export function rememberUnit(
+  preferences: Collection<Preferences>,
+  unitSwitch: UnitSwitchId,
+  unit: UnitId,
+): Promise<void> {
+  return preferences.update(([old]) => [
+    {...old, units: {...old?.units, [unitSwitch]: unit}, id: 'preferences'},
+  ]);
 }
