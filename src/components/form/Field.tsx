@@ -147,7 +147,12 @@ export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
               placeholderTextColor={colours.muted}
               returnKeyType={next ? 'next' : 'done'}
               submitBehavior={next ? 'submit' : 'blurAndSubmit'}
-              style={[styles.input, isFigure && styles.figure, value === '' && styles.blank, input.multiline && styles.lines]}
+              style={[
+                styles.input,
+                isFigure && styles.figure,
+                value === '' && styles.blank,
+                input.multiline && styles.lines,
+              ]}
               onChangeText={text => {
                 setTouched(true);
                 onType(text);

@@ -1,7 +1,7 @@
 import {z} from 'zod';
-import {sizeOf, spacingOf, type Grid, type Shape} from '../sampling';
+import {DRY_AIR_G_MOL, sizeOf, spacingOf, type Grid, type Shape} from '../sampling';
 import {dateTime} from '../text/dates';
-import {planOf} from '../calculation/assessment';
+import {planOf, traversesOf} from '../calculation/assessment';
 import {basisSchema, nozzleCopySchema, pitotCopySchema, type Inputs} from '../calculation/inputs';
 import {originSchema, sectionForm, sectionFormSchema, shapeSchema} from '../library/duct';
 import {textsOf, textsSchema} from '../input/form';
@@ -11,15 +11,14 @@ import {
   gridSchema,
   spacingSchema,
   traverseGridSchema,
-  traverseOn,
+  type Traverse,
   turnSchema,
 } from '../calculation/traverse';
-import {textOf} from '../input/typedNumber';
+import {confirmed, textOf} from '../input/typedNumber';
 import {DETAIL_FIELDS} from '../calculation/details';
 import type {Preferences} from '../settings/preferences';
 import {detailsForm} from './detailsForm';
-
-const DRY_AIR_G_MOL = 28.96;
+import {moistureQuestion, velocitiesOf, velocityQuestions} from './readGas';
 
 export const STEPS = ['section', 'traverse', 'nozzle'] as const;
 export type Step = (typeof STEPS)[number];
@@ -105,14 +104,31 @@ export function newDraft(
   };
 }
 
+/** Stored readings are not questioned again. */
+function rowForms(traverse: Traverse, {conditions, pitot}: Inputs): RowForm[] {
+  const forms = traverse.rows.map(row => ({...textsOf(READING_FIELDS, row), turn: row.turn}));
+  const asked = velocityQuestions(traverse, forms, velocitiesOf(traverse, conditions, pitot));
+  return forms.map((form, position) =>
+    asked.has(position) ? {...form, deltaPPa: confirmed(form.deltaPPa)} : form,
+  );
+}
+
 function traverseForms(calculation: Inputs): TraverseForm[] {
-  const {traverses, grid, section} = calculation;
-  const own = traverseOn(traverses, {...grid, shape: section.shape});
-  return traverses.map(traverse => ({
+  const {own} = traversesOf(calculation);
+  return calculation.traverses.map(traverse => ({
     ...traverse,
-    rows: traverse.rows.map(row => ({...textsOf(READING_FIELDS, row), turn: row.turn})),
+    rows: rowForms(traverse, calculation),
     typedAt: traverse.typedAt ?? (traverse === own ? spacingOf(planOf(calculation)) : undefined),
   }));
+}
+
+/** A stored moisture is not questioned again. */
+function conditionTexts(calculation: Inputs): Draft['conditions'] {
+  const {conditions} = calculation;
+  const texts = textsOf(CONDITION_FIELDS, conditions);
+  return moistureQuestion(texts.moisturePct, conditions, traversesOf(calculation).own)
+    ? {...texts, moisturePct: confirmed(texts.moisturePct)}
+    : texts;
 }
 
 export function draftOf(calculation: Inputs): Draft {
@@ -129,6 +145,6 @@ export function draftOf(calculation: Inputs): Draft {
     traverses: traverseForms(calculation),
     swirlDeg: textOf(calculation.swirlDeg, QUANTITIES.swirlDeg),
     remarks: calculation.remarks ?? '',
-    conditions: textsOf(CONDITION_FIELDS, calculation.conditions),
+    conditions: conditionTexts(calculation),
   };
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {draftForNewVisit, draftOfExactCopy} from './copies';
 import {draftSchema} from './draft';
 import {readDraft} from './readDraft';
+import {readPaste} from './readPaste';
 import {after, duct, edit, points, readAt, reopen, saved, type} from './testing/drafts';
 
 const keyOf = ({lines, pointsPerLine}) => `${lines}x${pointsPerLine}`;
@@ -12,17 +13,27 @@ class Notebook {
   sets = new Map();
   clock = 0;
 
-  write(grid, position, value) {
-    const set = this.sets.get(keyOf(grid)) ?? {grid, readings: new Map()};
-    set.readings.set(position, {value, time: ++this.clock});
+  setOn(grid) {
+    const set = this.sets.get(keyOf(grid)) ?? {grid, readings: new Map(), temperatures: new Map()};
     this.sets.set(keyOf(grid), set);
+    return set;
+  }
+
+  /** The same Δp over again is no new measurement. */
+  write(grid, position, value) {
+    const {readings} = this.setOn(grid);
+    if (readings.get(position)?.value !== value)
+      readings.set(position, {value, time: ++this.clock});
   }
 
   get values() {
     return Object.fromEntries(
-      [...this.sets].map(([key, {grid, readings}]) => [
+      [...this.sets].map(([key, {grid, readings, temperatures}]) => [
         key,
-        Array.from({length: grid.lines * grid.pointsPerLine}, (_, i) => readings.get(i)?.value),
+        Array.from({length: grid.lines * grid.pointsPerLine}, (_, i) => [
+          readings.get(i)?.value,
+          temperatures.get(i),
+        ]),
       ]),
     );
   }
@@ -57,6 +68,36 @@ function typeAt(positionsOf, value) {
   };
 }
 
+function typeTemperatures(positionsOf, value) {
+  return (draft, notebook) => {
+    const {grid} = readDraft(draft);
+    if (!grid) return draft;
+    const steps = positionsOf(grid.lines * grid.pointsPerLine).map(position => {
+      notebook.setOn(grid).temperatures.set(position, value);
+      return edit('typeReading', {grid, position, quantity: 'pointTempC', text: String(value)});
+    });
+    return after(draft, steps);
+  };
+}
+
+/** Pastes a sheet that runs from one point to the last. */
+function pasteFrom(place, deltaPPa, tempC) {
+  return (draft, notebook) => {
+    const {grid} = readDraft(draft);
+    if (!grid) return draft;
+    const count = grid.lines * grid.pointsPerLine;
+    const position = place % count;
+    const lines = [...Array(count).keys()].slice(position).map(each => {
+      notebook.write(grid, each, deltaPPa);
+      notebook.setOn(grid).temperatures.set(each, tempC);
+      return `${each + 1}\t${deltaPPa}\t${tempC}`;
+    });
+    const target = {position, count, quantity: 'deltaPPa', deltaPUnit: 'Pa'};
+    const {texts} = readPaste(['Point\tΔp\tTemp', ...lines].join('\n'), target);
+    return edit('fillReadings', {grid, texts})(draft);
+  };
+}
+
 function onEarlier(place, step) {
   return (draft, notebook) => {
     const {grid} = [...notebook.sets.values()][place % notebook.sets.size] ?? {};
@@ -81,6 +122,21 @@ const action = fc.oneof(
       typeAt(count => [place % count], value),
     ),
   ),
+  fc.nat(47).map(place =>
+    named(
+      `150 °C at ${place}`,
+      typeTemperatures(count => [place % count], 150),
+    ),
+  ),
+  fc.constant(
+    named(
+      'every temperature',
+      typeTemperatures(count => [...Array(count).keys()], 160),
+    ),
+  ),
+  fc
+    .tuple(fc.constantFrom(0, 3), fc.constantFrom(0, 90), fc.constantFrom(140, 170))
+    .map(values => named(`paste ${values}`, pasteFrom(...values))),
   fc.constant(
     named(
       'a whole traverse',
@@ -141,7 +197,7 @@ test('no reading is lost unasked, and a failure counts until it is redone or del
         if (!calculation) continue;
         const kept = calculation.traverses.map(each => [
           keyOf(each),
-          each.rows.map(row => row.deltaPPa),
+          each.rows.map(row => [row.deltaPPa, row.pointTempC]),
         ]);
         expect(Object.fromEntries(kept)).toEqual(notebook.values);
         const fails = notebook.hasStandingFailure(calculation.grid);

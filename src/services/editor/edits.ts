@@ -8,7 +8,12 @@ import type {Duct} from '../library/items';
 import {withoutMeasurements} from './measurements';
 import {withCorrectionUndone, withGrid, withGridForm, withProposalAccepted} from './planEdits';
 import type {TraverseGrid} from '../calculation/traverse';
-import {withoutTraverse, withReading, withReadingsConfirmed} from './traverseEdits';
+import {
+  withoutTraverse,
+  withReadings,
+  withReadingsConfirmed,
+  type ReadingTexts,
+} from './traverseEdits';
 
 /** The fields that nothing else in a draft depends on. */
 type Plain =
@@ -35,6 +40,7 @@ export type Edit =
       quantity: ReadingQuantity;
       text: string;
     }
+  | {type: 'fillReadings'; grid: TraverseGrid; texts: ReadingTexts}
   | {type: 'recordReverseFlow'; grid: TraverseGrid; position: number}
   | {type: 'confirmReadings'}
   | {type: 'deleteTraverse'; grid: TraverseGrid};
@@ -77,9 +83,18 @@ function apply(draft: Draft, edit: Edit): Draft {
     case 'undoCorrection':
       return withCorrectionUndone(draft);
     case 'typeReading':
-      return withReading(draft, edit.grid, edit.position, {[edit.quantity]: edit.text});
+      return withReadings(
+        draft,
+        edit.grid,
+        new Map([[edit.position, {[edit.quantity]: edit.text}]]),
+      );
+    case 'fillReadings':
+      return withReadings(draft, edit.grid, edit.texts);
     case 'recordReverseFlow':
-      return {...withReading(draft, edit.grid, edit.position, {deltaPPa: '0'}), reverseFlow: true};
+      return {
+        ...withReadings(draft, edit.grid, new Map([[edit.position, {deltaPPa: '0'}]])),
+        reverseFlow: true,
+      };
     case 'confirmReadings':
       return withReadingsConfirmed(draft);
     case 'deleteTraverse':

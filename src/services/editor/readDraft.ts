@@ -1,27 +1,28 @@
 import {correct, isCorrectable, type Proposal} from '../en15259';
 import type {Plan} from '../sampling';
 import {assess, planOf, type Assessment} from '../calculation/assessment';
-import {
-  hasNoPressure,
-  MOST_REMARK_CHARACTERS,
-  type Inputs,
-  type Conditions,
-} from '../calculation/inputs';
+import {MOST_REMARK_CHARACTERS, type Inputs, type Conditions} from '../calculation/inputs';
 import type {Draft} from './draft';
 import {FormReader, type Problems} from '../input/form';
 import type {Nozzle} from '../library/items';
-import {CONDITION_FIELDS, METER_FIELDS, QUANTITIES} from '../input/quantities';
+import {QUANTITIES, READING_FIELDS} from '../input/quantities';
 import {readPlanning, type PlanningState} from './readPlanning';
 import {chosenNozzle, resultsOf, type Results} from '../calculation/results';
 import {pickedNozzle} from '../calculation/sizing';
-import {countRead, sameTraverseGrid} from '../calculation/traverse';
+import {sameTraverseGrid, traverseOn, type Traverse} from '../calculation/traverse';
 import type {Details} from '../calculation/details';
 import {readDetails} from './detailsForm';
+import {moistureQuestion, readConditions, velocitiesOf, velocityQuestions} from './readGas';
+import {readingField, readingLabel} from './readingFields';
 import {readTraverse} from './readTraverse';
 
 /** What a draft's text means. A part is absent whenever any text that it depends on is not valid. */
 export type DraftState = PlanningState & {
   problems: Problems;
+  /** Those that are valid. */
+  conditions: Conditions;
+  /** In m/s, by running number, for each point whose own entries allow it. */
+  velocities: ReadonlyMap<number, number>;
   details?: Details;
   plan?: Plan;
   assessment?: Assessment;
@@ -31,18 +32,24 @@ export type DraftState = PlanningState & {
   inputs?: Inputs;
 };
 
-function readConditions(reader: FormReader, draft: Draft): Conditions {
-  const conditions: Conditions = {};
-  for (const field of CONDITION_FIELDS) {
-    if (METER_FIELDS.some(each => each === field) && draft.basis !== 'meter-dry') continue;
-    conditions[field] = reader.optional(field, draft.conditions[field]);
-  }
-  if (hasNoPressure(conditions)) {
-    reader.refuse('staticHPa', QUANTITIES.staticHPa.label, {
-      message: 'Barometric plus static pressure must be above 0.',
-    });
-  }
-  return conditions;
+const hasReading = ({rows}: Traverse): boolean =>
+  rows.some(row => READING_FIELDS.some(quantity => row[quantity] !== undefined));
+
+/** Asks about what is possible but unlikely in the plan's own traverse. Gives its velocities. */
+function checkFlow(
+  reader: FormReader,
+  draft: Draft,
+  conditions: Conditions,
+  own: Traverse | undefined,
+): Map<number, number> {
+  const tooWet = moistureQuestion(draft.conditions.moisturePct, conditions, own);
+  if (tooWet) reader.refuse('moisturePct', QUANTITIES.moisturePct.label, tooWet);
+  const velocities = velocitiesOf(own, conditions, draft.pitot);
+  if (!own) return velocities;
+  const forms = traverseOn(draft.traverses, own)?.rows ?? [];
+  for (const [position, asked] of velocityQuestions(own, forms, velocities))
+    reader.refuse(readingField(own, position), readingLabel('deltaPPa', position), asked);
+  return velocities;
 }
 
 export function readDraft(draft: Draft, nozzles: readonly Nozzle[] = []): DraftState {
@@ -52,10 +59,11 @@ export function readDraft(draft: Draft, nozzles: readonly Nozzle[] = []): DraftS
   const {grid, planning} = planned;
   const traverses = draft.traverses
     .map(form => readTraverse(reader, form, grid !== undefined && sameTraverseGrid(form, grid)))
-    .filter(traverse => countRead(traverse) > 0);
+    .filter(hasReading);
   const swirlDeg = reader.optional('swirlDeg', draft.swirlDeg);
   const surveyProblems = problems.size;
   const conditions = readConditions(reader, draft);
+  const velocities = checkFlow(reader, draft, conditions, grid && traverseOn(traverses, grid));
   const samplingProblems = problems.size;
   const name = reader.requiredText('name', 'Name', draft.name);
   const remarks = reader.optionalText(
@@ -65,8 +73,8 @@ export function readDraft(draft: Draft, nozzles: readonly Nozzle[] = []): DraftS
     MOST_REMARK_CHARACTERS,
   );
   const details = readDetails(reader, draft.details);
-  if (!planning || surveyProblems > 0)
-    return {...planned, problems, details, plan: planning && planOf(planning)};
+  const read = {...planned, problems, conditions, velocities, details};
+  if (!planning || surveyProblems > 0) return {...read, plan: planning && planOf(planning)};
 
   const {id, createdAt, duct, reverseFlow, pitot, basis} = draft;
   const survey = {...planning, traverses, swirlDeg, reverseFlow, conditions};
@@ -74,7 +82,7 @@ export function readDraft(draft: Draft, nozzles: readonly Nozzle[] = []): DraftS
   const {section, plan, verdict} = assessment;
   const proposal =
     draft.proposing && verdict.findings.some(isCorrectable) ? correct(section, plan) : undefined;
-  const checked = {...planned, problems, details, plan, assessment, proposal};
+  const checked = {...read, plan, assessment, proposal};
   if (samplingProblems > 0) return checked;
 
   const results = resultsOf({pitot, conditions, basis, nozzle: draft.nozzle}, assessment, nozzles);

@@ -41,10 +41,13 @@ export function isAcceptedFor(accepted: AcceptedCorrection, size: Size, grid: Gr
   return sameSize(accepted.size, size) && sameGrid(accepted.to, grid);
 }
 
+/** The parts of a draft that decide where the points are. */
+export type PlanForm = Pick<Draft, 'section' | 'grids' | 'accepted'>;
+
 export type PlanningState = {section?: Section; grid?: TraverseGrid; planning?: Planning};
 
 /** The duct and the grid, each as far as its own text is valid, and the planning once both are. */
-export function readPlanning(draft: Draft, reader = new FormReader()): PlanningState {
+export function readPlanning(draft: PlanForm, reader = new FormReader()): PlanningState {
   const {shape} = draft.section;
   const section = readSection(reader, draft.section);
   const suggestion = section && suggestGrid(section);

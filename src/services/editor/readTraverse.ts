@@ -4,7 +4,7 @@ import {QUANTITIES, READING_FIELDS, type ReadingQuantity} from '../input/quantit
 import {readNumber, type Problem} from '../input/typedNumber';
 import {describeGrid, pointCount} from '../sampling';
 import {BLANK_ROW, type RowForm, type TraverseForm} from './draft';
-import {readingField} from './readingFields';
+import {readingField, readingLabel} from './readingFields';
 
 type ParsedRow = {row: Traverse['rows'][number]; refused: [ReadingQuantity, Problem][]};
 
@@ -28,7 +28,7 @@ export function readTraverse(reader: FormReader, form: TraverseForm, isOwn: bool
     const texts = form.rows[position] ?? BLANK_ROW;
     const {row, refused} = parsedRows.get(texts) ?? parseRow(texts);
     for (const [quantity, problem] of refused) {
-      const label = `${QUANTITIES[quantity].label} ${position + 1}${whose}`;
+      const label = readingLabel(quantity, position) + whose;
       reader.refuse(readingField(form, position, quantity), label, problem);
     }
     return row;

@@ -1,5 +1,5 @@
 import type {TraverseGrid} from '../calculation/traverse';
-import {READING_FIELDS, type ReadingQuantity} from '../input/quantities';
+import {QUANTITIES, READING_FIELDS, type ReadingQuantity} from '../input/quantities';
 import {pointCount} from '../sampling';
 
 const prefixOf = ({shape, lines, pointsPerLine}: TraverseGrid): string =>
@@ -12,6 +12,11 @@ export function readingField(
   quantity: ReadingQuantity = 'deltaPPa',
 ): string {
   return `${prefixOf(grid)}${position}-${quantity}`;
+}
+
+/** “Δp 3”. */
+export function readingLabel(quantity: ReadingQuantity, position: number): string {
+  return `${QUANTITIES[quantity].label} ${position + 1}`;
 }
 
 export const isReadingField = (field: string): boolean => field.startsWith('reading-');

@@ -21,6 +21,7 @@ export function readingsAfter(
       : `The new points get back the ${counted(waiting, 'reading')} that you typed for them.`;
   if (!own) return newPoints;
   const read = countRead(own);
+  if (read === 0) return `${newPoints} The temperatures are kept as an earlier traverse.`;
   return `${newPoints} The ${counted(read, 'reading')} on the present points ${read === 1 ? 'is' : 'are'} kept as an earlier traverse.`;
 }
 

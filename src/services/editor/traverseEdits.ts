@@ -1,7 +1,8 @@
 import {pointCount, spacingOf, type Spacing} from '../sampling';
 import {planOf} from '../calculation/assessment';
-import {READING_FIELDS, type ReadingQuantity} from '../input/quantities';
-import {BLANK_ROW, type Draft, type TraverseForm} from './draft';
+import {QUANTITIES, READING_FIELDS, type ReadingQuantity} from '../input/quantities';
+import {readNumber} from '../input/typedNumber';
+import {BLANK_ROW, type Draft, type RowForm, type TraverseForm} from './draft';
 import {readPlanning} from './readPlanning';
 import {
   sameTraverseGrid,
@@ -25,18 +26,22 @@ export function withoutTraverse(draft: Draft, grid: TraverseGrid): Draft {
   return {...draft, traverses: draft.traverses.filter(each => !sameTraverseGrid(each, grid))};
 }
 
-export function withReading(
-  draft: Draft,
-  grid: TraverseGrid,
-  position: number,
-  texts: Partial<Record<ReadingQuantity, string>>,
-): Draft {
+/** New texts for some of a traverse's points, by position. */
+export type ReadingTexts = ReadonlyMap<number, Partial<Record<ReadingQuantity, string>>>;
+
+const deltaPOf = (row: RowForm): number | undefined =>
+  readNumber(row.deltaPPa, QUANTITIES.deltaPPa).value;
+
+export function withReadings(draft: Draft, grid: TraverseGrid, texts: ReadingTexts): Draft {
   const old = traverseOn(draft.traverses, grid);
   const others = withoutTraverse(draft, grid).traverses;
   const turn = Math.max(lastTurn(others) + 1, lastTurn(old ? [old] : []));
-  const rows = Array.from({length: pointCount(grid)}, (_, each) => {
-    const row = old?.rows[each] ?? BLANK_ROW;
-    return each === position ? {...row, ...texts, turn} : row;
+  const rows = Array.from({length: pointCount(grid)}, (_, position) => {
+    const row = old?.rows[position] ?? BLANK_ROW;
+    if (!texts.has(position)) return row;
+    const edited = {...row, ...texts.get(position)};
+    // Only a new Δp is a new measurement, which can take the place of another traverse's.
+    return deltaPOf(edited) === deltaPOf(row) ? edited : {...edited, turn};
   });
   if (rows.every(row => READING_FIELDS.every(quantity => row[quantity] === '')))
     return {...draft, traverses: others};

@@ -1,10 +1,16 @@
-import {QUANTITIES, type QuantityId} from '../input/quantities';
-import {choiceOf, confirmed, isConfirmed, withUnit, type Problem} from '../input/typedNumber';
+import {
+  question,
+  questionVelocity,
+  refuseGasShares,
+  type ReadEntry,
+} from '../calculation/questions';
+import {QUANTITIES} from '../input/quantities';
+import {choiceOf, type Problem} from '../input/typedNumber';
 import {AIR_O2_PCT} from '../sampling';
-import {figure, figureApart, withoutNoise} from '../text/numbers';
+import {figure, withoutNoise} from '../text/numbers';
 
 /** Beyond these a value is possible, but a slip is more likely. */
-export const PLAUSIBLE = {leastMeterLmin: 1, mostMeterLmin: 200, mostVelocityMs: 60} as const;
+export const PLAUSIBLE = {leastMeterLmin: 1, mostMeterLmin: 200} as const;
 
 const LITRES_PER_M3 = 1000;
 
@@ -12,16 +18,6 @@ export type RunProblem = Problem & {
   /** This reading and the first would both make sense in m³. */
   mayAllBeM3?: boolean;
 };
-
-/** An entry that was read as a number. */
-export type ReadEntry = {quantity: QuantityId; text: string; value: number};
-
-/** Asks until the user has chosen to keep the value. */
-function question({quantity, text, value}: ReadEntry, problem: RunProblem): RunProblem | undefined {
-  if (isConfirmed(text)) return undefined;
-  const keep = {label: withUnit(value, QUANTITIES[quantity]), text: confirmed(text)};
-  return {...problem, choices: [...(problem.choices ?? []), keep]};
-}
 
 export function questionDeltaP(
   typed: ReadEntry,
@@ -32,10 +28,7 @@ export function questionDeltaP(
       'A Δp of zero means no flow, so this point can have no ratio. Check the pitot lines.';
     return question(typed, {message, unfinished: true});
   }
-  const most = PLAUSIBLE.mostVelocityMs;
-  if (velocityMs === undefined || velocityMs <= most) return undefined;
-  const message = `That is a velocity of ${figureApart(velocityMs, [most], 1)} m/s, over ${most}. Is the unit right?`;
-  return question(typed, {message});
+  return questionVelocity(typed, velocityMs);
 }
 
 export function questionWeight(typed: ReadEntry): RunProblem | undefined {
@@ -87,9 +80,8 @@ export function refuseOxygen(
   co2Pct: number | undefined,
   hasReference: boolean,
 ): RunProblem | undefined {
-  if (co2Pct !== undefined && withoutNoise(o2Pct + co2Pct) > 100)
-    return {message: `With ${figure(co2Pct)} % CO₂, O₂ and CO₂ add up to more than 100 %.`};
-  if (!hasReference || o2Pct < AIR_O2_PCT) return undefined;
+  const tooMuch = refuseGasShares(o2Pct, co2Pct);
+  if (tooMuch || !hasReference || o2Pct < AIR_O2_PCT) return tooMuch;
   return {
     message: `O₂ of ${figure(o2Pct)} % cannot be corrected to a reference: it must be under ${AIR_O2_PCT} %. Mend the measured O₂, or clear the reference.`,
   };

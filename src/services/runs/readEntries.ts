@@ -1,4 +1,5 @@
 import {hasNoPressure} from '../calculation/inputs';
+import type {ReadEntry} from '../calculation/questions';
 import type {FieldProblem} from '../input/form';
 import {QUANTITIES, type QuantityId} from '../input/quantities';
 import {readNumber, type Typed} from '../input/typedNumber';
@@ -20,7 +21,6 @@ import {
   refuseOtherLastReading,
   refuseOxygen,
   type EarlierReading,
-  type ReadEntry,
   type RunProblem,
 } from './questions';
 import type {Run} from './run';

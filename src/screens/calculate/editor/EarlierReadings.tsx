@@ -1,15 +1,17 @@
 import {useState, type ReactElement} from 'react';
 import {Button, ButtonRow} from '../../../components/base/Button';
 import {Dialog} from '../../../components/base/Dialog';
+import {Text} from '../../../components/base/Text';
 import {EarlierTraverse} from '../../../components/check/PlanNotices';
 import type {TraverseForm} from '../../../services/editor/draft';
 import type {Problems} from '../../../services/input/form';
-import {READING_FIELDS} from '../../../services/input/quantities';
+import {QUANTITIES, READING_FIELDS, type ReadingQuantity} from '../../../services/input/quantities';
+import {shownOf} from '../../../services/input/shownNumber';
 import {readingField} from '../../../services/editor/readingFields';
 import {traverseGridOf} from '../../../services/calculation/traverse';
 import {describeGrid} from '../../../services/sampling';
 import {counted} from '../../../services/text/words';
-import {ReadingField} from './ReadingField';
+import {EarlierReadingField} from './ReadingField';
 import type {Dispatch} from './useDraft';
 
 type Props = {traverse: TraverseForm; problems: Problems; dispatch: Dispatch};
@@ -17,7 +19,9 @@ type Props = {traverse: TraverseForm; problems: Problems; dispatch: Dispatch};
 /** A traverse on another grid. A reading in it that blocks Save gets its field here. */
 export function EarlierReadings({traverse, problems, dispatch}: Props): ReactElement {
   const grid = traverseGridOf(traverse);
-  const texts = traverse.rows.map(row => row.deltaPPa);
+  const textsOf = (id: ReadingQuantity): string[] =>
+    traverse.rows.map(row => shownOf(row[id], QUANTITIES[id]).text.trim());
+  const temperatures = textsOf('pointTempC');
   const cells = traverse.rows.flatMap((row, position) =>
     READING_FIELDS.map(quantity => ({
       ...{position, quantity},
@@ -33,14 +37,16 @@ export function EarlierReadings({traverse, problems, dispatch}: Props): ReactEle
   if (wrong.length > 0) setShown([...shown, ...wrong]);
   const [deleting, setDeleting] = useState(false);
   return (
-    <EarlierTraverse grid={grid} readings={texts}>
+    <EarlierTraverse grid={grid} readings={textsOf('deltaPPa')}>
+      {temperatures.some(Boolean) && (
+        <Text face="small">{`Temperature in °C: ${temperatures.map(text => text || '–').join('; ')}`}</Text>
+      )}
       {cells
         .filter(({field}) => shown.includes(field))
         .map(({field, ...cell}) => (
-          <ReadingField
+          <EarlierReadingField
             key={field}
-            isEarlier
-            {...grid}
+            grid={grid}
             {...cell}
             problem={problems.get(field)}
             dispatch={dispatch}
@@ -57,7 +63,7 @@ export function EarlierReadings({traverse, problems, dispatch}: Props): ReactEle
       {deleting && (
         <Dialog
           title="Delete this traverse?"
-          text={`The ${counted(texts.filter(text => text.trim()).length, 'reading')} for ${describeGrid(grid.shape, grid)} will be lost, and no longer count towards the verdict.`}
+          text={`The ${counted(cells.filter(({text}) => text.trim()).length, 'reading')} for ${describeGrid(grid.shape, grid)} will be lost, and no longer count towards the verdict.`}
           actions={[
             {
               kind: 'danger',

@@ -1,49 +1,90 @@
 import type {ReactElement} from 'react';
+import {FieldMessage} from '../../../components/form/FieldMessage';
 import {NumberField} from '../../../components/form/NumberField';
+import type {ButtonProps} from '../../../components/base/Button';
 import type {TraverseGrid} from '../../../services/calculation/traverse';
-import {fieldAfterReading, readingField} from '../../../services/editor/readingFields';
-import {QUANTITIES, type ReadingQuantity} from '../../../services/input/quantities';
+import type {Edit} from '../../../services/editor/edits';
+import {
+  fieldAfterReading,
+  readingField,
+  readingLabel,
+} from '../../../services/editor/readingFields';
+import type {ReadingQuantity} from '../../../services/input/quantities';
 import type {Problem} from '../../../services/input/typedNumber';
+import type {Pasted} from './PasteDialog';
 import type {Dispatch} from './useDraft';
 
-/** The grid comes as three plain values, so that a keystroke in one reading renders no other. */
-type Props = TraverseGrid & {
+type Reading = {
+  grid: TraverseGrid;
   position: number;
   quantity: ReadingQuantity;
-  text: string;
   problem?: Problem;
-  hint?: string;
-  isEarlier?: boolean;
   dispatch: Dispatch;
 };
 
-/** One reading. A negative Δp is refused, with one tap to record it as reverse flow. */
-export function ReadingField({
-  shape,
-  lines,
-  pointsPerLine,
+function typing({grid, position, quantity}: Reading, text: string): Edit {
+  return {type: 'typeReading', grid, position, quantity, text};
+}
+
+/** A negative Δp is refused, with one tap to record it as reverse flow. */
+function reverseFlowAction({
+  grid,
   position,
   quantity,
-  text,
   problem,
-  hint,
-  isEarlier,
   dispatch,
-}: Props): ReactElement {
-  const grid = {shape, lines, pointsPerLine};
-  const reverse = {
+}: Reading): ButtonProps | undefined {
+  if (quantity !== 'deltaPPa' || !problem?.negative) return undefined;
+  return {
     label: 'Record 0 and mark reverse flow',
     onPress: () => dispatch({type: 'recordReverseFlow', grid, position}),
   };
+}
+
+type CellProps = Reading & {text: string; placeholder?: string; onPaste: (pasted: Pasted) => void};
+
+/** A reading in its point's row. */
+export function ReadingCell({text, placeholder, onPaste, ...reading}: CellProps): ReactElement {
+  const {grid, position, quantity, problem, dispatch} = reading;
   return (
     <NumberField
-      {...{quantity, problem, hint}}
+      isCell
+      {...{quantity, problem, placeholder}}
       field={readingField(grid, position, quantity)}
-      label={`${isEarlier ? 'Earlier ' : ''}${QUANTITIES[quantity].label} ${position + 1}`}
+      label={readingLabel(quantity, position)}
       value={text}
-      next={isEarlier ? undefined : fieldAfterReading(grid, position, quantity)}
-      action={quantity === 'deltaPPa' && problem?.negative ? reverse : undefined}
-      onChange={typed => dispatch({type: 'typeReading', grid, position, quantity, text: typed})}
+      next={fieldAfterReading(grid, position, quantity)}
+      onChange={typed => dispatch(typing(reading, typed))}
+      onPasteCells={cells => onPaste({position, quantity, text: cells})}
+    />
+  );
+}
+
+/** A cell's problem, under its row. */
+export function ReadingMessage(reading: Reading & {problem: Problem}): ReactElement {
+  const {position, quantity, problem, dispatch} = reading;
+  return (
+    <FieldMessage
+      problem={problem}
+      label={readingLabel(quantity, position)}
+      isWrong={!problem.unfinished}
+      action={reverseFlowAction(reading)}
+      onChange={text => dispatch(typing(reading, text))}
+    />
+  );
+}
+
+/** A reading of a traverse on another grid. */
+export function EarlierReadingField({text, ...reading}: Reading & {text: string}): ReactElement {
+  const {grid, position, quantity, problem, dispatch} = reading;
+  return (
+    <NumberField
+      {...{quantity, problem}}
+      field={readingField(grid, position, quantity)}
+      label={`Earlier ${readingLabel(quantity, position)}`}
+      value={text}
+      action={reverseFlowAction(reading)}
+      onChange={typed => dispatch(typing(reading, typed))}
     />
   );
 }

@@ -1,28 +1,60 @@
 import {useContext, useEffect, useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Button, ButtonRow} from '../../../components/base/Button';
 import {PageContext} from '../../../components/base/pageController';
 import {Text} from '../../../components/base/Text';
-import {describePlace} from '../../../services/calculation/positions';
+import {CellHeading, CellRow} from '../../../components/form/CellRow';
+import {QuantityHeading} from '../../../components/form/QuantityHeading';
+import {space, useLargeText} from '../../../components/theme';
 import type {TraverseGrid} from '../../../services/calculation/traverse';
 import {BLANK_ROW, type RowForm} from '../../../services/editor/draft';
 import type {DraftState} from '../../../services/editor/readDraft';
 import {readingField, readingPosition} from '../../../services/editor/readingFields';
-import {READING_FIELDS} from '../../../services/input/quantities';
 import {MOST_POINTS_ON_A_DIAMETER, pointCount} from '../../../services/sampling';
-import {ReadingField} from './ReadingField';
+import {PasteDialog, type Pasted} from './PasteDialog';
+import {ReadingRow} from './ReadingRow';
 import type {Dispatch} from './useDraft';
+import type {Place} from './usePlan';
 
 /** Every circular plan fits. A denser grid is shown a line at a time. */
 const MOST_AT_ONCE = 2 * MOST_POINTS_ON_A_DIAMETER;
 
-type Props = Pick<DraftState, 'section' | 'plan' | 'problems'> & {
+function Headings({hasMarks}: {hasMarks: boolean}): ReactElement {
+  // In large text, each row spells out its own place and velocity.
+  const hasLargeText = useLargeText();
+  return (
+    <CellRow
+      lead={
+        !hasLargeText && <CellHeading>{`Point, port, ${hasMarks ? 'mark' : 'depth'}`}</CellHeading>
+      }
+      first={<QuantityHeading id="deltaPPa" label="Δp" />}
+      second={<QuantityHeading id="pointTempC" label="Temp." />}
+      result={!hasLargeText && <CellHeading>v, m/s</CellHeading>}
+    />
+  );
+}
+
+type Props = Pick<DraftState, 'problems' | 'velocities'> & {
   grid: TraverseGrid;
+  places: readonly Place[];
+  hasMarks: boolean;
   rows?: readonly RowForm[];
+  gasTempC?: number;
   dispatch: Dispatch;
 };
 
-/** The fields of each point. Next on a line's last point moves on to the following line. */
-export function Readings({grid, rows, section, plan, problems, dispatch}: Props): ReactElement {
+/** A row for each point. Next on a line's last point moves on to the following line. */
+export function Readings({
+  grid,
+  places,
+  hasMarks,
+  rows,
+  gasTempC,
+  problems,
+  velocities,
+  dispatch,
+}: Props): ReactElement {
+  const [pasted, setPasted] = useState<Pasted>();
   const {lines, pointsPerLine} = grid;
   const count = pointCount(grid);
   const page = useContext(PageContext);
@@ -37,22 +69,18 @@ export function Readings({grid, rows, section, plan, problems, dispatch}: Props)
   );
   const isPaged = count > MOST_AT_ONCE;
   const line = isPaged ? Math.min(wantedLine, lines - 1) : 0;
-  const readings = (position: number): ReactElement[] => {
-    const point = plan?.points[position];
-    return READING_FIELDS.map(quantity => {
-      const field = readingField(grid, position, quantity);
-      return (
-        <ReadingField
-          key={field}
-          {...grid}
-          {...{position, quantity, dispatch}}
-          hint={section && plan && point && describePlace(section, plan, point)}
-          text={(rows?.[position] ?? BLANK_ROW)[quantity]}
-          problem={problems.get(field)}
-        />
-      );
-    });
-  };
+  const rowAt = (position: number): ReactElement => (
+    <ReadingRow
+      key={readingField(grid, position)}
+      {...{grid, position, gasTempC, dispatch}}
+      place={places[position]}
+      row={rows?.[position] ?? BLANK_ROW}
+      deltaPProblem={problems.get(readingField(grid, position))}
+      tempProblem={problems.get(readingField(grid, position, 'pointTempC'))}
+      velocityMs={velocities.get(position + 1)}
+      onPaste={setPasted}
+    />
+  );
   const positions = Array.from(
     {length: isPaged ? pointsPerLine : count},
     (_, place) => line * pointsPerLine + place,
@@ -80,7 +108,29 @@ export function Readings({grid, rows, section, plan, problems, dispatch}: Props)
           </ButtonRow>
         </>
       )}
-      {positions.flatMap(readings)}
+      <View style={styles.rows}>
+        <Headings hasMarks={hasMarks} />
+        {positions.map(rowAt)}
+      </View>
+      <Button
+        icon="paste"
+        label="Paste readings"
+        onPress={() => setPasted({position: 0, quantity: 'deltaPPa', text: ''})}
+      />
+      {pasted && (
+        <PasteDialog
+          {...{pasted, count, rows}}
+          onClose={() => setPasted(undefined)}
+          onFill={texts => {
+            setPasted(undefined);
+            dispatch({type: 'fillReadings', grid, texts});
+          }}
+        />
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  rows: {gap: space.s},
+});

@@ -2,18 +2,19 @@ import type {ReactElement} from 'react';
 import {Panel} from '../../../components/base/Panel';
 import {Text} from '../../../components/base/Text';
 import {FindingRow} from '../../../components/check/FindingRow';
+import {VelocityProfile} from '../../../components/diagram/VelocityProfile';
 import {NumberField} from '../../../components/form/NumberField';
 import {Segments} from '../../../components/form/Segments';
 import {sameTraverseGrid, traverseOn} from '../../../services/calculation/traverse';
 import {readingField} from '../../../services/editor/readingFields';
 import {isFlowRule} from '../../../services/en15259';
-import {GAS_FIELDS} from '../../../services/input/quantities';
-import {ConditionInputs} from './ConditionInputs';
 import {EarlierReadings} from './EarlierReadings';
+import {GasFields} from './GasFields';
 import {PitotPicker} from './PitotPicker';
 import {ReadingNoticesPanel} from './ReadingNotices';
 import {Readings} from './Readings';
 import type {DraftProps} from './useDraft';
+import {usePlan} from './usePlan';
 
 const REVERSE = [
   {value: 'undefined', label: 'Not checked'},
@@ -21,14 +22,15 @@ const REVERSE = [
   {value: 'true', label: 'Seen'},
 ];
 
-/** The flow check comes last, so that its growing and shrinking never moves the field being typed in. */
+/** The profile and the flow check come after the rows, so that their growing never moves the field being typed in. */
 export function TraverseStep({
   draft,
   state,
   dispatch,
   onAddPitot,
 }: DraftProps & {onAddPitot: (id: string) => void}): ReactElement {
-  const {grid, section, plan, problems, assessment} = state;
+  const {grid, section, plan, places} = usePlan(draft);
+  const {problems, conditions, velocities, assessment} = state;
   const earlier = draft.traverses.filter(traverse => !grid || !sameTraverseGrid(traverse, grid));
   const firstReading = grid && readingField(grid, 0);
   return (
@@ -39,10 +41,10 @@ export function TraverseStep({
       />
       <Panel title="Pitot and gas">
         <PitotPicker pitot={draft.pitot} dispatch={dispatch} onAddPitot={onAddPitot} />
-        <ConditionInputs
-          fields={GAS_FIELDS}
+        <GasFields
           nextAfterLast={firstReading ?? 'swirlDeg'}
-          conditions={draft.conditions}
+          texts={draft.conditions}
+          values={conditions}
           problems={problems}
           dispatch={dispatch}
         />
@@ -50,11 +52,21 @@ export function TraverseStep({
       <Panel title="Flow readings">
         {grid ? (
           <Readings
-            {...{grid, section, plan, problems, dispatch}}
+            {...{grid, places, problems, velocities, dispatch}}
+            hasMarks={section?.portLengthMm !== undefined}
+            gasTempC={conditions.tempC}
             rows={traverseOn(draft.traverses, grid)?.rows}
           />
         ) : (
           <Text tone="muted">Enter the duct under Section, and each point gets a field here.</Text>
+        )}
+        {section && plan && velocities.size > 0 && (
+          <VelocityProfile {...{section, plan, velocities}} />
+        )}
+        {grid && velocities.size === 0 && (
+          <Text face="small" tone="muted">
+            Velocities and their profile appear once the pitot, the gas and a Δp are given.
+          </Text>
         )}
         {earlier.map(traverse => (
           <EarlierReadings key={readingField(traverse, 0)} {...{traverse, problems, dispatch}} />
