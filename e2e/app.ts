@@ -47,7 +47,8 @@ export const tab = (page, name) => page.getByRole('tab', {name}).click();
 export const step = (page, name) => page.getByRole('tab', {name: new RegExp(`^${name},`)});
 
 const STEP_FIELDS = {
-  Traverse: /^(Pitot|Add a pitot|Gas|Static|Baro|Molar|Moisture|Δp|Earlier|Largest|None|Seen)/,
+  Traverse:
+    /^(Pitot|Add a pitot|Gas|Static|Baro|Molar|Moisture|O₂|CO₂|Temperature|Paste|Δp|Earlier|Largest|None|Seen)/,
   Nozzle: /^(Target|Meter|Nozzle$|Add a nozzle|At duct|Dry|Normal)/,
 };
 

@@ -89,7 +89,10 @@ export function cellsOf(text: string, ask: Ask): Cells {
     /^[\s";|,]*(\p{L}{1,5} ?)?[+-]?[.,]?\d/u.test(tidy(line));
   const data = lines.filter(isData);
   const telling = data.length > 0 ? data : lines;
-  const sure = NEVER_IN_A_NUMBER.find(mark => telling.some(line => line.includes(mark)));
+  // A mark in a title alone parts nothing.
+  const sure = NEVER_IN_A_NUMBER.find(
+    mark => 2 * telling.filter(line => line.includes(mark)).length >= telling.length,
+  );
   if (sure) return split(sure);
 
   const tidyData = telling.map(tidy).filter(Boolean);

@@ -44,8 +44,8 @@ const lineOf = (row: string[]): string => row.filter(Boolean).join(' ');
 const isHeader = (row: string[]): boolean => !row.some(hasNumber) && row.some(roleOf);
 
 function trimmed(rows: Cells): Cells {
-  const isFilled = (row: string[]): boolean => !isBlank(row);
-  return rows.slice(Math.max(0, rows.findIndex(isFilled)), rows.findLastIndex(isFilled) + 1);
+  const blanks = rows.map(isBlank);
+  return rows.slice(Math.max(0, blanks.indexOf(false)), blanks.lastIndexOf(false) + 1);
 }
 
 /** Turns readings that run across into a row for each point. */
@@ -138,7 +138,8 @@ function placed(rows: Cells, {point}: Columns, {position: from}: PasteTarget, as
 function withoutFiller(rows: Placed[], columns: Columns, count: number, ask: Ask): Placed[] {
   const cellsIn = ({row}: Placed): string[] =>
     READING_FIELDS.map(id => row[columns[id] ?? -1] ?? '').filter(cell => !NO_READING.test(cell));
-  const end = rows.findLastIndex(each => cellsIn(each).some(cell => numberIn(cell) !== 0)) + 1;
+  const isRead = rows.map(each => cellsIn(each).some(cell => numberIn(cell) !== 0));
+  const end = isRead.lastIndexOf(true) + 1;
   const zeros = rows.slice(end).filter(each => each.position < count && cellsIn(each).length > 0);
   const [first] = zeros;
   if (!first) return rows.slice(0, end);

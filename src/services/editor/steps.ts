@@ -1,6 +1,7 @@
 import {assess} from '../calculation/assessment';
 import {isFlowRule, isHeldForAnswer} from '../en15259';
 import {CONDITION_FIELDS, GAS_FIELDS} from '../input/quantities';
+import {pointCount} from '../sampling';
 import type {Draft, Step} from './draft';
 import type {DraftState} from './readDraft';
 import {isReadingField} from './readingFields';
@@ -22,9 +23,9 @@ function sectionProgress({assessment, planning}: DraftState): StepProgress {
   return verdict.failed.every(isFlowRule) ? 'complete' : 'failing';
 }
 
-function traverseProgress({assessment, results}: DraftState): StepProgress {
+function traverseProgress({assessment, grid, velocities}: DraftState): StepProgress {
   if (assessment?.verdict.failed.some(isFlowRule)) return 'failing';
-  return results?.flow && !results.preliminary ? 'complete' : 'incomplete';
+  return grid && velocities.size === pointCount(grid) ? 'complete' : 'incomplete';
 }
 
 function nozzleProgress({results}: DraftState): StepProgress {

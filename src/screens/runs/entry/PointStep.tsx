@@ -3,10 +3,13 @@ import {Button} from '../../../components/base/Button';
 import {FigureGrid} from '../../../components/base/Figure';
 import {Panel} from '../../../components/base/Panel';
 import {Text} from '../../../components/base/Text';
+import {useUnitOnShow} from '../../../components/form/UnitSwitch';
 import {Countdown} from '../../../components/runs/Countdown';
 import {FlowToSet} from '../../../components/runs/FlowToSet';
 import {PointPlace} from '../../../components/runs/PointPlace';
 import {RatioAdvice} from '../../../components/runs/RatioAdvice';
+import {QUANTITIES} from '../../../services/input/quantities';
+import {convert, type UnitId} from '../../../services/input/units';
 import {timerAt} from '../../../services/runs/countdown';
 import {cellId, fallbackOf, type PointField} from '../../../services/runs/entries';
 import {guidanceAt} from '../../../services/runs/guidance';
@@ -43,13 +46,19 @@ function PointEntry({
   );
 }
 
+/** To a tenth of a litre, in the unit that the meter is read in. */
+function describeAim(aimL: number, unit: UnitId): string {
+  return `Aim for ${figure(convert(aimL, 'L', unit), unit === 'L' ? 1 : 4)} ${unit}`;
+}
+
 /** One point, in the order of the work: place the probe, read Δp, set the flow, wait, read the meter. */
 export function PointStep({onEndEarly, ...point}: Props & {onEndEarly: () => void}): ReactElement {
+  const meterUnit = useUnitOnShow(QUANTITIES.meterL);
   const {run, reading, edit, position} = point;
   const {section, plan, timers} = run;
   const {flowToSet, aimL, lastPoint, runningPct} = guidanceAt(run, reading, position);
   const minutes = reading.figures?.planned[position]?.minutes;
-  const aim = aimL === undefined ? 'At the point’s end' : `Aim for ${figure(aimL, 1)} L`;
+  const aim = aimL === undefined ? 'At the point’s end' : describeAim(aimL, meterUnit);
   return (
     <>
       <Panel>

@@ -3,8 +3,8 @@ import {PageContext} from '../../../components/base/pageController';
 import {Panel} from '../../../components/base/Panel';
 import {Text} from '../../../components/base/Text';
 import {CellHeading, CellRow} from '../../../components/form/CellRow';
+import {QuantityHeading} from '../../../components/form/QuantityHeading';
 import {Segments} from '../../../components/form/Segments';
-import {QUANTITIES} from '../../../services/input/quantities';
 import {
   cellId,
   fallbackOf,
@@ -37,8 +37,6 @@ function pairHolding(id: string, count: number): Pair | undefined {
   return OPTIONS.find(({value}) => PAIRS[value].some(each => each === field))?.value;
 }
 
-const headingOf = (field: PointField): string => `${fieldLabel(field)}, ${QUANTITIES[field].unit}`;
-
 /** One row for each point. Next walks down a column, and on to the top of the following one. */
 export function PointTable({run, reading, edit}: RunForm): ReactElement {
   const {section, plan, entries} = run;
@@ -61,8 +59,8 @@ export function PointTable({run, reading, edit}: RunForm): ReactElement {
       )}
       <CellRow
         lead={<CellHeading>Point</CellHeading>}
-        first={<CellHeading>{headingOf(left)}</CellHeading>}
-        second={<CellHeading>{headingOf(right)}</CellHeading>}
+        first={<QuantityHeading id={left} label={fieldLabel(left)} />}
+        second={<QuantityHeading id={right} label={fieldLabel(right)} />}
         result={<CellHeading>Ratio, %</CellHeading>}
       />
       {entries.points.map((texts, position) => (
