@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {chunksOf} from '../src/services/storage/storage';
 
 function put(
   page: Page,
@@ -28,8 +29,10 @@ export function putStored(page: Page, key: string, text: string): Promise<void> 
   return putAllStored(page, {[key]: text});
 }
 
-export function putAllStored(page: Page, texts: Record<string, string>): Promise<void> {
-  return put(page, 'isokinetic', 'entries', texts);
+/** A few hundred at a time, since the benchmark stores hundreds of megabytes. */
+export async function putAllStored(page: Page, texts: Record<string, string>): Promise<void> {
+  for (const chunk of chunksOf(Object.entries(texts)))
+    await put(page, 'isokinetic', 'entries', Object.fromEntries(chunk));
 }
 
 export function putReportFile(page: Page, name: string, text: string): Promise<void> {

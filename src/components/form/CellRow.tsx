@@ -23,7 +23,7 @@ export function CellRow({lead, first, second, result, children}: Props): ReactEl
       {hasLargeText && (
         <View style={styles.above}>
           {lead}
-          {result}
+          <View style={styles.resultAbove}>{result}</View>
         </View>
       )}
       <View style={styles.line}>
@@ -49,8 +49,9 @@ const styles = StyleSheet.create({
   whole: {gap: space.xs},
   above: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m},
   line: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  resultAbove: {flexDirection: 'row', alignItems: 'center', gap: space.xs, marginLeft: 'auto'},
   lead: {width: 56},
   first: {flex: 4},
   second: {flex: 5},
-  result: {width: 52, alignItems: 'flex-end'},
+  result: {width: 58, alignItems: 'flex-end'},
 });

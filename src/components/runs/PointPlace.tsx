@@ -19,7 +19,7 @@ export function PointPlace({section, plan, position}: Props): ReactElement | und
     <View testID="place" style={styles.place}>
       <View style={styles.line}>
         <Text face="display">{`Port ${port}`}</Text>
-        <Text face="display">
+        <Text face="display" style={styles.mark}>
           {here.markMm === undefined ? `Depth ${mm(here.depthMm)}` : `Mark ${mm(here.markMm)}`}
         </Text>
       </View>
@@ -40,6 +40,7 @@ export function PointPlace({section, plan, position}: Props): ReactElement | und
 }
 
 const styles = StyleSheet.create({
+  mark: {maxWidth: '100%'},
   place: {gap: space.xs},
   line: {
     flexDirection: 'row',

@@ -12,7 +12,6 @@ import {
 import {flowToSetAt} from '../../../services/runs/guidance';
 import {suggestedMinutes} from '../../../services/runs/newRun';
 import {figure} from '../../../services/text/numbers';
-import {counted} from '../../../services/text/words';
 import {EntryField} from './EntryField';
 import {RunNozzlePicker} from './RunNozzlePicker';
 import type {RunForm} from './WithKeeper';
@@ -53,7 +52,7 @@ export function BeforePanel(form: RunForm): ReactElement {
   const {run, reading, edit} = form;
   const count = run.plan.points.length;
   const hints = {
-    minutesPerPoint: `Suggested: ${figure(suggestedMinutes(count))} for ${counted(count, 'point')}`,
+    minutesPerPoint: `Suggested: ${figure(suggestedMinutes(count))}`,
     meterTempC: 'Unless a point has its own',
     meterHPa: 'Against the air',
     tempC: 'Unless a point has its own',
