@@ -5,11 +5,14 @@ import {
   EXAMPLE_WEIGHTS,
   exampleCalculation,
   exampleRun,
+  setUpRun,
+  typeInto,
 } from '../src/services/runs/testing/runs';
 import {
   addInstrument,
   addNozzles,
   button,
+  field,
   fill,
   row,
   seen,
@@ -85,6 +88,22 @@ test('a calculation compares its runs, and takes them along when it is deleted',
   await confirm(page, 'Delete');
   await tab(page, 'Reports');
   await shows(page, 'No reports yet');
+});
+
+test('an unfinished run opens where it stopped, and Back returns to its calculation', async ({
+  page,
+}) => {
+  const begun = typeInto(setUpRun(calculation), {}, [
+    ...EXAMPLE_POINTS.slice(0, 2),
+    {deltaPPa: 123},
+  ]);
+  await seed(page, [{...begun, position: 2}]);
+  await row(page, 'Kiln 2').click();
+  await expect(row(page, 'Run 1')).toContainText('Not finished');
+  await row(page, 'Run 1').click();
+  await expect(field(page, 'Δp')).toHaveValue('123');
+  await button(page, 'Back').click();
+  await expect(seen(page, 'runs')).toBeVisible();
 });
 
 test('the dashboard and a report name the plan’s calculation, and say what became of it', async ({
