@@ -26,6 +26,7 @@ import {ReportsScreen} from '../screens/reports/ReportsScreen';
 import {RunScreen} from '../screens/runs/RunScreen';
 import {RunPointScreen} from '../screens/runs/entry/RunPointScreen';
 import {RunTableScreen} from '../screens/runs/entry/RunTableScreen';
+import {HelpScreen} from '../screens/settings/HelpScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {useServices} from '../screens/shared/services';
 import {hasEditor, stateResuming} from './openEditor';
@@ -130,6 +131,7 @@ export function AppNavigator(): ReactElement {
         <Stack.Screen name="RunPoint" component={RunPointScreen} options={{title: 'Run'}} />
         <Stack.Screen name="RunTable" component={RunTableScreen} options={{title: 'Run'}} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Help" component={HelpScreen} />
         <Stack.Screen name="Duct" component={DuctScreen} />
         <Stack.Screen name="Pitot" component={PitotScreen} />
         <Stack.Screen name="Nozzle" component={NozzleScreen} />

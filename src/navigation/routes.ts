@@ -19,6 +19,7 @@ export type Routes = {
   /** A finished run. */
   Run: {id: string};
   Settings: undefined;
+  Help: undefined;
   AddInstrument: undefined;
   /** These three take the instrument's id. */
   Dashboard: {id: string};
