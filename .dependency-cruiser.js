@@ -19,6 +19,8 @@ const SERVICE_FOLDERS = [
   'editor',
   'instruments',
   'reports',
+  'browser',
+  'help',
   'export',
 ];
 

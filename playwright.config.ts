@@ -16,6 +16,8 @@ export default defineConfig({
   ],
   use: {
     actionTimeout: 15_000,
+    // Each test would download the whole app once more. offline.spec.ts allows them.
+    serviceWorkers: 'block',
     viewport: {width: 360, height: 740},
     launchOptions: {executablePath: findChromium()},
   },

@@ -1,11 +1,14 @@
 import {transformAsync} from '@babel/core';
 import {createRequire} from 'node:module';
+import {fileURLToPath} from 'node:url';
 import {defineConfig, type Plugin} from 'vite';
+import {installable} from './web/installable.mts';
 
 const {isCompiled, plugin}: typeof import('./reactCompiler.config.js') = createRequire(
   import.meta.url,
 )('./reactCompiler.config.js');
 
+const OUT_DIR = fileURLToPath(new URL('dist/app', import.meta.url));
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
 
 const reactCompiler: Plugin = {
@@ -24,7 +27,9 @@ const reactCompiler: Plugin = {
 };
 
 export default defineConfig({
-  plugins: [reactCompiler],
+  plugins: [reactCompiler, installable(OUT_DIR)],
+  // Relative addresses let the app be served from any folder.
+  base: './',
   root: 'web',
   logLevel: 'warn',
   define: {__DEV__: 'false', global: 'globalThis'},
@@ -34,7 +39,7 @@ export default defineConfig({
     extensions: [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS, '.json'],
   },
   build: {
-    outDir: '../dist/app',
+    outDir: OUT_DIR,
     emptyOutDir: true,
     chunkSizeWarningLimit: 2000,
     rolldownOptions: {

@@ -7,8 +7,10 @@
       content="width=device-width, initial-scale=1, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="only light" />
+    <meta name="theme-color" content="#ffffff" />
     <title>Isokinetic</title>
     <link rel="icon" href="../assets/icon.svg" />
+    <link rel="apple-touch-icon" href="/icon-180.png" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

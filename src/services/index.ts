@@ -1,3 +1,4 @@
+import {persistOnceThereIsWork} from './browser/persistence';
 import type {Dial} from './instruments/client';
 import {Fleet} from './instruments/fleet';
 import {httpDial} from './instruments/protocol/httpClient';
@@ -26,6 +27,7 @@ export async function startServices(
   // If this fails, the next download tries again and shows why.
   device.files.tidy().catch(() => undefined);
   const database = await openDatabase(device);
+  if (device.browser) persistOnceThereIsWork(device.browser, database);
   const fleet = new Fleet(database.instruments, dial, device.wifi);
   const archive = new Archive(database.reports, device.files);
   reverifyMarkedReports(archive);

@@ -10,6 +10,7 @@ import {CalculationList} from '../shared/CalculationList';
 import {useServices} from '../shared/services';
 import {StorageNotice} from '../shared/StorageNotice';
 import {LeftDrafts} from './LeftDrafts';
+import {UpdateOffer} from './UpdateOffer';
 
 export function HomeScreen({navigation}: TabProps): ReactElement {
   const {database, editorKeeper} = useServices();
@@ -41,6 +42,7 @@ export function HomeScreen({navigation}: TabProps): ReactElement {
         <StorageNotice of={preferences} />
         <UnfinishedRuns navigation={navigation} />
         <LeftDrafts onResume={resume} />
+        <UpdateOffer />
       </CalculationList>
     </Frame>
   );

@@ -16,6 +16,8 @@ import {WifiPanel} from './WifiPanel';
 
 const NO_ANSWER_ADVICE =
   'Check the address, that the phone is on the instrument’s Wi-Fi, and that the app may use the local network.';
+const HTTPS_ADVICE =
+  'This page came over HTTPS, so the browser blocks the plain HTTP that instruments speak. Use the phone app, or open a saved calculation and type the readings under New run.';
 
 export function AddInstrumentScreen({navigation}: StackProps<'AddInstrument'>): ReactElement {
   const {fleet, device} = useServices();
@@ -27,6 +29,7 @@ export function AddInstrumentScreen({navigation}: StackProps<'AddInstrument'>): 
   const {host, problem} = readAddress(text);
   const {retry, failure} = attempt;
   const gateway = network.value?.gateway;
+  const isOnHttps = device.browser?.isOnHttps;
 
   const cancel = (): void => {
     adding.current?.abort();
@@ -45,7 +48,7 @@ export function AddInstrumentScreen({navigation}: StackProps<'AddInstrument'>): 
       error => {
         const cause =
           error instanceof LinkError
-            ? `Nothing answers at ${host}. ${NO_ANSWER_ADVICE}`
+            ? `Nothing answers at ${host}. ${isOnHttps ? HTTPS_ADVICE : NO_ANSWER_ADVICE}`
             : messageOf(error);
         if (!signal.aborted) setAttempt({failure: `Not added. ${cause}`});
       },
@@ -66,6 +69,13 @@ export function AddInstrumentScreen({navigation}: StackProps<'AddInstrument'>): 
     <Page footer={footer}>
       <Panel>
         <Failure text={failure} />
+        {isOnHttps && !failure && (
+          <Notice
+            tone="caution"
+            title="Instruments cannot be reached from here"
+            text={HTTPS_ADVICE}
+          />
+        )}
         <Notice
           tone="caution"
           text="Real instruments will not connect until their maker’s protocol is added to the app. Until then it works only with the simulator."

@@ -1,17 +1,22 @@
 import type {ReactElement} from 'react';
+import {Button} from '../../components/base/Button';
 import {Page} from '../../components/base/Page';
 import {Panel} from '../../components/base/Panel';
 import {Text} from '../../components/base/Text';
+import type {StackProps} from '../../navigation/routes';
 import {APP_VERSION} from '../../services/calculation/version';
+import {BrowserPanel} from './BrowserPanel';
 import {OperatorPanel} from './OperatorPanel';
 
-export function SettingsScreen(): ReactElement {
+export function SettingsScreen({navigation}: StackProps<'Settings'>): ReactElement {
   return (
     <Page>
       <OperatorPanel />
+      <BrowserPanel />
       <Panel title="About">
         <Text>Isokinetic Sampling Calculator</Text>
         <Text selectable tone="muted">{`Version ${APP_VERSION}`}</Text>
+        <Button icon="question" label="Help" onPress={() => navigation.navigate('Help')} />
       </Panel>
     </Page>
   );

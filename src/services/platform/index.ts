@@ -1,5 +1,6 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {AppState, Vibration} from 'react-native';
+import {browser} from './browser';
 import {download} from './download';
 import {files} from './files';
 import {keepAwake} from './keepAwake';
@@ -20,6 +21,7 @@ export const device: Device = {
   download,
   request,
   wifi,
+  browser,
   keepAwake,
   vibrate: () => Vibration.vibrate(VIBRATION_MS),
   onForeground(then) {

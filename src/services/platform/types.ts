@@ -1,3 +1,5 @@
+import type {StoreApi} from 'zustand/vanilla';
+
 export type KeyValueStore = {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -78,6 +80,27 @@ export type Wifi = {
   holdRoute(signal: AbortSignal): Promise<void>;
 };
 
+export type BrowserState = {
+  /** Whether the app opens without its server. Plain HTTP, other than localhost, is `unsupported`. */
+  offline: 'unsupported' | 'preparing' | 'ready' | 'failed';
+  /** A newer version is downloaded, and waits to be started. */
+  hasUpdate: boolean;
+  /** Whether the browser has agreed not to clear the stored data when it runs short of space. */
+  persistence: 'unsupported' | 'unasked' | 'refused' | 'granted';
+};
+
+/** What the app needs only where it runs as a web page. */
+export type Browser = {
+  state: StoreApi<BrowserState>;
+  /** A page that came over HTTPS may not contact an instrument, which speaks plain HTTP. */
+  isOnHttps: boolean;
+  /** Never rejects: the answer shows in `state`. */
+  askToPersist(): Promise<void>;
+  hasOtherTabs(): Promise<boolean>;
+  /** Starts the newer version, which reloads the page. */
+  startUpdate(): void;
+};
+
 /** Everything that the app needs from the device. */
 export type Device = {
   store: KeyValueStore;
@@ -87,6 +110,8 @@ export type Device = {
   download: Download;
   request: Request;
   wifi: Wifi;
+  /** Absent on a phone. */
+  browser?: Browser;
   /** Keeps the screen on until the function given back is called. */
   keepAwake(): () => void;
   vibrate(): void;

@@ -13,6 +13,11 @@ function endMsOf(run: Run): number | undefined {
     : timer.sinceMs + remainingMs(timer, minutes, timer.sinceMs);
 }
 
+export function isCountingDown(run: Run | undefined): boolean {
+  const endMs = run && endMsOf(run);
+  return endMs !== undefined && endMs > Date.now();
+}
+
 /** Gives a function to call with each state of a run. It rings once at a countdown's end, unless that is past. */
 export function alarmOf(ring: () => void): (run: Run | undefined) => void {
   let setForMs: number | undefined;

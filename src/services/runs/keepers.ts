@@ -1,6 +1,6 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {Device} from '../platform/types';
-import {alarmOf} from './alarm';
+import {alarmOf, isCountingDown} from './alarm';
 import type {Run} from './run';
 import {RunKeeper} from './keeper';
 import type {RunStore} from './store';
@@ -25,6 +25,10 @@ export class RunKeepers {
   /** Holds a new run, which is stored once something is entered. */
   begin(run: Run): RunKeeper {
     return this.add(new RunKeeper(this.store, run.id, run));
+  }
+
+  hasCountdown(): boolean {
+    return [...this.keepers.values()].some(({state}) => isCountingDown(state.getState().run));
   }
 
   private add(keeper: RunKeeper): RunKeeper {
