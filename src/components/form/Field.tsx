@@ -30,8 +30,8 @@ export type FieldProps<Id extends string> = {
   onChange: (text: string) => void;
   /** Takes what is typed, so that `onChange` gets only the answers to a problem. */
   onType?: (text: string) => void;
-  /** Takes a paste of several lines, which a browser's one-line input would run together. */
-  onPasteLines?: (text: string) => void;
+  /** In a browser, it sees a paste whole before the input does, and says whether it took it. */
+  takesPaste?: (text: string) => boolean;
   problem?: Problem;
   /** One more way out of the problem, as a button under its message. */
   action?: Pick<ButtonProps, 'label' | 'onPress'>;
@@ -72,7 +72,7 @@ export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
     value,
     onChange,
     onType = onChange,
-    onPasteLines,
+    takesPaste,
     problem,
     action,
     hint,
@@ -92,13 +92,10 @@ export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
   const [focused, setFocused] = useState(false);
   const [touched, setTouched] = useState(false);
   const textInput = useRef<TextInputInstance>(null);
-  const offerLines = useEffectEvent((text: string): boolean => {
-    onPasteLines?.(text);
-    return onPasteLines !== undefined;
-  });
+  const offer = useEffectEvent((text: string) => takesPaste?.(text) ?? false);
   useLayoutEffect(() => {
     if (textInput.current && isFigure)
-      return keepLineBreaks(textInput.current, text => offerLines(text));
+      return keepLineBreaks(textInput.current, text => offer(text));
   }, [isFigure]);
   // Not in the input's ref, where an awaited focus would arrive before `whole` is set.
   useLayoutEffect(() => {

@@ -19,12 +19,15 @@ function keypadFor({min, whole}: Quantity): KeyboardTypeOptions {
   return whole ? 'number-pad' : 'decimal-pad';
 }
 
-type SetHere = 'label' | 'unit' | 'unitSwitch' | 'hideUnit' | 'echo' | 'onType' | 'onPasteLines';
+type SetHere = 'label' | 'unit' | 'unitSwitch' | 'hideUnit' | 'echo' | 'onType' | 'takesPaste';
 
 type Props<Id extends string> = Omit<FieldProps<Id>, SetHere> & {
   label?: string;
-  /** Takes a paste of several numbers, which then leaves the field as it is. */
-  onPasteCells?: (text: string) => void;
+  /**
+   * Takes a paste of several numbers, which then leaves the field as it is. A phone hands a paste
+   * over already joined to the field's text, so there is no `text` unless the field was blank.
+   */
+  onPasteCells?: (text?: string) => void;
 } & ({field: QuantityId; quantity?: undefined} | {quantity: QuantityId});
 
 /**
@@ -43,9 +46,15 @@ export function NumberField<Id extends string>({
   const unit = useUnitOnShow(quantity);
   const {text, statesUnit, echo} = shownOf(value, quantity, unit);
   const switchId = field.isCell || statesUnit ? undefined : quantity.unitSwitch;
+  const takesPaste = (pasted: string): boolean => {
+    if (!onPasteCells || !isSeveralNumbers(pasted)) return false;
+    onPasteCells(pasted);
+    return true;
+  };
   const type = (typed: string): void => {
     const isPasted = Math.abs(typed.length - text.length) > 1;
-    if (onPasteCells && isPasted && isSeveralNumbers(typed)) onPasteCells(typed);
+    if (onPasteCells && isPasted && isSeveralNumbers(typed))
+      onPasteCells(text === '' ? typed : undefined);
     else field.onChange(typedUnder(unit, typed, quantity));
   };
   return (
@@ -60,7 +69,7 @@ export function NumberField<Id extends string>({
       echo={echo}
       keyboardType={keypadFor(quantity)}
       onType={type}
-      onPasteLines={onPasteCells}
+      takesPaste={takesPaste}
     />
   );
 }

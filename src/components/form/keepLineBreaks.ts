@@ -1,6 +1,6 @@
 import type {TextInputInstance} from 'react-native';
 
-/** `offer` is shown a paste of several lines, and says whether it took it. Gives the way to stop. */
+/** `offer` is shown what is about to go in, and says whether it took it. Gives the way to stop. */
 export type KeepLineBreaks = (
   input: TextInputInstance,
   offer: (text: string) => boolean,

@@ -43,9 +43,8 @@ const isBlank = (row: string[]): boolean => row.every(cell => cell === '');
 const lineOf = (row: string[]): string => row.filter(Boolean).join(' ');
 const isHeader = (row: string[]): boolean => !row.some(hasNumber) && row.some(roleOf);
 
-function trimmed(rows: Cells): Cells {
-  const blanks = rows.map(isBlank);
-  return rows.slice(Math.max(0, blanks.indexOf(false)), blanks.lastIndexOf(false) + 1);
+function withoutBlankEnd(rows: Cells): Cells {
+  return rows.slice(0, rows.map(isBlank).lastIndexOf(false) + 1);
 }
 
 /** Turns readings that run across into a row for each point. */
@@ -55,14 +54,14 @@ function upright(rows: Cells, ask: Ask): Cells {
   const isLabelled =
     filled.every(([label = '']) => !hasNumber(label) && roleOf(label)) &&
     filled.some(([label = '']) => roleOf(label) !== 'point');
-  if (filled.length === 1 || isLabelled) return trimmed(transposed(filled));
+  if (filled.length === 1 || isLabelled) return transposed(filled);
   if (!filled.every(row => row.filter(hasNumber).length > Math.max(3, filled.length))) return rows;
   const answer = ask('layout', 'How are the readings laid out?', [
     ['along', 'All are Δp, one row after another'],
     ['across', 'Each column is a point'],
     ['down', 'Each row is a point'],
   ]);
-  if (answer === 'along') return filled.flatMap(row => trimmed(transposed([row])));
+  if (answer === 'along') return filled.flatMap(row => withoutBlankEnd(transposed([row])));
   return answer === 'across' ? transposed(filled) : rows;
 }
 
@@ -89,7 +88,7 @@ function tableOf(rows: Cells, ask: Ask): Table & {leftOut: Cells} {
     );
   return {
     headings: header.length > 0 ? transposed(header).map(lineOf) : undefined,
-    rows: trimmed(body.filter(row => !isSummary(row))),
+    rows: withoutBlankEnd(body.filter(row => !isSummary(row))),
     leftOut,
   };
 }
@@ -98,11 +97,11 @@ type Placed = {position: number; row: string[]};
 
 /** By the point numbers where each is a different whole number, and otherwise in order. */
 function placed(rows: Cells, {point}: Columns, {position: from}: PasteTarget, ask: Ask): Placed[] {
-  const filled = rows.filter(row => !isBlank(row));
+  const filled = rows.filter(row => !row.every(cell => NO_READING.test(cell)));
   const inOrder = (some: Cells): Placed[] => some.map((row, at) => ({row, position: from + at}));
   if (point === undefined) {
     if (filled.length === rows.length) return inOrder(rows);
-    const answer = ask('blanks', 'There are blank lines between the readings. What are they?', [
+    const answer = ask('blanks', 'There are gaps among the readings. What are they?', [
       ['gaps', 'Only spacing'],
       ['points', 'Points that were not read'],
     ]);
@@ -165,7 +164,7 @@ function textFor(cell: string, id: ReadingQuantity, unit: UnitId, position: numb
 
 function fill(text: string, target: PasteTarget, ask: Ask): Paste {
   if (text.length > MOST_CHARACTERS) throw new PasteHalt('This is too long to be one traverse.');
-  const table = tableOf(upright(trimmed(cellsOf(text, ask)), ask), ask);
+  const table = tableOf(upright(cellsOf(text, ask), ask), ask);
   const columns = columnsOf(table, target, ask);
   const {count} = target;
   const rows = withoutFiller(placed(table.rows, columns, target, ask), columns, count, ask);

@@ -51,7 +51,7 @@ export function mayBeGrouped(digits: string): boolean {
 /** Text that is no one number, but several with something between them. */
 export function isSeveralNumbers(text: string): boolean {
   const typed = tidy(text);
-  if (/[\t;][+-]?[ .,]?\d/.test(typed)) return true;
+  if (/[\t;].*\d|\d.*\t/.test(typed)) return true;
   const parts = partsOf(typed);
   const groups = parts.digits.split(/[ ,]+/).length;
   // Read as one number, “105 110 120” would be larger than any quantity.

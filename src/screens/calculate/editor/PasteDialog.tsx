@@ -14,8 +14,8 @@ import {readPaste, type PasteTarget} from '../../../services/editor/readPaste';
 import type {ReadingTexts} from '../../../services/editor/traverseEdits';
 import {QUANTITIES} from '../../../services/input/quantities';
 
-/** What was pasted, and into which reading. */
-export type Pasted = Pick<PasteTarget, 'position' | 'quantity'> & {text: string};
+/** What was pasted, and into which reading. There is no text where the paste has to be repeated. */
+export type Pasted = Pick<PasteTarget, 'position' | 'quantity'> & {text?: string};
 
 type Props = {
   pasted: Pasted;
@@ -27,7 +27,7 @@ type Props = {
 
 /** Shows what goes where. Nothing is replaced before Fill. */
 export function PasteDialog({pasted, count, rows, onFill, onClose}: Props): ReactElement {
-  const [text, setText] = useState(pasted.text);
+  const [text, setText] = useState(pasted.text ?? '');
   const [answers, setAnswers] = useState<PasteAnswers>({});
   const deltaPUnit = useUnitOnShow(QUANTITIES.deltaPPa);
   const {texts, leftOut, question, refusal} = readPaste(
@@ -39,6 +39,11 @@ export function PasteDialog({pasted, count, rows, onFill, onClose}: Props): Reac
   return (
     <Dialog
       title="Paste readings"
+      text={
+        pasted.text === undefined
+          ? 'That reading already has a value. Paste again, into this box.'
+          : undefined
+      }
       onClose={onClose}
       actions={[
         {kind: 'primary', label: 'Fill', disabled: !texts, onPress: () => texts && onFill(texts)},
@@ -51,7 +56,7 @@ export function PasteDialog({pasted, count, rows, onFill, onClose}: Props): Reac
           field="pasted"
           label="Paste readings"
           hint={`A column or a row, or columns of point, Δp and temperature. Δp is in ${deltaPUnit} unless a heading says otherwise.`}
-          autoFocus={pasted.text === ''}
+          autoFocus={!pasted.text}
           value={text}
           onChange={typed => {
             setText(typed);
