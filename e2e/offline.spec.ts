@@ -68,7 +68,7 @@ test('after one visit the app opens, and has every file, with its server stopped
   await expect(row(page, 'Kiln')).toBeVisible();
   await button(page, 'Settings').click();
   await shows(page, 'Works offline');
-  await shows(page, /^Saved work is (not )?protected$/);
+  await shows(page, /^Your work is (not )?protected$/);
   await button(page, 'Help').click();
   await shows(page, 'In a round duct of 800 mm, 5 Dh is 4000 mm.');
 });

@@ -28,7 +28,7 @@ function Offer({browser}: {browser: Browser}): ReactElement | null {
       <Notice
         icon="download"
         title="A new version is ready"
-        text="Updating restarts the app. Saved work, drafts and unfinished runs are kept."
+        text="Updating restarts the app. Your calculations, drafts and unfinished runs are kept."
       >
         <Button label="Update now" disabled={busy} onPress={update} />
       </Notice>

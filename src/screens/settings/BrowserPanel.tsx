@@ -24,13 +24,13 @@ const OFFLINE_WORDS: Record<BrowserState['offline'], Words> = {
   },
 };
 
-const UNPROTECTED = 'Saved work is not protected';
+const UNPROTECTED = 'Your work is not protected';
 const RISK = 'The browser may clear it when space runs short, or after a time without use.';
 
 const PERSISTENCE_WORDS: Record<BrowserState['persistence'], Words> = {
   granted: {
     tone: 'pass',
-    title: 'Saved work is protected',
+    title: 'Your work is protected',
     text: 'The browser will not clear it by itself. Clearing the browsing data still deletes it, so keep a backup.',
   },
   unasked: {
@@ -40,9 +40,9 @@ const PERSISTENCE_WORDS: Record<BrowserState['persistence'], Words> = {
   refused: {
     tone: 'caution',
     title: UNPROTECTED,
-    text: `${RISK} Add the app to the home screen, then ask again. Back up often.`,
+    text: `${RISK} Browsers usually protect an app that is on the home screen. Make a backup before you add it there, since on an iPhone it starts empty.`,
   },
-  unsupported: {tone: 'caution', title: UNPROTECTED, text: `${RISK} Back up often.`},
+  unsupported: {tone: 'caution', title: UNPROTECTED, text: `${RISK} Keep a recent backup.`},
 };
 
 function Standing({browser}: {browser: Browser}): ReactElement {

@@ -11,12 +11,14 @@ import {OperatorPanel} from './OperatorPanel';
 export function SettingsScreen({navigation}: StackProps<'Settings'>): ReactElement {
   return (
     <Page>
+      <Panel>
+        <Button icon="question" label="Help" onPress={() => navigation.navigate('Help')} />
+      </Panel>
       <OperatorPanel />
       <BrowserPanel />
       <Panel title="About">
         <Text>Isokinetic Sampling Calculator</Text>
         <Text selectable tone="muted">{`Version ${APP_VERSION}`}</Text>
-        <Button icon="question" label="Help" onPress={() => navigation.navigate('Help')} />
       </Panel>
     </Page>
   );

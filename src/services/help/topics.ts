@@ -3,12 +3,14 @@ import {LIMITS} from '../en15259';
 import {RUN_LIMITS} from '../runs/checks';
 import {VERDICT_WORDS} from '../runs/verdictWords';
 import {ISOKINETIC_PCT} from '../sampling';
+import {capitalised} from '../text/words';
 
 export type HelpTopic = {title: string; paragraphs: string[]};
 
 const {upstream, downstream, outlet} = LIMITS.lengthsDh;
 const EXAMPLE_DIAMETER_MM = 800;
 const RATIO_RANGE = `${ISOKINETIC_PCT.least} to ${ISOKINETIC_PCT.most} %`;
+const basisLabel = (basis: keyof typeof BASIS_WORDS): string => capitalised(BASIS_WORDS[basis]);
 
 /** docs/guide.md holds the same text, and a test keeps the two alike. */
 export const HELP_TOPICS: HelpTopic[] = [
@@ -23,7 +25,9 @@ export const HELP_TOPICS: HelpTopic[] = [
     title: 'The flow basis',
     paragraphs: [
       'The same gas is more litres hot and wet in the duct than cool and dry at the meter. The basis says which litres your target flow means, so the wrong one gives the wrong nozzle.',
-      `If you set the flow on a dry gas meter or a rotameter after the dryer, it is ${BASIS_WORDS['meter-dry']}. If your sampler shows normal litres, it is ${BASIS_WORDS['normal-dry']}. If it shows the flow as it enters the nozzle, it is ${BASIS_WORDS.duct}.`,
+      `${basisLabel('meter-dry')}: you read the flow from a dry gas meter, after the dryer.`,
+      `${basisLabel('normal-dry')}: your sampler shows dry normal litres. Check that its reference is the same.`,
+      `${basisLabel('duct')}: your sampler shows the flow as it enters the nozzle.`,
     ],
   },
   {
