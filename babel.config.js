@@ -8,4 +8,6 @@ module.exports = {
     // zod uses `export * as`, which the preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',
   ],
+  // Metro and Vite handle `import()` themselves, and Jest does not.
+  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
 };

@@ -1,12 +1,10 @@
 import type {ReactElement, Ref} from 'react';
 import {StyleSheet, View, type ViewInstance} from 'react-native';
 import Svg, {Path, Text as SvgText} from 'react-native-svg';
-import type {Label, Layer, Scene} from '../../services/drawing';
+import {DASHES, LABEL_BASELINE, type Label, type Layer, type Scene} from '../../services/drawing';
 import {Text} from '../base/Text';
 import {colours, fonts} from '../theme';
 
-/** From the middle of a digit down to its baseline, in ems. */
-const BASELINE = 0.36;
 /** On a tablet, a drawing grows no more than this. */
 const MOST_ZOOM = 1.4;
 
@@ -18,7 +16,7 @@ function LayerPath({path, fill, stroke, strokeWidth, dashed}: Layer): ReactEleme
       fill={fill ? colours[fill] : 'none'}
       stroke={stroke && colours[stroke]}
       strokeWidth={strokeWidth}
-      strokeDasharray={dashed ? '4 3' : undefined}
+      strokeDasharray={dashed ? DASHES : undefined}
     />
   );
 }
@@ -27,7 +25,7 @@ function LabelText({x, y, text, size, paint, strong}: Label): ReactElement {
   return (
     <SvgText
       x={x}
-      y={y + size * BASELINE}
+      y={y + size * LABEL_BASELINE}
       textAnchor="middle"
       fontSize={size}
       fontFamily={strong ? fonts.strong : fonts.regular}

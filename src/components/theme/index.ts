@@ -1,7 +1,7 @@
 import type {TextStyle} from 'react-native';
 import {browserTextScale} from './browserTextScale';
 
-export * from './colours';
+export * from '../../services/drawing/colours';
 export * from './textSize';
 
 export const fonts = {regular: 'Inter-Regular', strong: 'Inter-SemiBold'} as const;

@@ -51,6 +51,10 @@ export type Scene = {
   caption?: string;
 };
 
+/** From the middle of a label's digits down to their baseline, in ems. */
+export const LABEL_BASELINE = 0.36;
+export const DASHES = '4 3';
+
 export function withoutEmpty(layers: Layer[]): Layer[] {
   return layers.filter(layer => layer.path !== '');
 }

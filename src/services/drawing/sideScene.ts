@@ -112,11 +112,11 @@ function ruler(from: number, to: number, y: number): string {
 }
 
 /** The straight run from the side, to scale along its length, with what it lacks or where the ports would pass. */
-export function sideScene(section: Section, place: Relocation): Scene {
+export function sideScene(section: Section, place?: Relocation): Scene {
   const startMm = -section.upstreamStraightMm;
   const {disturbanceMm, outletMm, endMm} = runEnd(section);
-  const missing = missingSpans(place, startMm, endMm);
-  const zones = passingZone(section, place);
+  const missing = place ? missingSpans(place, startMm, endMm) : [];
+  const zones = place ? passingZone(section, place) : [];
   const firstMm = Math.min(startMm, ...missing.map(each => each.fromMm));
   const lastMm = Math.max(endMm, ...missing.map(each => each.toMm));
   const x = (alongMm: number): number =>
@@ -137,7 +137,7 @@ export function sideScene(section: Section, place: Relocation): Scene {
         return {x: middle(each), lines, paint: 'fail'};
       }),
       ...zones.map((zone): Callout => ({x: middle(zone), lines: zone.lines, paint: 'pass'})),
-      {x: ports, lines: ['Ports', 'now'], paint: 'accent'},
+      {x: ports, lines: place ? ['Ports', 'now'] : ['Sampling', 'ports'], paint: 'accent'},
     ],
     TEXT_SIZE / 2 + 1,
   );

@@ -3,6 +3,7 @@ import {AppState, Vibration} from 'react-native';
 import {browser} from './browser';
 import {download} from './download';
 import {files} from './files';
+import {readFonts} from './fonts';
 import {keepAwake} from './keepAwake';
 import {request} from './request';
 import {sharing} from './sharing';
@@ -17,6 +18,7 @@ export const device: Device = {
   store: createAsyncStorage('isokinetic'),
   tabs,
   sharing,
+  readFonts,
   files,
   download,
   request,

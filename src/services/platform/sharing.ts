@@ -1,14 +1,15 @@
 import {CachesDirectoryPath} from 'react-native-fs';
 import Share from 'react-native-share';
-import {writeText} from './textFile';
+import {writeBytes, writeText} from './textFile';
 import type {SharedFile, Sharing} from './types';
 
 /** Android passes a message through a buffer of 1 MB that the whole app shares. */
 const MOST_MESSAGE_CHARACTERS = 50_000;
 
-async function shareFile({name, mimeType, text}: SharedFile): Promise<void> {
+async function shareFile({name, mimeType, ...content}: SharedFile): Promise<void> {
   // Android can share from the cache folder, but not from Documents.
-  await writeText(`${CachesDirectoryPath}/${name}`, text);
+  const path = `${CachesDirectoryPath}/${name}`;
+  await ('text' in content ? writeText(path, content.text) : writeBytes(path, content.bytes));
   const url = `file://${CachesDirectoryPath}/${encodeURIComponent(name)}`;
   await Share.open({url, type: mimeType, failOnCancel: false});
 }

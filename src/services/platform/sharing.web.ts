@@ -2,9 +2,13 @@ import type {SharedFile, Sharing} from './types';
 
 const RELEASE_AFTER_MS = 60_000;
 
-async function download({name, mimeType, text}: SharedFile): Promise<void> {
+async function download({name, mimeType, ...content}: SharedFile): Promise<void> {
+  const blob =
+    'text' in content
+      ? new Blob([content.text], {type: `${mimeType};charset=utf-8`})
+      : new Blob([new Uint8Array(content.bytes)], {type: mimeType});
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], {type: `${mimeType};charset=utf-8`}));
+  link.href = URL.createObjectURL(blob);
   link.download = name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), RELEASE_AFTER_MS);

@@ -15,7 +15,10 @@ export async function readText(path: string): Promise<string> {
 }
 
 export function writeText(path: string, text: string): Promise<void> {
-  const bytes = new TextEncoder().encode(text);
+  return writeBytes(path, new TextEncoder().encode(text));
+}
+
+export function writeBytes(path: string, bytes: Uint8Array): Promise<void> {
   const pieces: string[] = [];
   for (let at = 0; at < bytes.length; at += BYTES_PER_CALL)
     pieces.push(Reflect.apply(String.fromCharCode, null, bytes.subarray(at, at + BYTES_PER_CALL)));

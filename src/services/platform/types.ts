@@ -24,7 +24,10 @@ export type Tabs = {
   released(name: string): Promise<void>;
 };
 
-export type SharedFile = {name: string; mimeType: string; text: string};
+export type SharedFile = {name: string; mimeType: string} & ({text: string} | {bytes: Uint8Array});
+
+/** The files of the app's own typeface, in base64. */
+export type Fonts = {regular: string; strong: string};
 
 /** Cancelling the share sheet is not an error. */
 export type Sharing = {
@@ -106,6 +109,7 @@ export type Device = {
   store: KeyValueStore;
   tabs: Tabs;
   sharing: Sharing;
+  readFonts(): Promise<Fonts>;
   files: Files;
   download: Download;
   request: Request;

@@ -11,6 +11,8 @@ export const preferencesSchema = z.object({
   basis: basisSchema.optional(),
   /** Who uses this phone. New calculations and every Save carry the name. */
   operator: nameSchema.optional(),
+  /** Heads every page of a PDF. */
+  laboratory: nameSchema.optional(),
   /** The units that fields show. No stored number depends on them. */
   units: unitChoicesSchema.optional(),
 });

@@ -1,3 +1,5 @@
+import {isUtf8} from 'node:buffer';
+
 /**
  * react-native-fs as its native sources behave. `disk` holds each file as text or a Buffer, and a test
  * drives each download through `jobs`.
@@ -20,10 +22,10 @@ export function fakeFs() {
         .filter(path => path.startsWith(folder))
         .map(path => ({path, name: path.split('/').at(-1)})),
     readFile: jest.fn(async (path, encoding) => Buffer.from(existing(path)).toString(encoding)),
-    writeFile: jest.fn(
-      async (path, contents, encoding) =>
-        void disk.set(path, Buffer.from(contents, encoding).toString()),
-    ),
+    writeFile: jest.fn(async (path, contents, encoding) => {
+      const bytes = Buffer.from(contents, encoding);
+      disk.set(path, isUtf8(bytes) ? bytes.toString() : bytes);
+    }),
     unlink: async path => void (existing(path), disk.delete(path)),
     moveFile: async (from, to) => {
       if (disk.has(to)) throw new Error('iOS does not replace.');
