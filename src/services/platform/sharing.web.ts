@@ -1,12 +1,14 @@
+import {offerOnShareSheet} from './shareSheet.web';
 import type {SharedFile, Sharing} from './types';
 
 const RELEASE_AFTER_MS = 60_000;
 
-async function download({name, mimeType, ...content}: SharedFile): Promise<void> {
+async function shareFile({name, mimeType, ...content}: SharedFile): Promise<void> {
   const blob =
     'text' in content
       ? new Blob([content.text], {type: `${mimeType};charset=utf-8`})
       : new Blob([new Uint8Array(content.bytes)], {type: mimeType});
+  if ((await offerOnShareSheet(new File([blob], name, {type: mimeType}))) !== 'unavailable') return;
   const link = document.createElement('a');
   link.href = URL.createObjectURL(blob);
   link.download = name;
@@ -15,6 +17,6 @@ async function download({name, mimeType, ...content}: SharedFile): Promise<void>
 }
 
 export const sharing: Sharing = {
-  shareText: (text, name) => download({name, mimeType: 'text/plain', text}),
-  shareFile: download,
+  shareText: (text, name) => shareFile({name, mimeType: 'text/plain', text}),
+  shareFile,
 };
