@@ -17,7 +17,7 @@ import {
 import {reportSchema, type Report} from './reports/report';
 import {runSchema} from './runs/run';
 import {runNumberSchema, type RunNumber, type Runs} from './runs/store';
-import {RUN_SUMMARY_VERSION, runSummaryOf} from './runs/summary';
+import {isOpenRun, RUN_SUMMARY_VERSION, runSummaryOf} from './runs/summary';
 import {Collection} from './storage/collection';
 import {IndexedCollection} from './storage/indexed/indexedCollection';
 import {MIGRATIONS} from './storage/migrations';
@@ -65,6 +65,7 @@ export async function openDatabase({
       migrations: MIGRATIONS.runs,
       summaryOf: runSummaryOf,
       summaryVersion: RUN_SUMMARY_VERSION,
+      isPinned: isOpenRun,
     }),
     runNumbers: collection('runNumbers', runNumberSchema, 'run numbers'),
     editor: collection('editor', openEditorSchema, 'editor contents'),
@@ -75,6 +76,10 @@ export async function openDatabase({
     instruments: collection('instruments', instrumentSchema),
     reports: collection('reports', reportSchema),
   };
-  await Promise.all(Object.values(collections).map(each => each.load()));
+  await Promise.all(
+    Object.values(collections).map(each =>
+      'loadPinned' in each ? each.loadPinned() : each.load(),
+    ),
+  );
   return {...collections, transact: job => storage.transact(job)};
 }

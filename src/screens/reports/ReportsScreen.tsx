@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useStore} from 'zustand';
 import {EmptyState} from '../../components/base/EmptyState';
 import {List} from '../../components/base/List';
 import {Frame} from '../../components/base/Page';
@@ -9,13 +8,15 @@ import {isTypedRun, reportsAndRuns} from '../../services/reports/listed';
 import {useServices} from '../shared/services';
 import {StorageNotice} from '../shared/StorageNotice';
 import {useRecords} from '../shared/useRecord';
+import {useAllRuns} from '../shared/useRunsOf';
 import {ReportRow} from './ReportRow';
 import {UnlistedFiles} from './UnlistedFiles';
 
-export function ReportsScreen({navigation}: TabProps): ReactElement {
+export function ReportsScreen({navigation}: TabProps): ReactElement | undefined {
   const {reports, runs} = useServices().database;
   const items = useRecords(reports);
-  const typed = useStore(runs.state, state => state.summaries);
+  const typed = useAllRuns();
+  if (!typed) return undefined;
   return (
     <Frame inTab>
       <List

@@ -86,5 +86,35 @@ test('a deleted run’s number is not given again, also after a restart', async 
   await database.runs.save([run]);
   await deleteRun(database, run);
   const again = await launch(memoryDevice({values: device.values}));
+  await again.database.runs.load();
   expect(nextRunNumber(again.database, run.calculationId)).toBe(4);
+});
+
+describe('a launch', () => {
+  async function stored() {
+    const {device, database} = await launch();
+    const [finished, open] = [exampleRun(), setUpRun()];
+    await database.runs.save([finished, open]);
+    return {values: device.values, finished, open};
+  }
+  const idsOf = summaries => summaries.map(({id}) => id);
+
+  test('knows the open runs without reading a page, and never passes them off as all', async () => {
+    const {values, finished, open} = await stored();
+    const device = memoryDevice({values});
+    const getMany = jest.spyOn(device.store, 'getMany');
+    const {runs} = await openDatabase(device);
+    expect(getMany.mock.calls.flat(2)).not.toContain('runs.page.0');
+    expect(idsOf(runs.state.getState().pinned)).toEqual([open.id]);
+    expect(() => runs.summaries).toThrow('has not been loaded');
+    await runs.save([exampleRun()]);
+    expect(idsOf(runs.summaries).slice(1)).toEqual([open.id, finished.id]);
+  });
+
+  test('reads the pages if the copy of the open runs is damaged', async () => {
+    const {values, open} = await stored();
+    values.runs = values.runs.replace(open.id, 'other');
+    const {runs} = await openDatabase(memoryDevice({values}));
+    expect(idsOf(runs.state.getState().pinned)).toEqual([open.id]);
+  });
 });

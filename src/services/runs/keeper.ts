@@ -41,6 +41,8 @@ export class RunKeeper {
       this.queue(async () => this.foreignWrites > 0 && this.load());
     });
     if (!fresh) this.reload();
+    // A write needs the list, and the first keystroke should not wait for it.
+    this.queue(() => store.runs.load());
   }
 
   readonly edit = (edit: RunEdit): void => {

@@ -25,6 +25,7 @@ export async function prepareRun(
   store: RunStore,
   calculation: Calculation,
 ): Promise<Run | undefined> {
+  await store.runs.load();
   const last = runsOf(store.runs.summaries, calculation.id).at(-1);
   const stored = last && (await store.runs.read(last.id));
   const own = {...stamp(), number: nextRunNumber(store, calculation.id)};

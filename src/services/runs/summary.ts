@@ -55,6 +55,11 @@ export function runSummaryOf(run: Run): RunSummary {
   return {...named, outcome};
 }
 
+/** Not finished, or with entries that are not in its results yet. */
+export function isOpenRun({outcome, hasUnappliedEntries}: RunSummary): boolean {
+  return !outcome || hasUnappliedEntries === true;
+}
+
 /** In the order of their numbers. */
 export function runsOf(summaries: readonly RunSummary[], calculationId: string): RunSummary[] {
   return summaries

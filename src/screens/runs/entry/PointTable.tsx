@@ -29,6 +29,9 @@ const OPTIONS = [
   {value: 'others', label: 'Pressure, time'},
 ] as const;
 
+/** Where the label is too long for its column. */
+const HEADINGS: Partial<Record<PointField, string>> = {pointTempC: 'Gas', meterTempC: 'Meter'};
+
 function pairHolding(id: string, count: number): Pair | undefined {
   const positions = Array.from({length: count}, (_, position) => position);
   const field = POINT_FIELDS.find(each =>
@@ -59,8 +62,8 @@ export function PointTable({run, reading, edit}: RunForm): ReactElement {
       )}
       <CellRow
         lead={<CellHeading>Point</CellHeading>}
-        first={<QuantityHeading id={left} label={fieldLabel(left)} />}
-        second={<QuantityHeading id={right} label={fieldLabel(right)} />}
+        first={<QuantityHeading id={left} label={HEADINGS[left] ?? fieldLabel(left)} />}
+        second={<QuantityHeading id={right} label={HEADINGS[right] ?? fieldLabel(right)} />}
         result={<CellHeading>Ratio, %</CellHeading>}
       />
       {entries.points.map((texts, position) => (

@@ -15,9 +15,9 @@ import type {RunForm} from './WithKeeper';
 type Props = RunForm & {onOpenRun: (id: string) => void};
 
 export function SetupStep({onOpenRun, ...form}: Props): ReactElement {
-  const summaries = useStore(useServices().database.runs.state, state => state.summaries);
+  const open = useStore(useServices().database.runs.state, state => state.pinned);
   const {id, calculationId, calculationName, section, plan, pitot, gas} = form.run;
-  const unfinished = runsOf(summaries, calculationId).find(each => !each.outcome && each.id !== id);
+  const unfinished = runsOf(open, calculationId).find(each => !each.outcome && each.id !== id);
   const outOfReach = reachNote(section, plan);
   const copied = [
     describeSize(section),

@@ -19,15 +19,11 @@ const nameOf = ({number, calculationName}: RunSummary): string =>
   `run ${number} of ${calculationName}`;
 
 /** Runs that are not finished, or have entries that are not in their results yet. */
-function useOpenRuns(): RunSummary[] {
-  const summaries = useStore(useServices().database.runs.state, state => state.summaries);
-  return summaries.filter(run => !run.outcome || run.hasUnappliedEntries);
-}
-
 export function UnfinishedRuns({navigation}: TabProps): ReactElement {
   const {database, runKeepers} = useServices();
   const unstored = useStore(runKeepers.unstored);
-  const {shown, more} = useFirstFew(useOpenRuns(), 'unfinished runs', FIRST_SHOWN);
+  const open = useStore(database.runs.state, state => state.pinned);
+  const {shown, more} = useFirstFew(open, 'unfinished runs', FIRST_SHOWN);
   const [doomed, setDoomed] = useState<RunSummary>();
   const offer = (run: RunSummary): ReactElement => (
     <Notice

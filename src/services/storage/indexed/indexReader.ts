@@ -30,21 +30,33 @@ export class IndexReader<T extends Identified, Summary extends Identified> {
     rootText: string | null,
     known?: Index<Summary>,
   ): Promise<IndexRead<Summary> | 'newer'> {
-    const {migrations, summaryVersion} = this.definition;
+    const {migrations} = this.definition;
     const root = decodeRoot(rootText);
     if (!root) return this.readWithoutRoot(rootText);
     if (isNewer(root, migrations)) return 'newer';
-    const isCurrent =
-      root.version === versionAfter(migrations) && root.summaryVersion === summaryVersion;
+    const isCurrent = this.isCurrent(root);
     const pages = isCurrent ? await this.readPages(root, known) : root.pages.map(() => undefined);
     if (isCurrent && pages.every(page => page !== undefined))
       return {index: {rootText, pages, setAside: root.setAside}, repairs: []};
     return this.rebuild({pages, setAside: root.setAside});
   }
 
+  /** What the root alone tells, unless it is damaged or of another version. */
+  readPinned(rootText: string | null): {page: Page<Summary>; setAside: string[]} | undefined {
+    const root = decodeRoot(rootText);
+    if (!root?.pinned || !this.isCurrent(root)) return undefined;
+    const page = decodePage<Summary>(JSON.stringify(root.pinned.rows), root.pinned.checksum);
+    return page && {page, setAside: root.setAside};
+  }
+
   /** Lists the records that can be read and no others, after setting aside the root's text. */
   readAfresh(rootText: string | null): Promise<IndexRead<Summary>> {
     return this.rebuild({damagedText: rootText ?? undefined, skipsUnreadable: true});
+  }
+
+  private isCurrent(root: Root): boolean {
+    const {migrations, summaryVersion} = this.definition;
+    return root.version === versionAfter(migrations) && root.summaryVersion === summaryVersion;
   }
 
   /** The key is empty, or damaged, or from the time when it held all the records itself. */

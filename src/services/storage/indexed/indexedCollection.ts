@@ -29,8 +29,13 @@ import {
   type Row,
 } from './pages';
 
-/** `summaries` has the record that was added last first. */
-export type IndexedState<Summary> = Trouble & {summaries: readonly Summary[]};
+/** Both lists have the record that was added last first. */
+export type IndexedState<Summary> = Trouble & {
+  summaries: readonly Summary[];
+  pinned: readonly Summary[];
+  /** Only `pinned` has been read. `summaries` is empty until `load` or a write. */
+  isPartial?: boolean;
+};
 
 /** Gets those of the records asked for that are stored and whole. Gives the records to write. */
 export type Change<T> = (stored: ReadonlyMap<string, T>) => readonly T[];
@@ -42,12 +47,15 @@ export class IndexedCollection<
 > implements Recoverable {
   readonly state: StoreApi<IndexedState<Summary>> = createStore<IndexedState<Summary>>(() => ({
     summaries: [],
+    pinned: [],
     setAside: [],
   }));
   readonly label: string;
   private readonly reader: IndexReader<T, Summary>;
   private readonly listeners = new Set<(ids: readonly string[]) => void>();
   private index: Index<Summary> | undefined;
+  /** A run is written at every keystroke. While its text is as it was left, it need not be checked again. */
+  private lastEncoded: {text: string; record: T; order: number} | undefined;
   /** A migration or rebuild that could not be written. Reads are served from it meanwhile. */
   private unwritten: {over: string | null; repairs: Map<string, string>} | undefined;
   /** Deleted while the storage was full. Their rows leave the stored index with the next write. */
@@ -60,17 +68,38 @@ export class IndexedCollection<
     this.label = definition.label;
     this.reader = new IndexReader(storage, definition);
     storage.tabs.onAnnounced(keys => {
-      if (keys.includes(definition.key)) this.load();
+      if (keys.includes(definition.key)) this.loadPinned();
       this.tell(idsAmong(definition.key, keys));
     });
   }
 
   get summaries(): readonly Summary[] {
-    return this.state.getState().summaries;
+    const {summaries, isPartial} = this.state.getState();
+    // An empty list would pass for the truth, as in a backup.
+    if (isPartial) throw new Error(`The list of ${this.label} has not been loaded.`);
+    return summaries;
   }
 
   load(): Promise<void> {
     return this.storage.inTurn(() => this.refresh()).catch(() => this.lock('unreadable'));
+  }
+
+  /** Reads no page, if the root has the pinned summaries and no page has been read yet. */
+  loadPinned(): Promise<void> {
+    const read = async (): Promise<void> => {
+      const {key, isPinned} = this.definition;
+      const found =
+        isPinned && !this.index && this.reader.readPinned(await this.storage.store.getItem(key));
+      if (!found) return this.refresh();
+      const {page, setAside} = found;
+      this.state.setState({
+        pinned: newestFirst([page]),
+        setAside,
+        isPartial: true,
+        locked: undefined,
+      });
+    };
+    return this.storage.inTurn(read).catch(() => this.lock('unreadable'));
   }
 
   /** Calls back when the record is written or deleted, in any tab. Gives the way to stop. */
@@ -181,9 +210,14 @@ export class IndexedCollection<
 
   private async fetch(ids: readonly string[]): Promise<Map<string, Stored<T>>> {
     const texts = await this.texts(ids.map(id => this.keyOf(id)));
-    return new Map(
-      ids.map(id => [id, decodeRecord(id, texts.get(this.keyOf(id)), this.definition)]),
-    );
+    return new Map(ids.map(id => [id, this.decode(id, texts.get(this.keyOf(id)))]));
+  }
+
+  private decode(id: string, text: string | undefined): Stored<T> {
+    const last = this.lastEncoded;
+    return last?.record.id === id && last.text === text
+      ? {kind: 'whole', record: last.record, order: last.order}
+      : decodeRecord(id, text, this.definition);
   }
 
   /** Catches up with the store, which another browser tab may have written. */
@@ -244,6 +278,7 @@ export class IndexedCollection<
       const text = record ? encodeRecord(record, order, definition) : DELETED;
       if (isTooLarge(text)) throw new Error(`It is over the limit of ${MOST_BYTES / 1e6} MB.`);
       texts.push([key, text]);
+      this.lastEncoded = record && {text, record, order};
       const row = record && {order, summary: definition.summaryOf(record)};
       if (JSON.stringify(row) !== JSON.stringify(listed.get(id))) rows.set(id, row);
     }
@@ -292,13 +327,21 @@ export class IndexedCollection<
   private lock(locked: Trouble['locked']): void {
     this.index = undefined;
     this.unwritten = undefined;
-    this.state.setState({summaries: [], setAside: [], locked});
+    this.state.setState({summaries: [], pinned: [], setAside: [], isPartial: false, locked});
   }
 
   private show(index: Index<Summary>): void {
     this.index = index;
     const summaries = newestFirst(index.pages).filter(({id}) => !this.staleIds.has(id));
-    this.state.setState({summaries, setAside: index.setAside, locked: undefined});
+    const {isPinned} = this.definition;
+    const pinned = isPinned ? summaries.filter(isPinned) : [];
+    this.state.setState({
+      summaries,
+      pinned,
+      setAside: index.setAside,
+      isPartial: false,
+      locked: undefined,
+    });
   }
 
   private tell(ids: readonly string[]): void {

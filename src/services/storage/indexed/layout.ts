@@ -13,6 +13,8 @@ export type Definition<T, Summary> = Format<T> & {
   summaryOf: (record: T) => Summary;
   /** Raise it whenever `summaryOf` changes. The index is then made again from the records. */
   summaryVersion: number;
+  /** Picks the few summaries that a launch needs. The root then holds a copy of them. */
+  isPinned?: (summary: Summary) => boolean;
 };
 
 export const recordKey = (key: string, id: string): string => `${key}.record.${id}`;
@@ -28,6 +30,7 @@ const rootSchema = versionSchema.extend({
   summaryVersion: z.int(),
   pages: z.array(z.number()),
   setAside: z.array(z.string()),
+  pinned: z.object({checksum: z.number(), rows: z.unknown()}).optional(),
 });
 export type Root = z.infer<typeof rootSchema>;
 

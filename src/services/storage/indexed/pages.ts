@@ -49,9 +49,28 @@ export function rowsWithIds<Summary extends Identified>(
   ids: ReadonlySet<string>,
 ): Map<string, Row<Summary>> {
   const found = new Map<string, Row<Summary>>();
-  for (const {rows} of pages)
+  // The records that are written most are the newest, so the search can stop early.
+  for (const {rows} of [...pages].reverse()) {
+    if (found.size === ids.size) break;
     for (const row of rows) if (ids.has(row.summary.id)) found.set(row.summary.id, row);
+  }
   return found;
+}
+
+// Every write encodes the root, and should not look through pages that it left alone.
+const pinnedRows = new WeakMap<Page<unknown>, readonly Row<unknown>[]>();
+
+/** The pinned rows of all pages, as one page. */
+function pinnedPage<Summary>(
+  pages: readonly Page<Summary>[],
+  isPinned: (summary: Summary) => boolean,
+): Page<Summary> {
+  const rows = pages.flatMap(page => {
+    const pinned = pinnedRows.get(page) ?? page.rows.filter(row => isPinned(row.summary));
+    pinnedRows.set(page, pinned);
+    return pinned as Row<Summary>[];
+  });
+  return pageOf(rows);
 }
 
 /** Replaces rows, removes those given as undefined, and appends the rest. Other pages stay as they are. */
@@ -76,7 +95,7 @@ export function withRows<Summary extends Identified>(
 
 /** The index with new contents, and the writes that store it over `storedPages`. The root is the last. */
 export function encodeIndex<T, Summary>(
-  {key, migrations, summaryVersion}: Definition<T, Summary>,
+  {key, migrations, summaryVersion, isPinned}: Definition<T, Summary>,
   {pages, setAside}: Omit<Index<Summary>, 'rootText'>,
   storedPages: readonly (Page<Summary> | undefined)[],
 ): {index: Index<Summary>; writes: [string, string][]} {
@@ -85,6 +104,7 @@ export function encodeIndex<T, Summary>(
     summaryVersion,
     pages: pages.map(page => page.checksum),
     setAside: [...new Set(setAside)],
+    pinned: isPinned && pinnedPage(pages, isPinned),
   };
   const rootText = JSON.stringify(root);
   const writes: [string, string][] = [];
