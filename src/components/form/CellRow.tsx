@@ -9,6 +9,8 @@ type Props = {
   /** Each is a `NumberField` with `isCell`, or a heading. */
   first: ReactNode;
   second: ReactNode;
+  /** Otherwise the second is. */
+  isFirstWider?: boolean;
   /** What the cells come to. */
   result: ReactNode;
   /** The cells' messages. */
@@ -16,7 +18,14 @@ type Props = {
 };
 
 /** One row of a table that is typed in. In large text, the cells get a line of their own. */
-export function CellRow({lead, first, second, result, children}: Props): ReactElement {
+export function CellRow({
+  lead,
+  first,
+  second,
+  isFirstWider,
+  result,
+  children,
+}: Props): ReactElement {
   const hasLargeText = useLargeText();
   return (
     <View style={styles.whole}>
@@ -28,8 +37,8 @@ export function CellRow({lead, first, second, result, children}: Props): ReactEl
       )}
       <View style={styles.line}>
         {!hasLargeText && <View style={styles.lead}>{lead}</View>}
-        <View style={styles.first}>{first}</View>
-        <View style={styles.second}>{second}</View>
+        <View style={isFirstWider ? styles.wider : styles.narrower}>{first}</View>
+        <View style={isFirstWider ? styles.narrower : styles.wider}>{second}</View>
         {!hasLargeText && <View style={styles.result}>{result}</View>}
       </View>
       {children}
@@ -51,7 +60,7 @@ const styles = StyleSheet.create({
   line: {flexDirection: 'row', alignItems: 'center', gap: 6},
   resultAbove: {flexDirection: 'row', alignItems: 'center', gap: space.xs, marginLeft: 'auto'},
   lead: {width: 56},
-  first: {flex: 4},
-  second: {flex: 5},
+  narrower: {flex: 4},
+  wider: {flex: 5},
   result: {width: 58, alignItems: 'flex-end'},
 });

@@ -18,5 +18,5 @@ export function QuantityHeading({id, label}: {id: QuantityId; label: string}): R
 }
 
 const styles = StyleSheet.create({
-  heading: {gap: space.xs},
+  heading: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs},
 });

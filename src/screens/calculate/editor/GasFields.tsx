@@ -13,9 +13,9 @@ const BEFORE = GAS_FIELDS.slice(0, MOLAR_MASS_AT);
 const AFTER = GAS_FIELDS.slice(MOLAR_MASS_AT + 1);
 
 const SOURCE_HINTS = {
-  air: 'Air assumed. O₂ and CO₂ would replace it',
+  air: 'Air assumed',
   typed: 'Or give both O₂ and CO₂',
-  analysis: 'Worked out from O₂ and CO₂',
+  analysis: 'From O₂ and CO₂',
 };
 
 type Props = {

@@ -38,7 +38,7 @@ export function PasteDialog({pasted, count, rows, onFill, onClose}: Props): Reac
   const preview = texts && previewOfPaste(texts, rows, deltaPUnit, leftOut);
   return (
     <Dialog
-      title="Paste readings"
+      title="Fill the points"
       text={
         pasted.text === undefined
           ? 'That reading already has a value. Paste again, into this box.'
@@ -55,7 +55,7 @@ export function PasteDialog({pasted, count, rows, onFill, onClose}: Props): Reac
           multiline
           field="pasted"
           label="Paste readings"
-          hint={`A column or a row, or columns of point, Δp and temperature. Δp is in ${deltaPUnit} unless a heading says otherwise.`}
+          hint={`Δp alone, or point, Δp and temperature. In ${deltaPUnit}, unless a heading has a unit.`}
           autoFocus={!pasted.text}
           value={text}
           onChange={typed => {

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Text} from '../../../components/base/Text';
 import {CellRow} from '../../../components/form/CellRow';
 import {useUnitOnShow} from '../../../components/form/UnitSwitch';
-import {useLargeText} from '../../../components/theme';
+import {useLargeText, useTextScale} from '../../../components/theme';
 import type {TraverseGrid} from '../../../services/calculation/traverse';
 import type {RowForm} from '../../../services/editor/draft';
 import {QUANTITIES} from '../../../services/input/quantities';
@@ -28,12 +28,19 @@ function Lead({position, place}: {position: number; place?: Place}): ReactElemen
   );
 }
 
+const VELOCITY_WIDTH = 70;
+
 function Velocity({velocityMs}: {velocityMs?: number}): ReactElement {
   const hasLargeText = useLargeText();
+  const textScale = useTextScale();
   const text = velocityMs === undefined ? '–' : figure(velocityMs, velocityMs < 99.95 ? 1 : 0);
   return (
-    // In large text it keeps a line to itself, so that its coming and going moves no field.
-    <Text face="cellStrong" testID="point-velocity" style={hasLargeText && styles.wholeLine}>
+    // In large text it keeps its width, so that a new figure never wraps the line above the cells.
+    <Text
+      face="cellStrong"
+      testID="point-velocity"
+      style={hasLargeText && [styles.velocity, {width: VELOCITY_WIDTH * textScale}]}
+    >
       {hasLargeText ? `${text} m/s` : text}
     </Text>
   );
@@ -63,6 +70,7 @@ export function ReadingRow(props: Props): ReactElement {
   const temp = {grid, position, dispatch, quantity: 'pointTempC'} as const;
   return (
     <CellRow
+      isFirstWider
       lead={<Lead position={position} place={place} />}
       first={
         <ReadingCell
@@ -92,5 +100,5 @@ export function ReadingRow(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   place: {flexShrink: 1},
-  wholeLine: {width: '100%'},
+  velocity: {textAlign: 'right'},
 });

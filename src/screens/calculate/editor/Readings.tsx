@@ -24,9 +24,8 @@ function Headings({hasMarks}: {hasMarks: boolean}): ReactElement {
   const hasLargeText = useLargeText();
   return (
     <CellRow
-      lead={
-        !hasLargeText && <CellHeading>{`Point, port, ${hasMarks ? 'mark' : 'depth'}`}</CellHeading>
-      }
+      isFirstWider
+      lead={!hasLargeText && <CellHeading>{`Point,\n${hasMarks ? 'mark' : 'depth'}`}</CellHeading>}
       first={<QuantityHeading id="deltaPPa" label="Δp" />}
       second={<QuantityHeading id="pointTempC" label="Temp." />}
       result={!hasLargeText && <CellHeading>v, m/s</CellHeading>}
