@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View, type ViewStyle} from 'react-native';
 import {Text} from '../base/Text';
 import {space, useLargeText} from '../theme';
 
@@ -46,6 +46,11 @@ export function CellRow({
   );
 }
 
+/** Holds a table's rows. */
+export function CellRows({children}: {children: ReactNode}): ReactElement {
+  return <View style={styles.rows}>{children}</View>;
+}
+
 export function CellHeading({children}: {children: string}): ReactElement {
   return (
     <Text face="smallStrong" tone="muted">
@@ -55,7 +60,9 @@ export function CellHeading({children}: {children: string}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  whole: {gap: space.xs},
+  // When one row changes, a browser lays out all of a flex column again, but only that row of a block.
+  rows: (Platform.OS === 'web' ? {display: 'block'} : {}) as ViewStyle,
+  whole: {gap: space.xs, paddingVertical: space.xs},
   above: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m},
   line: {flexDirection: 'row', alignItems: 'center', gap: 6},
   resultAbove: {flexDirection: 'row', alignItems: 'center', gap: space.xs, marginLeft: 'auto'},

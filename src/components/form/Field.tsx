@@ -108,78 +108,90 @@ export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
   const hasLargeText = useLargeText();
   const height = Math.max(TARGET, (input.multiline ? 4 : 1) * LINE * useTextScale());
   const beside = isFigure && !hasLargeText && !isCell;
+  const box = (
+    <View
+      ref={isCell ? whole : undefined}
+      style={[
+        styles.box,
+        beside && (hideUnit ? styles.roomForUnit : styles.short),
+        aside !== undefined && styles.roomForAside,
+        input.readOnly && styles.readOnly,
+        focused && styles.focused,
+        isWrong && styles.wrong,
+      ]}
+    >
+      <View style={[styles.slot, {height}]}>
+        <TextInput
+          {...input}
+          ref={textInput}
+          aria-label={unit ? `${label}, ${unit}` : label}
+          aria-invalid={isWrong}
+          accessibilityHint={shown?.message ?? echo ?? hint}
+          value={value}
+          autoCorrect={false}
+          autoComplete="off"
+          placeholderTextColor={colours.muted}
+          returnKeyType={next ? 'next' : 'done'}
+          submitBehavior={next ? 'submit' : 'blurAndSubmit'}
+          style={[
+            styles.input,
+            isFigure && styles.figure,
+            value === '' && styles.blank,
+            input.multiline && styles.lines,
+          ]}
+          onChangeText={text => {
+            setTouched(true);
+            onType(text);
+          }}
+          onSubmitEditing={() => (next ? page?.focus(next) : onDone?.())}
+          onFocus={() => {
+            setFocused(true);
+            page?.keepInView(whole.current);
+          }}
+          onBlur={() => {
+            setFocused(false);
+            page?.keepInView(null);
+          }}
+        />
+      </View>
+      {unit && !hideUnit && !isCell ? (
+        <Text face="small" tone="muted" style={styles.unit} aria-hidden>
+          {unit}
+        </Text>
+      ) : null}
+      {unitSwitch}
+    </View>
+  );
+  const echoLine =
+    echo && !shown ? (
+      <Text face="smallStrong" tone="muted" style={styles.echo}>
+        {echo}
+      </Text>
+    ) : null;
+  // A table has many cells, and each view around one costs at every keystroke.
+  if (isCell)
+    return (
+      <>
+        {box}
+        {echoLine}
+      </>
+    );
   return (
     <View ref={whole} collapsable={false} style={styles.field}>
       <View style={beside ? styles.beside : aside ? styles.withAside : styles.field}>
-        {!isCell && (
-          <View style={beside ? styles.words : aside ? styles.wholeLine : undefined}>
-            <Text>{label}</Text>
-            {hint ? (
-              <Text face="small" tone="muted">
-                {hint}
-              </Text>
-            ) : null}
-          </View>
-        )}
-        <View
-          style={[
-            styles.box,
-            beside && (hideUnit ? styles.roomForUnit : styles.short),
-            aside !== undefined && styles.roomForAside,
-            input.readOnly && styles.readOnly,
-            focused && styles.focused,
-            isWrong && styles.wrong,
-          ]}
-        >
-          <View style={[styles.slot, {height}]}>
-            <TextInput
-              {...input}
-              ref={textInput}
-              aria-label={unit ? `${label}, ${unit}` : label}
-              aria-invalid={isWrong}
-              accessibilityHint={shown?.message ?? echo ?? hint}
-              value={value}
-              autoCorrect={false}
-              autoComplete="off"
-              placeholderTextColor={colours.muted}
-              returnKeyType={next ? 'next' : 'done'}
-              submitBehavior={next ? 'submit' : 'blurAndSubmit'}
-              style={[
-                styles.input,
-                isFigure && styles.figure,
-                value === '' && styles.blank,
-                input.multiline && styles.lines,
-              ]}
-              onChangeText={text => {
-                setTouched(true);
-                onType(text);
-              }}
-              onSubmitEditing={() => (next ? page?.focus(next) : onDone?.())}
-              onFocus={() => {
-                setFocused(true);
-                page?.keepInView(whole.current);
-              }}
-              onBlur={() => {
-                setFocused(false);
-                page?.keepInView(null);
-              }}
-            />
-          </View>
-          {unit && !hideUnit && !isCell ? (
-            <Text face="small" tone="muted" style={styles.unit} aria-hidden>
-              {unit}
+        <View style={beside ? styles.words : aside ? styles.wholeLine : undefined}>
+          <Text>{label}</Text>
+          {hint ? (
+            <Text face="small" tone="muted">
+              {hint}
             </Text>
           ) : null}
-          {unitSwitch}
         </View>
+        {box}
         {aside}
       </View>
-      {echo && !shown ? (
-        <Text face="smallStrong" tone="muted" style={styles.echo}>
-          {echo}
-        </Text>
-      ) : null}
-      {shown && !isCell && <FieldMessage problem={shown} {...{isWrong, action, onChange}} />}
+      {echoLine}
+      {shown && <FieldMessage problem={shown} {...{isWrong, action, onChange}} />}
     </View>
   );
 }

@@ -1,11 +1,10 @@
 import {useContext, useEffect, useState, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {Button, ButtonRow} from '../../../components/base/Button';
 import {PageContext} from '../../../components/base/pageController';
 import {Text} from '../../../components/base/Text';
-import {CellHeading, CellRow} from '../../../components/form/CellRow';
+import {CellHeading, CellRow, CellRows} from '../../../components/form/CellRow';
 import {QuantityHeading} from '../../../components/form/QuantityHeading';
-import {space, useLargeText} from '../../../components/theme';
+import {useLargeText} from '../../../components/theme';
 import type {TraverseGrid} from '../../../services/calculation/traverse';
 import {BLANK_ROW, type RowForm} from '../../../services/editor/draft';
 import type {DraftState} from '../../../services/editor/readDraft';
@@ -107,10 +106,10 @@ export function Readings({
           </ButtonRow>
         </>
       )}
-      <View style={styles.rows}>
+      <CellRows>
         <Headings hasMarks={hasMarks} />
         {positions.map(rowAt)}
-      </View>
+      </CellRows>
       <Button
         icon="paste"
         label="Paste readings"
@@ -129,7 +128,3 @@ export function Readings({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  rows: {gap: space.s},
-});

@@ -2,7 +2,7 @@ import {useContext, useEffect, useState, type ReactElement} from 'react';
 import {PageContext} from '../../../components/base/pageController';
 import {Panel} from '../../../components/base/Panel';
 import {Text} from '../../../components/base/Text';
-import {CellHeading, CellRow} from '../../../components/form/CellRow';
+import {CellHeading, CellRow, CellRows} from '../../../components/form/CellRow';
 import {QuantityHeading} from '../../../components/form/QuantityHeading';
 import {Segments} from '../../../components/form/Segments';
 import {
@@ -60,23 +60,25 @@ export function PointTable({run, reading, edit}: RunForm): ReactElement {
           A blank takes the run’s value, shown in grey.
         </Text>
       )}
-      <CellRow
-        lead={<CellHeading>Point</CellHeading>}
-        first={<QuantityHeading id={left} label={HEADINGS[left] ?? fieldLabel(left)} />}
-        second={<QuantityHeading id={right} label={HEADINGS[right] ?? fieldLabel(right)} />}
-        result={<CellHeading>Ratio, %</CellHeading>}
-      />
-      {entries.points.map((texts, position) => (
-        <PointRow
-          key={`${pair} ${position}`}
-          {...{section, plan, position, texts, left, right, edit}}
-          leftProblem={problems.get(cellId({field: left, position}))}
-          rightProblem={problems.get(cellId({field: right, position}))}
-          leftFallback={fallbackOf(values, left)}
-          rightFallback={fallbackOf(values, right)}
-          ratioPct={figures?.results.points[position]?.isokineticPct}
+      <CellRows>
+        <CellRow
+          lead={<CellHeading>Point</CellHeading>}
+          first={<QuantityHeading id={left} label={HEADINGS[left] ?? fieldLabel(left)} />}
+          second={<QuantityHeading id={right} label={HEADINGS[right] ?? fieldLabel(right)} />}
+          result={<CellHeading>Ratio, %</CellHeading>}
         />
-      ))}
+        {entries.points.map((texts, position) => (
+          <PointRow
+            key={`${pair} ${position}`}
+            {...{section, plan, position, texts, left, right, edit}}
+            leftProblem={problems.get(cellId({field: left, position}))}
+            rightProblem={problems.get(cellId({field: right, position}))}
+            leftFallback={fallbackOf(values, left)}
+            rightFallback={fallbackOf(values, right)}
+            ratioPct={figures?.results.points[position]?.isokineticPct}
+          />
+        ))}
+      </CellRows>
     </Panel>
   );
 }
