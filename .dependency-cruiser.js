@@ -22,6 +22,7 @@ const SERVICE_FOLDERS = [
   'browser',
   'help',
   'export',
+  'backup',
 ];
 
 const forbid = (name, from, to) => ({
@@ -94,7 +95,7 @@ module.exports = {
       'only-platform-touches-the-device',
       {path: '^src/', pathNot: `${TESTS}|^src/services/platform/`},
       {
-        path: 'node_modules/(@react-native-async-storage|@sayem314|idb-keyval|react-native-(fs|share|permissions|wifi-reborn|network-info))/',
+        path: 'node_modules/(@react-native-async-storage|@react-native-documents|@sayem314|idb-keyval|react-native-(fs|share|permissions|wifi-reborn|network-info))/',
       },
     ),
     forbid(

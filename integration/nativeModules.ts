@@ -78,6 +78,27 @@ function pickerModule() {
   return {Picker: Object.assign(Picker, {Item: () => null})};
 }
 
+/** The user picks `native.offered`, or cancels if there is none. Only a copy can be read at a position. */
+function documentPickerModule(native) {
+  const codes = jest.requireActual('../node_modules/@react-native-documents/picker/src/errors');
+  return {
+    ...codes,
+    async pick() {
+      if (!native.offered)
+        throw Object.assign(new Error('cancelled'), {code: codes.errorCodes.OPERATION_CANCELED});
+      const {bytes, size = bytes.length} = native.offered;
+      return [{uri: 'content://mail/attachment/7', name: '../Anhang 1.bin', size}];
+    },
+    async keepLocalCopy({files: [{uri, fileName}]}) {
+      const {bytes, copyError} = native.offered;
+      if (copyError) return [{status: 'error', sourceUri: uri, copyError}];
+      const path = `${native.fs.CachesDirectoryPath}/new folder/${fileName}`;
+      native.fs.disk.set(path, bytes);
+      return [{status: 'success', sourceUri: uri, localUri: `file://${encodeURI(path)}`}];
+    },
+  };
+}
+
 const DISMISSAL_MS = 50;
 
 /** iOS freezes when a Modal is shown while another is there, or is still being dismissed. */
@@ -124,6 +145,7 @@ export function fakeNativeModules(native) {
         getAllKeys: async () => [...values.keys()],
       }),
     }),
+    '@react-native-documents/picker': () => documentPickerModule(native),
     '@react-native-picker/picker': pickerModule,
     '@sayem314/react-native-keep-awake': () => ({
       activateKeepAwake: () => void (native.isKeptAwake = true),
@@ -141,7 +163,12 @@ export function fakeNativeModules(native) {
       const mock = jest.requireActual('react-native-safe-area-context/jest/mock').default;
       return {...mock, useSafeAreaInsets: () => native.insets};
     },
-    'react-native-share': () => ({open: async content => void native.shared.push(content)}),
+    'react-native-share': () => ({
+      async open(content) {
+        native.shared.push(content);
+        return {success: !native.cancelsShare};
+      },
+    }),
     'react-native-wifi-reborn': () => ({
       connectionStatus: async () => true,
       forceWifiUsageWithOptions: async () => undefined,

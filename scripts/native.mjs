@@ -147,6 +147,21 @@ function backup() {
   );
 }
 
+/** The picker needs no permission. What it gives is read with react-native-fs, which the Podfile mends. */
+function filePicker() {
+  assert(libraries.includes('@react-native-documents/picker'), 'The file picker is not linked');
+  expectText(
+    'ios/Podfile',
+    'react-native-fs/RNFSManager.m',
+    "gsub('(NSInteger *)', '(NSInteger)')",
+  );
+  const pointers = captures(
+    read('node_modules/react-native-fs/RNFSManager.m'),
+    /\(NSInteger(?: \*)?\)(length|position)\b/g,
+  );
+  assert(pointers.includes('length'), 'react-native-fs has changed: check the Podfile’s repair');
+}
+
 function fonts() {
   const files = readdirSync('assets/fonts').filter(name => !name.startsWith('.'));
   const listed = textBetween(infoPlist, '<key>UIAppFonts</key>', '</array>');
@@ -166,6 +181,7 @@ for (const check of [
   entitlements,
   cleartext,
   backup,
+  filePicker,
   fonts,
 ]) {
   try {

@@ -27,6 +27,7 @@ import {RunScreen} from '../screens/runs/RunScreen';
 import {RunPointScreen} from '../screens/runs/entry/RunPointScreen';
 import {RunTableScreen} from '../screens/runs/entry/RunTableScreen';
 import {HelpScreen} from '../screens/settings/HelpScreen';
+import {ImportDialog} from '../screens/settings/ImportDialog';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {useServices} from '../screens/shared/services';
 import {hasEditor, stateResuming} from './openEditor';
@@ -154,6 +155,7 @@ export function AppNavigator(): ReactElement {
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="Run" component={RunScreen} />
       </Stack.Navigator>
+      <ImportDialog />
     </NavigationContainer>
   );
 }

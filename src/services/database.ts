@@ -1,4 +1,5 @@
 import type {z} from 'zod';
+import {lastBackupSchema, type LastBackup} from './backup/lastBackup';
 import {instrumentSchema, type Instrument} from './instruments/instrument';
 import type {Device} from './platform/types';
 import type {Calculations} from './calculation/store';
@@ -20,6 +21,7 @@ import {runNumberSchema, type RunNumber, type Runs} from './runs/store';
 import {isOpenRun, RUN_SUMMARY_VERSION, runSummaryOf} from './runs/summary';
 import {Collection} from './storage/collection';
 import {IndexedCollection} from './storage/indexed/indexedCollection';
+import {Journal} from './storage/journal';
 import {MIGRATIONS} from './storage/migrations';
 import {Storage} from './storage/storage';
 
@@ -36,6 +38,8 @@ export type Database = {
   preferences: Collection<Preferences>;
   instruments: Collection<Instrument>;
   reports: Collection<Report>;
+  backups: Collection<LastBackup>;
+  imports: Journal;
 };
 
 /** Reads every collection. Never rejects: each one shows its own trouble. */
@@ -75,6 +79,8 @@ export async function openDatabase({
     preferences: collection('preferences', preferencesSchema),
     instruments: collection('instruments', instrumentSchema),
     reports: collection('reports', reportSchema),
+    backups: collection('backups', lastBackupSchema, 'backup dates'),
+    imports: new Journal(storage, 'imports'),
   };
   await Promise.all(
     Object.values(collections).map(each =>

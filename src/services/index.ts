@@ -1,4 +1,5 @@
 import {persistOnceThereIsWork} from './browser/persistence';
+import {Importer} from './backup/importer';
 import type {Dial} from './instruments/client';
 import {Fleet} from './instruments/fleet';
 import {httpDial} from './instruments/protocol/httpClient';
@@ -18,6 +19,7 @@ export type Services = {
   fleet: Fleet;
   archive: Archive;
   downloads: Downloads;
+  importer: Importer;
 };
 
 export async function startServices(
@@ -42,6 +44,8 @@ export async function startServices(
   database.calculations.state.subscribe(storeDrafts);
   database.reports.state.subscribe(storeDrafts);
   device.onForeground(storeDrafts);
+  const importer = new Importer(database, device);
+  importer.recover();
   return {
     device,
     database,
@@ -50,5 +54,6 @@ export async function startServices(
     fleet,
     archive,
     downloads: new Downloads(archive),
+    importer,
   };
 }

@@ -6,6 +6,8 @@ import {newDraft} from '../../services/editor/draft';
 import type {OpenEditor} from '../../services/editor/openEditor';
 import {stamp} from '../../services/storage/stamps';
 import {UnfinishedRuns} from '../runs/entry/UnfinishedRuns';
+import {BackupReminder} from '../settings/BackupReminder';
+import {UnfinishedImport} from '../settings/UnfinishedImport';
 import {CalculationList} from '../shared/CalculationList';
 import {useServices} from '../shared/services';
 import {StorageNotice} from '../shared/StorageNotice';
@@ -40,8 +42,10 @@ export function HomeScreen({navigation}: TabProps): ReactElement {
         <StorageNotice of={calculations} />
         <StorageNotice of={editor} />
         <StorageNotice of={preferences} />
+        <UnfinishedImport />
         <UnfinishedRuns navigation={navigation} />
         <LeftDrafts onResume={resume} />
+        <BackupReminder onOpen={() => navigation.navigate('Settings')} />
         <UpdateOffer />
       </CalculationList>
     </Frame>

@@ -4,9 +4,11 @@ import {Page} from '../../components/base/Page';
 import {Panel} from '../../components/base/Panel';
 import {Facts} from '../../components/record/Facts';
 import {History} from '../../components/record/History';
+import {ImportedMark} from '../../components/record/ImportedMark';
 import type {StackProps} from '../../navigation/routes';
 import type {Calculation} from '../../services/calculation/calculation';
 import {detailFacts, settingFacts} from '../../services/calculation/facts';
+import {lastImportOf} from '../../services/calculation/history';
 import {calculationParts} from '../../services/export/calculation';
 import {NewRunButton} from '../runs/entry/NewRunButton';
 import {ShareDialog} from '../shared/ShareDialog';
@@ -49,6 +51,7 @@ function Result({navigation, calculation}: Props): ReactElement {
   return (
     <Page footer={footer}>
       <LeadPanel calculation={calculation}>
+        <ImportedMark at={lastImportOf(history)?.at} />
         <VersionNotice calculation={calculation} />
       </LeadPanel>
       <RunsPanel runs={runs} onOpen={run => navigation.navigate('Run', {id: run})} />
@@ -71,6 +74,7 @@ function Result({navigation, calculation}: Props): ReactElement {
           kind="calculation"
           name={name}
           date={updatedAt}
+          job={calculation}
           document={() => calculationParts(calculation, runs)}
           onClose={() => setSharing(false)}
         />

@@ -4,6 +4,7 @@ import {Notice} from '../../components/base/Notice';
 import {Panel} from '../../components/base/Panel';
 import {Text} from '../../components/base/Text';
 import {PlanOriginFigure} from '../shared/PlanOriginFigure';
+import {ImportedMark} from '../../components/record/ImportedMark';
 import {RunChecks} from '../../components/runs/RunChecks';
 import {RunVerdict} from '../../components/runs/RunVerdict';
 import {describeSerialAndFirmware} from '../../services/instruments/instrument';
@@ -19,9 +20,14 @@ import {dateTime, duration} from '../../services/text/dates';
 import {figure, mm} from '../../services/text/numbers';
 import {InstrumentBadges, InstrumentMarks} from '../shared/InstrumentMarks';
 
-type Props = {instrument: Identity; content: StoredReport; origin?: PlanOrigin};
+type Props = {
+  instrument: Identity;
+  content: StoredReport;
+  origin?: PlanOrigin;
+  importedAt?: string;
+};
 
-export function ReportHeader({instrument, content, origin}: Props): ReactElement {
+export function ReportHeader({instrument, content, origin, importedAt}: Props): ReactElement {
   const {name, isokinetic} = modelOf(instrument);
   const verification = isokinetic ? verify(content) : undefined;
   const checks = checksOf(content);
@@ -42,6 +48,7 @@ export function ReportHeader({instrument, content, origin}: Props): ReactElement
         <Text face="small" tone="muted">
           {`${name}\n${describeSerialAndFirmware(instrument)}\n${dateTime(content.startedAt)} to ${dateTime(content.endedAt)}`}
         </Text>
+        <ImportedMark at={importedAt} />
         <FigureGrid>
           {verification?.meanPct !== undefined && (
             <Figure label="Mean of the ratios" value={describeRatio(verification.meanPct)} />

@@ -31,6 +31,7 @@ function Sheet(props: {
   instrument: Identity;
   content: StoredReport;
   origin?: PlanOrigin;
+  importedAt?: string;
 }): ReactElement {
   const {instrument, content} = props;
   const hasLargeText = useLargeText();
@@ -66,7 +67,7 @@ export function ReportScreen({navigation, route}: StackProps<'Report'>): ReactEl
   const [dialog, setDialog] = useState<'share' | 'delete'>();
   if (!report) return null;
 
-  const {instrument} = report;
+  const {instrument, importedAt} = report;
   const content = opened.value;
   const close = (): void => setDialog(undefined);
   const footer = (
@@ -85,7 +86,7 @@ export function ReportScreen({navigation, route}: StackProps<'Report'>): ReactEl
   return (
     <Frame footer={footer}>
       {content ? (
-        <Sheet instrument={instrument} content={content} origin={origin} />
+        <Sheet {...{instrument, content, origin, importedAt}} />
       ) : (
         <Panel title={titleOf(report)}>
           {opened.failure ? (
@@ -105,7 +106,7 @@ export function ReportScreen({navigation, route}: StackProps<'Report'>): ReactEl
           kind={instrument.simulated ? 'simulated-report' : 'report'}
           name={titleOf(content)}
           date={content.startedAt}
-          document={() => reportParts(instrument, content, origin)}
+          document={() => reportParts(instrument, content, origin, importedAt)}
           onClose={close}
         />
       )}

@@ -10,6 +10,8 @@ import {History} from '../../components/record/History';
 import {RunChecks} from '../../components/runs/RunChecks';
 import {RunResults, RunTables} from '../../components/runs/RunResults';
 import {RunVerdict} from '../../components/runs/RunVerdict';
+import {ImportedMark} from '../../components/record/ImportedMark';
+import {lastImportOf} from '../../services/calculation/history';
 import type {StackProps} from '../../navigation/routes';
 import {runParts} from '../../services/export/run';
 import {WEIGHT_FIELDS} from '../../services/runs/entries';
@@ -80,6 +82,7 @@ function Finished({navigation, run}: Props): ReactElement {
   return (
     <Page footer={footer}>
       <Panel title={`Run ${number} · ${calculationName}`}>
+        <ImportedMark at={lastImportOf(run.history)?.at} />
         {run.hasUnappliedEntries && (
           <Notice tone="caution" text={UNAPPLIED_NOTE}>
             <Button label="Open the entries" onPress={mend} />

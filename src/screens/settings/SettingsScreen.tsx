@@ -6,6 +6,7 @@ import {Text} from '../../components/base/Text';
 import type {StackProps} from '../../navigation/routes';
 import {APP_VERSION} from '../../services/calculation/version';
 import {BrowserPanel} from './BrowserPanel';
+import {BackupPanel} from './BackupPanel';
 import {OperatorPanel} from './OperatorPanel';
 
 export function SettingsScreen({navigation}: StackProps<'Settings'>): ReactElement {
@@ -15,6 +16,7 @@ export function SettingsScreen({navigation}: StackProps<'Settings'>): ReactEleme
         <Button icon="question" label="Help" onPress={() => navigation.navigate('Help')} />
       </Panel>
       <OperatorPanel />
+      <BackupPanel />
       <BrowserPanel />
       <Panel title="About">
         <Text>Isokinetic Sampling Calculator</Text>

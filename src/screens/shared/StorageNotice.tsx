@@ -3,6 +3,7 @@ import {useStore, type StoreApi} from 'zustand';
 import {Button, ButtonRow} from '../../components/base/Button';
 import {Dialog} from '../../components/base/Dialog';
 import {Failure, Notice} from '../../components/base/Notice';
+import {setAsideSource} from '../../services/backup/source';
 import type {Recoverable, Trouble} from '../../services/storage/trouble';
 import {useServices} from './services';
 import {useAction} from './useAction';
@@ -11,7 +12,7 @@ type Props<State> = {of: Recoverable & {state: StoreApi<State>}};
 
 /** Says what went wrong with a collection's stored text, and offers the ways out. */
 export function StorageNotice<State extends Trouble>({of}: Props<State>): ReactElement | null {
-  const {sharing} = useServices().device;
+  const {device, database, importer} = useServices();
   const locked = useStore(of.state, state => state.locked);
   const damaged = useStore(of.state, state => state.setAside.length > 0);
   const [asking, setAsking] = useState(false);
@@ -43,8 +44,9 @@ export function StorageNotice<State extends Trouble>({of}: Props<State>): ReactE
     );
   }
   if (!damaged) return null;
+  const source = setAsideSource(database, of);
   const share = async (): Promise<void> =>
-    sharing.shareFile({
+    device.sharing.shareFile({
       name: 'set-aside.txt',
       mimeType: 'text/plain',
       text: await of.setAsideText(),
@@ -56,6 +58,7 @@ export function StorageNotice<State extends Trouble>({of}: Props<State>): ReactE
     >
       <ButtonRow>
         <Button label="Share the text" onPress={() => run('Not shared.', share)} />
+        {source && <Button label="Import" onPress={() => importer.read(source)} />}
         <Button
           kind="quiet"
           label="Dismiss"

@@ -82,15 +82,16 @@ const ENTRY_WORDS: Record<HistoryEntry['kind'], string> = {
   edited: 'Changed',
   recalculated: 'Worked out again',
   migrated: 'Figures stored for an older record',
+  imported: 'Imported from a file',
 };
 
-export function describeEntry({kind, at, operator, version}: HistoryEntry): {
+export function describeEntry({kind, at, operator, version, copyOf}: HistoryEntry): {
   title: string;
   detail: string;
 } {
   const by = kind === 'migrated' ? undefined : (operator ?? 'no operator named');
   return {
-    title: ENTRY_WORDS[kind],
+    title: ENTRY_WORDS[kind] + (copyOf ? `, as a copy of record ${copyOf}` : ''),
     detail: [dateTime(at), by, `version ${version}`].filter(Boolean).join(' · '),
   };
 }

@@ -19,14 +19,25 @@ const changeSchema = placeSchema.extend({from: valueSchema.optional(), to: value
 export type Change = z.infer<typeof changeSchema>;
 
 export const historyEntrySchema = z.object({
-  kind: z.enum(['created', 'edited', 'recalculated', 'migrated']),
+  kind: z.enum(['created', 'edited', 'recalculated', 'migrated', 'imported']),
   at: z.iso.datetime(),
   operator: z.string().optional(),
   version: z.string(),
   inputs: z.array(changeSchema),
   results: z.array(changeSchema),
+  /** Of an import that kept the record beside another version of it: the id that it had before. */
+  copyOf: z.string().optional(),
 });
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
+
+/** An import tells how a record came here. It is no change to the record. */
+export function withoutImports(history: readonly HistoryEntry[]): HistoryEntry[] {
+  return history.filter(({kind}) => kind !== 'imported');
+}
+
+export function lastImportOf(history: readonly HistoryEntry[]): HistoryEntry | undefined {
+  return history.filter(({kind}) => kind === 'imported').at(-1);
+}
 
 /** One fact for each value that is given. */
 export function factsOf(

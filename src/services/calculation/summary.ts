@@ -6,6 +6,7 @@ import {checksum} from '../text/checksum';
 import {folded} from '../text/words';
 import type {Calculation} from './calculation';
 import type {Details} from './details';
+import {withoutImports} from './history';
 
 /** Raise it with any change to what `summaryOf` gives, so that stored summaries are made again. */
 export const SUMMARY_VERSION = 1;
@@ -25,7 +26,11 @@ export type CalculationSummary = Pick<Calculation, 'id' | 'name' | 'createdAt'> 
 
 /** Changes with every Save that changes anything. */
 export function revisionOf({history, updatedAt}: Calculation): string {
-  return `${history.length} ${updatedAt}`;
+  return `${withoutImports(history).length} ${updatedAt}`;
+}
+
+export function changedAtOf({revision}: Pick<CalculationSummary, 'revision'>): string {
+  return revision.slice(revision.indexOf(' ') + 1);
 }
 
 function contentOf(calculation: Calculation): string {

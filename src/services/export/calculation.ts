@@ -18,6 +18,7 @@ import {statementOf, type Assessment} from '../calculation/assessment';
 import type {Calculation} from '../calculation/calculation';
 import {detailFacts, settingFacts} from '../calculation/facts';
 import {cautionsOf, figuresOf} from '../calculation/figures';
+import {lastImportOf} from '../calculation/history';
 import {savedAssessment} from '../calculation/outcome';
 import {positionsKey, positionsOf, reachNote} from '../calculation/positions';
 import {readingTables} from '../calculation/readingTable';
@@ -27,7 +28,15 @@ import type {RunSummary} from '../runs/summary';
 import type {Section} from '../sampling';
 import {dateTime} from '../text/dates';
 import type {Cell, Part} from './document';
-import {factRows, figureRows, historyPart, noteRows, tableRows, workingParts} from './parts';
+import {
+  factRows,
+  figureRows,
+  historyPart,
+  importedRows,
+  noteRows,
+  tableRows,
+  workingParts,
+} from './parts';
 import {comparisonParts} from './run';
 
 function checkRows({section, plan, verdict}: Assessment): Cell[][] {
@@ -72,6 +81,7 @@ function headerRows(calculation: Calculation): Cell[][] {
     ['Status', statusLabel(outcome.verdict), summaryOf(outcome.verdict)],
     ['Created', dateTime(createdAt)],
     ['Last changed', dateTime(updatedAt)],
+    ...importedRows(lastImportOf(calculation.history)?.at),
     ['Record', id],
     ['Worked out by version', outcome.version],
   ];

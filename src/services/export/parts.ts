@@ -8,10 +8,14 @@ import {CHECK_OUTCOME_WORDS, CHECK_TITLES, CHECKS_NOTE, describeCheck} from '../
 import type {Judgement} from '../runs/verdict';
 import {describeJudgement, VERDICT_WORDS} from '../runs/verdictWords';
 import {ratioDecimals} from '../sampling';
+import {dateTime} from '../text/dates';
 import {columnTitle, type Cell, type Part} from './document';
 
 export const noteRows = (...notes: (string | undefined)[]): Cell[][] =>
   notes.flatMap(note => (note ? [[note]] : []));
+
+export const importedRows = (at: string | undefined): Cell[][] =>
+  at ? [['Imported from a file', dateTime(at)]] : [];
 
 export function factRows(facts: readonly Fact[], terms?: Terms): Cell[][] {
   return facts.map(fact => {

@@ -8,7 +8,7 @@ import {checksOf, gapsOf, pointVerdict, verify} from '../reports/verification';
 import {describeGap, VERDICT_WORDS} from '../runs/verdictWords';
 import {dateTime} from '../text/dates';
 import {columnTitle, type Cell, type Part} from './document';
-import {verdictParts} from './parts';
+import {importedRows, verdictParts} from './parts';
 
 function cellOf({of, decimals, derived}: Column, point: StoredPoint): Cell {
   const value = of(point);
@@ -29,6 +29,7 @@ export function reportParts(
   instrument: Identity,
   content: StoredReport,
   origin?: PlanOrigin,
+  importedAt?: string,
 ): Part[] {
   const {name, isokinetic, preliminary} = modelOf(instrument);
   const columns = columnsOf(instrument);
@@ -47,6 +48,7 @@ export function reportParts(
         ['Sampling time', samplingTimeS(content), 's'],
         ...(content.nozzleMm === undefined ? [] : [['Nozzle', content.nozzleMm, 'mm']]),
         ...originRows(origin),
+        ...importedRows(importedAt),
         ...(isokinetic ? [] : gapsOf(content).map(gap => [describeGap(gap)])),
       ],
     },

@@ -1,3 +1,4 @@
+import {lastImportOf, withoutImports} from '../calculation/history';
 import {describeSize} from '../sampling';
 import {describeFailedChecks} from '../runs/checkWords';
 import {compareRuns, describeBlank, describeMean, rowLabel} from '../runs/comparison';
@@ -17,7 +18,15 @@ import {VERDICT_WORDS} from '../runs/verdictWords';
 import {runAssumptionsOf, runWorkingOf} from '../runs/working';
 import {dateTime} from '../text/dates';
 import {columnTitle, type Cell, type Part} from './document';
-import {factRows, historyPart, noteRows, tableRows, verdictParts, workingParts} from './parts';
+import {
+  factRows,
+  historyPart,
+  importedRows,
+  noteRows,
+  tableRows,
+  verdictParts,
+  workingParts,
+} from './parts';
 
 function headerRows(run: FinishedRun): Cell[][] {
   return [
@@ -26,7 +35,8 @@ function headerRows(run: FinishedRun): Cell[][] {
     ['Duct', describeSize(run.section)],
     ['Begun in the app', dateTime(run.createdAt)],
     ['Finished in the app', dateTime(run.finishedAt)],
-    ['Last changed', dateTime(run.history.at(-1)?.at ?? run.finishedAt)],
+    ['Last changed', dateTime(withoutImports(run.history).at(-1)?.at ?? run.finishedAt)],
+    ...importedRows(lastImportOf(run.history)?.at),
     ['Record', run.id],
     ['Calculation’s record', run.calculationId],
     ['Worked out by version', run.outcome.version],

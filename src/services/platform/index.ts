@@ -8,6 +8,7 @@ import {keepAwake} from './keepAwake';
 import {request} from './request';
 import {sharing} from './sharing';
 import {tabs} from './tabs';
+import {transfer} from './transfer';
 import type {Device} from './types';
 import {wifi} from './wifi';
 
@@ -22,6 +23,7 @@ export const device: Device = {
   files,
   download,
   request,
+  transfer,
   wifi,
   browser,
   keepAwake,

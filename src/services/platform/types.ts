@@ -47,6 +47,29 @@ export type Files = {
   tidy(): Promise<void>;
 };
 
+/** A file that the user chose. Nothing of it is read before the first `read`, if its size is known. */
+export type PickedFile = {
+  size: number;
+  read(position: number, length: number): Promise<Uint8Array>;
+  /** Never rejects. */
+  release(): Promise<void>;
+};
+
+export type OutgoingFile = {
+  append(text: string): Promise<void>;
+  /** False if the user closed the share sheet without choosing. */
+  share(): Promise<boolean>;
+  /** Never rejects. */
+  discard(): Promise<void>;
+};
+
+/** Files that enter or leave the app, in pieces, since they may be too large for memory. */
+export type Transfer = {
+  /** Undefined if the user cancels. */
+  pick(): Promise<PickedFile | undefined>;
+  create(name: string): Promise<OutgoingFile>;
+};
+
 /** `text` is absent when the body is not UTF-8, or the status is not a success. */
 export type Downloaded = {status: number; bytes: number; text?: string};
 
@@ -113,6 +136,7 @@ export type Device = {
   files: Files;
   download: Download;
   request: Request;
+  transfer: Transfer;
   wifi: Wifi;
   /** Absent on a phone. */
   browser?: Browser;

@@ -39,9 +39,22 @@ const fileSchema = z.object({
 
 export class DamagedFile extends Error {}
 
-/** Equal reports give equal text. Throws rather than make a file that could not be opened. */
+/** Throws rather than make a file that could not be opened. */
+export function toFileJson(report: StoredReport, instrument?: object): object {
+  return fileSchema.parse({version: FILE_VERSION, report, instrument});
+}
+
+/** Equal reports give equal text. */
 export function toFileText(report: StoredReport, instrument?: object): string {
-  return JSON.stringify(fileSchema.parse({version: FILE_VERSION, report, instrument}));
+  return JSON.stringify(toFileJson(report, instrument));
+}
+
+export function reportIn(fileJson: unknown): StoredReport | undefined {
+  return fileSchema.safeParse(fileJson).data?.report;
+}
+
+export function isNewerFile(fileJson: unknown): boolean {
+  return z.object({version: z.int().gt(FILE_VERSION)}).safeParse(fileJson).success;
 }
 
 export function decodeFile(text: string): z.infer<typeof fileSchema> {

@@ -23,6 +23,8 @@ export const reportSchema = headingSchema.extend({
   copy: copySchema.optional(),
   /** Why the last download did not finish. */
   failure: z.string().optional(),
+  /** It came from a backup, and not from the instrument. */
+  importedAt: z.iso.datetime().optional(),
 });
 export type Report = z.infer<typeof reportSchema>;
 

@@ -47,7 +47,7 @@ export function concluded(run: Run, signature: Signature): Run {
   const {at} = signature;
   const applied = {...run, hasUnappliedEntries: undefined};
   if (!isFinished(run)) {
-    const history = [entryOf('created', signature)];
+    const history = [...run.history, entryOf('created', signature)];
     const timers = paused(run.timers, Date.parse(at));
     return {...applied, outcome, history, timers, finishedAt: at, updatedAt: at};
   }

@@ -14,6 +14,7 @@ export const RUN_TERMS: Terms = {
     Object.entries(CHECK_TITLES).map(([id, label]) => [id, {label, words: CHECK_OUTCOME_WORDS}]),
   ),
   assumedMoisturePct: {...RUN_FIGURES.moisturePct, label: 'Moisture, assumed'},
+  runNumber: {label: 'Run number'},
   pointRatioPct: {label: 'Ratio at point', unit: '%'},
   pointTempC: {label: fieldLabel('pointTempC'), unit: '°C'},
   verdict: {label: 'Verdict', words: VERDICT_WORDS},

@@ -51,7 +51,7 @@ export const runSchema = z
     outcome: runOutcomeSchema.optional(),
     /** Entries were typed after the outcome was worked out, and are not in it yet. */
     hasUnappliedEntries: z.literal(true).optional(),
-    /** The oldest first. It starts when the run is finished. */
+    /** The oldest first. Until the run is finished, only imports are in it. */
     history: z.array(historyEntrySchema),
   })
   .refine(({entries, plan}) => entries.points.length === plan.points.length);

@@ -1,6 +1,6 @@
 import {v4 as uuid} from 'uuid';
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import {decode, encode, type Contents, type Format} from './envelope';
+import {decode, encode, recordsRescuedFrom, type Contents, type Format} from './envelope';
 import type {Batch, Storage} from './storage';
 import {
   isTooLarge,
@@ -19,7 +19,8 @@ type Change<T> = (items: readonly T[]) => readonly T[];
 
 const EMPTY = {items: [], setAside: [], locked: undefined};
 
-function withItem<T extends {id: string}>(items: readonly T[], item: T): T[] {
+/** Adds the item at the front, or replaces the one with its id. */
+export function withItem<T extends {id: string}>(items: readonly T[], item: T): readonly T[] {
   return items.some(({id}) => id === item.id)
     ? items.map(old => (old.id === item.id ? item : old))
     : [item, ...items];
@@ -38,6 +39,10 @@ export class Collection<T extends {id: string}> implements Recoverable {
   ) {
     this.label = definition.label;
     storage.tabs.onAnnounced(keys => keys.includes(definition.key) && this.load());
+  }
+
+  get format(): Format<T> {
+    return this.definition;
   }
 
   get items(): readonly T[] {
@@ -95,7 +100,11 @@ export class Collection<T extends {id: string}> implements Recoverable {
   }
 
   async setAsideText(): Promise<string> {
-    return [...(await this.storage.read(this.state.getState().setAside)).values()].join('\n\n');
+    return (await this.setAsideTexts()).join('\n\n');
+  }
+
+  async rescue(): Promise<T[]> {
+    return (await this.setAsideTexts()).flatMap(text => recordsRescuedFrom(text, this.format));
   }
 
   startAfresh(): Promise<void> {
@@ -103,6 +112,10 @@ export class Collection<T extends {id: string}> implements Recoverable {
       const text = await this.storage.store.getItem(this.definition.key).catch(() => null);
       this.addTo(batch, {items: [], setAside: text === null ? [] : [await this.putAside(text)]});
     });
+  }
+
+  private async setAsideTexts(): Promise<string[]> {
+    return [...(await this.storage.read(this.state.getState().setAside)).values()];
   }
 
   /** Another browser tab may have written since the last read. */

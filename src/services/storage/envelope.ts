@@ -35,6 +35,19 @@ function rescuedEnvelope(text: string): z.infer<typeof envelopeSchema> {
   return {version, items: wholeRecordsIn(text), setAside: []};
 }
 
+/** Every whole record in text that was set aside. Its version may be lost, so each is tried, the latest first. */
+export function recordsRescuedFrom<T>(text: string, format: Format<T>): T[] {
+  const envelope = rescuedEnvelope(text);
+  if (isNewer(envelope, format.migrations)) return [];
+  return envelope.items.flatMap(stored => {
+    for (let version = versionAfter(format.migrations); version > 0; version -= 1) {
+      const record = recordFrom(stored, version, format);
+      if (record) return [record];
+    }
+    return [];
+  });
+}
+
 /** Older records are migrated as they are read. The stored text changes only at the next write. */
 export function decode<T extends {id: string}>(text: string | null, format: Format<T>): Decoded<T> {
   if (text === null) return {kind: 'whole', items: [], setAside: []};

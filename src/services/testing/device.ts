@@ -1,6 +1,7 @@
 import {tabs} from '../platform/tabs';
 import {createQueue} from '../storage/queue';
 import {memoryStore} from './memoryStore';
+import {memoryTransfer} from './memoryTransfer';
 
 /** One browser's store. Each call of `openTab` gives a device on it, with a `close`. */
 export function memoryBrowser(values = {}) {
@@ -45,6 +46,7 @@ export function memoryDevice({values = {}, texts = {}, ...more} = {}) {
       write: async (name, text) => void (texts[name] = text),
       remove: async name => void Reflect.deleteProperty(texts, name),
     },
+    transfer: memoryTransfer(),
     wifi: {holdRoute: async () => undefined},
     onForeground: listener => listeners.push(listener),
     returnToForeground: () => listeners.forEach(listener => listener()),

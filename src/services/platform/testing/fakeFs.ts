@@ -26,7 +26,21 @@ export function fakeFs() {
       const bytes = Buffer.from(contents, encoding);
       disk.set(path, isUtf8(bytes) ? bytes.toString() : bytes);
     }),
-    unlink: async path => void (existing(path), disk.delete(path)),
+    appendFile: async (path, contents, encoding) =>
+      void disk.set(
+        path,
+        Buffer.concat([Buffer.from(disk.get(path) ?? ''), Buffer.from(contents, encoding)]),
+      ),
+    read: jest.fn(async (path, length, position, encoding) =>
+      Buffer.from(existing(path)).toString(encoding, position, position + length),
+    ),
+    stat: async path => ({size: Buffer.byteLength(existing(path))}),
+    // It removes a folder with all that is in it.
+    unlink: async path => {
+      const inside = [...disk.keys()].filter(each => each.startsWith(`${path}/`));
+      if (inside.length === 0) existing(path);
+      [path, ...inside].forEach(each => disk.delete(each));
+    },
     moveFile: async (from, to) => {
       if (disk.has(to)) throw new Error('iOS does not replace.');
       disk.set(to, existing(from));

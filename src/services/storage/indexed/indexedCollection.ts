@@ -1,4 +1,5 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
+import {recordsRescuedFrom, type Format} from '../envelope';
 import {chunksOf, DELETED, StorageFull, type Batch, type Storage} from '../storage';
 import {
   isTooLarge,
@@ -40,6 +41,12 @@ export type IndexedState<Summary> = Trouble & {
 /** Gets those of the records asked for that are stored and whole. Gives the records to write. */
 export type Change<T> = (stored: ReadonlyMap<string, T>) => readonly T[];
 
+function wholeAmong<T>(found: ReadonlyMap<string, Stored<T>>): Map<string, T> {
+  const whole = new Map<string, T>();
+  for (const [id, stored] of found) if (stored.kind === 'whole') whole.set(id, stored.record);
+  return whole;
+}
+
 /** Records under a key each. Only their summaries, from a paged index, stay in memory. */
 export class IndexedCollection<
   T extends Identified,
@@ -71,6 +78,10 @@ export class IndexedCollection<
       if (keys.includes(definition.key)) this.loadPinned();
       this.tell(idsAmong(definition.key, keys));
     });
+  }
+
+  get format(): Format<T> {
+    return this.definition;
   }
 
   get summaries(): readonly Summary[] {
@@ -125,6 +136,14 @@ export class IndexedCollection<
     });
   }
 
+  /** For use inside `transact`, ahead of `updateIn`. Gives the whole records, and rejects where a write would. */
+  async readInTurn(ids: readonly string[]): Promise<Map<string, T>> {
+    await this.readForWriting();
+    const found = await this.fetch(ids);
+    if ([...found.values()].some(({kind}) => kind === 'newer')) throw newerError(this.label);
+    return wholeAmong(found);
+  }
+
   /** Adds records, or replaces those with their ids, all or none. */
   save(records: readonly T[]): Promise<void> {
     return this.update([], () => records);
@@ -148,10 +167,8 @@ export class IndexedCollection<
   async updateIn(batch: Batch, ids: readonly string[], change: Change<T>): Promise<void> {
     const index = await this.readForWriting();
     const found = await this.fetch(ids);
-    const whole = new Map<string, T>();
-    for (const [id, stored] of found) if (stored.kind === 'whole') whole.set(id, stored.record);
     const records = new Map(
-      change(whole).map(each => [each.id, this.definition.schema.parse(each)]),
+      change(wholeAmong(found)).map(each => [each.id, this.definition.schema.parse(each)]),
     );
     const unread = [...records.keys()].filter(id => !found.has(id));
     this.addTo(batch, index, records, new Map([...found, ...(await this.fetch(unread))]));
@@ -183,7 +200,11 @@ export class IndexedCollection<
   }
 
   async setAsideText(): Promise<string> {
-    return [...(await this.texts(this.state.getState().setAside)).values()].join('\n\n');
+    return (await this.setAsideTexts()).join('\n\n');
+  }
+
+  async rescue(): Promise<T[]> {
+    return (await this.setAsideTexts()).flatMap(text => recordsRescuedFrom(text, this.format));
   }
 
   startAfresh(): Promise<void> {
@@ -193,6 +214,10 @@ export class IndexedCollection<
       await this.writeRepairs(repairs);
       this.show(index);
     });
+  }
+
+  private async setAsideTexts(): Promise<string[]> {
+    return [...(await this.texts(this.state.getState().setAside)).values()];
   }
 
   private keyOf(id: string): string {

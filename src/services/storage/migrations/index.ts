@@ -19,4 +19,6 @@ export const MIGRATIONS = {
   preferences: [],
   instruments: [],
   reports: [reportsToReverify],
+  backups: [],
+  imports: [],
 } satisfies Record<string, readonly Migration[]>;
