@@ -3,12 +3,29 @@ import NodeSocket from 'ws';
 
 const ANDROID_17 = 37;
 
+/** Android reads the app's assets with a call of its own, and iOS as files in the app's bundle. */
+function bundledFiles(fs) {
+  const readAsset = async (platform, path, encoding) => {
+    if (require('react-native').Platform.OS !== platform) throw new Error(`Only on ${platform}.`);
+    return require('node:fs').readFileSync(`assets/${path}`, encoding);
+  };
+  return {
+    MainBundlePath: '/bundle',
+    readFileAssets: (path, encoding) => readAsset('android', path, encoding),
+    readFile: (path, encoding) =>
+      path.startsWith('/bundle/')
+        ? readAsset('ios', path.slice('/bundle/'.length), encoding)
+        : fs.readFile(path, encoding),
+  };
+}
+
 /** Reaches the simulator on loopback, as react-native-fs would reach an instrument. */
 function downloadingFs() {
   const fs = require('../src/services/platform/testing/fakeFs').fakeFs();
   const stops = new Map();
   return {
     ...fs,
+    ...bundledFiles(fs),
     stopDownload: jobId => stops.get(jobId).abort(),
     downloadFile({fromUrl, toFile, begin, progress}) {
       const jobId = stops.size + 1;
@@ -184,6 +201,8 @@ export function fakeNativeModules(native) {
       .spyOn(PermissionsAndroid, 'check')
       .mockImplementation(async () => request.mock.calls.length > 0);
   }
+  // As React Native sets it at start-up. It has no `userAgent`.
+  globalThis.navigator = {product: 'ReactNative'};
   globalThis.WebSocket = class extends NodeSocket {
     constructor(url) {
       super(url);

@@ -163,7 +163,7 @@ function filePicker() {
 }
 
 function fonts() {
-  const files = readdirSync('assets/fonts').filter(name => !name.startsWith('.'));
+  const files = readdirSync('assets/fonts').filter(name => name.endsWith('.ttf'));
   const listed = textBetween(infoPlist, '<key>UIAppFonts</key>', '</array>');
   expectSet('UIAppFonts', captures(listed, /<string>fonts\/([^<]*)/g), files);
   expectText(XCODE_PROJECT, 'path = ../assets/fonts;', '/* fonts in Resources */,');

@@ -9,8 +9,9 @@ import type {StackProps} from '../../navigation/routes';
 import type {Calculation} from '../../services/calculation/calculation';
 import {detailFacts, settingFacts} from '../../services/calculation/facts';
 import {lastImportOf} from '../../services/calculation/history';
-import {calculationParts} from '../../services/export/calculation';
+import {calculationDocument} from '../../services/export/calculation';
 import {NewRunButton} from '../runs/entry/NewRunButton';
+import {useServices} from '../shared/services';
 import {ShareDialog} from '../shared/ShareDialog';
 import {useRunsOf} from '../shared/useRunsOf';
 import {WithCalculation} from '../shared/WithCalculation';
@@ -34,6 +35,7 @@ type Props = Pick<StackProps<'Result'>, 'navigation'> & {calculation: Calculatio
 /** Shows the saved record. Nothing here is worked out again, except to say that it would differ. */
 function Result({navigation, calculation}: Props): ReactElement {
   const {id, name, updatedAt, history} = calculation;
+  const {database} = useServices();
   const runs = useRunsOf(id);
   const [sharing, setSharing] = useState(false);
   const footer = (
@@ -75,7 +77,7 @@ function Result({navigation, calculation}: Props): ReactElement {
           name={name}
           date={updatedAt}
           job={calculation}
-          document={() => calculationParts(calculation, runs)}
+          loadDocument={() => calculationDocument(calculation, database.runs)}
           onClose={() => setSharing(false)}
         />
       )}

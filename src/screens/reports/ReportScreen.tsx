@@ -106,7 +106,7 @@ export function ReportScreen({navigation, route}: StackProps<'Report'>): ReactEl
           kind={instrument.simulated ? 'simulated-report' : 'report'}
           name={titleOf(content)}
           date={content.startedAt}
-          document={() => reportParts(instrument, content, origin, importedAt)}
+          loadDocument={async () => () => reportParts(instrument, content, origin, importedAt)}
           onClose={close}
         />
       )}

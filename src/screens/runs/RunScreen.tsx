@@ -121,7 +121,7 @@ function Finished({navigation, run}: Props): ReactElement {
           kind={`run-${number}`}
           name={calculationName}
           date={createdAt}
-          document={() => runParts(run)}
+          loadDocument={async () => () => runParts(run)}
           onClose={close}
         />
       )}

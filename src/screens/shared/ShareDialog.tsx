@@ -1,35 +1,45 @@
 import type {ReactElement} from 'react';
 import {Dialog} from '../../components/base/Dialog';
+import {Text} from '../../components/base/Text';
 import {shareJobFile} from '../../services/backup/backUp';
 import type {Calculation} from '../../services/calculation/calculation';
 import {toCsv, toText, type CsvForm, type Document} from '../../services/export/document';
 import {fileName, type FileSubject} from '../../services/export/fileName';
 import {useServices} from './services';
 import {useAction} from './useAction';
+import {usePdf} from './usePdf';
 
-type Props = FileSubject & {document: Document; job?: Calculation; onClose: () => void};
+type Props = FileSubject & {
+  loadDocument: () => Promise<Document>;
+  job?: Calculation;
+  onClose: () => void;
+};
 
-export function ShareDialog({document, job, onClose, ...subject}: Props): ReactElement {
+export function ShareDialog({loadDocument, job, onClose, ...subject}: Props): ReactElement {
   const {device, database} = useServices();
   const {sharing, transfer} = device;
-  const {failure, run} = useAction();
+  const {busy, failure, run} = useAction();
+  const pdf = usePdf(loadDocument, fileName(subject, 'pdf'));
   const share = (send: () => Promise<void>) => () =>
     run('Not shared.', async () => {
       await send();
       onClose();
     });
   const csv = (form: CsvForm, variant: string): (() => void) =>
-    share(() =>
+    share(async () =>
       sharing.shareFile({
         name: fileName(subject, 'csv', variant),
         mimeType: 'text/csv',
-        text: toCsv(document, form),
+        text: toCsv(await loadDocument(), form),
       }),
     );
   const actions = [
+    {label: 'PDF', kind: 'primary' as const, onPress: share(pdf.share)},
     {
       label: 'Plain text',
-      onPress: share(() => sharing.shareText(toText(document), fileName(subject, 'txt'))),
+      onPress: share(async () =>
+        sharing.shareText(toText(await loadDocument()), fileName(subject, 'txt')),
+      ),
     },
     {label: 'CSV, decimal point', onPress: csv('comma', 'decimal-point')},
     {label: 'CSV, decimal comma', onPress: csv('semicolon', 'decimal-comma')},
@@ -37,5 +47,18 @@ export function ShareDialog({document, job, onClose, ...subject}: Props): ReactE
       ? [{label: 'Job file', onPress: share(() => shareJobFile(database, transfer, job))}]
       : []),
   ];
-  return <Dialog title="Share as" failure={failure} actions={actions} onClose={onClose} />;
+  return (
+    <Dialog
+      title="Share as"
+      failure={failure}
+      actions={actions.map(action => ({...action, disabled: busy}))}
+      onClose={onClose}
+    >
+      {pdf.isWriting && (
+        <Text role="status" aria-live="polite">
+          Making the PDF…
+        </Text>
+      )}
+    </Dialog>
+  );
 }

@@ -5,7 +5,7 @@ import {toCsv, toText} from './document';
 
 const of =
   (...row) =>
-  () => [{title: 'T', rows: [row]}];
+  () => [{title: 'T', blocks: [{kind: 'facts', rows: [row]}]}];
 const readBack = (document, form) =>
   Papa.parse(toCsv(document, form), {delimiter: form === 'comma' ? ',' : ';'}).data[1];
 

@@ -1,10 +1,7 @@
 import Papa from 'papaparse';
+import {rounded} from '../calculation/figures';
 import {plain, withDecimalComma} from '../text/numbers';
-
-/** A spreadsheet gets a number as a number, and a string as text however much it looks like one. */
-export type Cell = string | number;
-
-export type Part = {title: string; rows: Cell[][]};
+import {partsFor, rowsOf, type Cell, type Part, type Row} from './blocks';
 
 /** What is shared. Each writer builds it anew, since the figures in its sentences follow the writer's form. */
 export type Document = () => Part[];
@@ -37,14 +34,23 @@ function textCell(text: string): string {
   return text.replace(FORMULA_AT_START, "'").replace(FORMULA_AFTER_SEPARATOR, "$&'");
 }
 
+function plainCell(cell: Cell): string {
+  if (typeof cell === 'string') return cell;
+  return plain(typeof cell === 'number' ? cell : rounded(cell));
+}
+
 function csvCell(cell: Cell, form: CsvForm): string {
   if (typeof cell === 'string') return textCell(cell);
-  return form === 'comma' ? plain(cell) : plain(cell).replace('.', ',');
+  return form === 'comma' ? plainCell(cell) : plainCell(cell).replace('.', ',');
 }
 
 export function toCsv(document: Document, form: CsvForm): string {
   const parts = form === 'comma' ? document() : withDecimalComma(document);
-  const rows = parts.flatMap(part => [[part.title], ...part.rows, ['']]);
+  const rows = partsFor('rows', parts).flatMap(part => [
+    [part.title],
+    ...part.blocks.flatMap(rowsOf),
+    [''],
+  ]);
   const cells = rows.map(row => row.map(cell => csvCell(cell, form)));
   // LibreOffice offers to split at commas, semicolons and tabs all at once, which would make two numbers of 13,14.
   const quotes = (cell: string): boolean => /[,;\t=]/.test(cell);
@@ -52,13 +58,9 @@ export function toCsv(document: Document, form: CsvForm): string {
 }
 
 export function toText(document: Document): string {
-  const line = (row: Cell[]): string =>
-    row
-      .map(cell => (typeof cell === 'number' ? plain(cell) : cell))
-      .filter(Boolean)
-      .join(' | ');
-  return document()
-    .map(part => [part.title.toUpperCase(), ...part.rows.map(line)].join('\n'))
+  const line = (row: Row): string => row.map(plainCell).filter(Boolean).join(' | ');
+  return partsFor('rows', document())
+    .map(part => [part.title.toUpperCase(), ...part.blocks.flatMap(rowsOf).map(line)].join('\n'))
     .join('\n\n');
 }
 

@@ -1,4 +1,3 @@
-import {runSummaryOf} from '../runs/summary';
 import {
   EXAMPLE_POINTS,
   EXAMPLE_WEIGHTS,
@@ -44,7 +43,7 @@ test('entries that are not in the figures yet are said to be so', () => {
 
 describe('a calculation’s export', () => {
   const run = (number, whole, rows?) => exampleRun({calculation, number, whole, rows});
-  const textWith = (...runs) => toText(() => calculationParts(calculation, runs.map(runSummaryOf)));
+  const textWith = (...runs) => toText(() => calculationParts(calculation, runs));
 
   test('has the mean of the complete runs, failed ones included', () => {
     const text = textWith(

@@ -4,11 +4,11 @@ import type {Fonts} from './types';
 
 function readBundled(name: string): Promise<string> {
   return Platform.OS === 'android'
-    ? readFileAssets(`fonts/${name}`, 'base64')
-    : readFile(`${MainBundlePath}/fonts/${name}`, 'base64');
+    ? readFileAssets(`fonts/pdf/${name}`, 'base64')
+    : readFile(`${MainBundlePath}/fonts/pdf/${name}`, 'base64');
 }
 
-/** The same files that the screens are set in, so the bundle holds no second copy. */
+/** From the app's assets, which keeps them out of the JavaScript bundle. */
 export async function readFonts(): Promise<Fonts> {
   const [regular, strong] = await Promise.all([
     readBundled('Inter-Regular.ttf'),

@@ -12,11 +12,11 @@ async function fetchBase64(url: URL): Promise<string> {
   });
 }
 
-/** Vite gives these the addresses of the files that the page's own style sheet loads. */
+/** Vite copies a file that is named in this form into the build. */
 export async function readFonts(): Promise<Fonts> {
   const [regular, strong] = await Promise.all([
-    fetchBase64(new URL('../../../assets/fonts/Inter-Regular.ttf', import.meta.url)),
-    fetchBase64(new URL('../../../assets/fonts/Inter-SemiBold.ttf', import.meta.url)),
+    fetchBase64(new URL('../../../assets/fonts/pdf/Inter-Regular.ttf', import.meta.url)),
+    fetchBase64(new URL('../../../assets/fonts/pdf/Inter-SemiBold.ttf', import.meta.url)),
   ]);
   return {regular, strong};
 }

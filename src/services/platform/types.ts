@@ -26,7 +26,7 @@ export type Tabs = {
 
 export type SharedFile = {name: string; mimeType: string} & ({text: string} | {bytes: Uint8Array});
 
-/** The files of the app's own typeface, in base64. */
+/** The typeface of a PDF, as files in base64. */
 export type Fonts = {regular: string; strong: string};
 
 /** Cancelling the share sheet is not an error. */
