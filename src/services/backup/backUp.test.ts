@@ -1,5 +1,7 @@
 import {originIn, newPlanId, sourceOf} from '../instruments/planOrigin';
 import {calculationParts} from '../export/calculation';
+import {toText} from '../export/document';
+import {reportParts} from '../export/report';
 import {runParts} from '../export/run';
 import {allRecords} from '../testing/storedData';
 import {shareBackup} from './backUp';
@@ -33,9 +35,15 @@ test('imported records say so, and the mark is no change to them', async () => {
   await fresh.take(await old.backUp());
   const [calculation] = await allRecords(fresh.calculations);
   const run = (await allRecords(fresh.runs)).find(({outcome}) => outcome);
-  for (const parts of [calculationParts(calculation, []), runParts(run)])
-    expect(parts[0].rows).toContainEqual(['Imported from a file', expect.any(String)]);
-  expect(fresh.reports.items[0].importedAt).toBeDefined();
+  const [{instrument, copy, importedAt}] = fresh.reports.items;
+  const report = reportParts(
+    instrument,
+    await fresh.archive.open(copy.file),
+    undefined,
+    importedAt,
+  );
+  for (const parts of [calculationParts(calculation), runParts(run), report])
+    expect(toText(() => parts)).toMatch(/^Imported from a file \| \d+ \w+ \d{4}, [\d:]+$/m);
   expect(originIn(calculation, sourceOf(newPlanId(old.calculation))).state).toBe('unchanged');
 
   const {counts} = (await old.open(await fresh.backUp())).preview;
