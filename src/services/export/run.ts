@@ -118,8 +118,6 @@ export function runParts(run: FinishedRun): Part[] {
       blocks: points.rows.length > 0 ? [tableBlock(points), notes('key', POINTS_KEY)] : [],
     },
     ...readingsTables(outcome).map(table => ({title: table.title, blocks: [tableBlock(table)]})),
-    {title: 'Positions', blocks: [tableBlock(placesTable(run))]},
-    {title: 'Inputs', blocks: [{kind: 'inputs', rows: factRows(runInputFacts(run), RUN_TERMS)}]},
   ];
   return [
     headerPart(run),
@@ -133,6 +131,8 @@ export function runParts(run: FinishedRun): Part[] {
       ],
     },
     ...tables.map(part => ({...part, isNarrow: true})),
+    {title: 'Positions', blocks: [tableBlock(placesTable(run))]},
+    {title: 'Inputs', blocks: [{kind: 'inputs', rows: factRows(runInputFacts(run), RUN_TERMS)}]},
     ...workingParts(runWorkingOf(run), runAssumptionsOf(run)),
     historyPart(run.history, RUN_TERMS),
   ];

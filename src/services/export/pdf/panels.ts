@@ -88,7 +88,7 @@ function verdictStrip({subject, word, tone, reasons}: Finding, frame: Frame): Co
   return strip(
     tone,
     width,
-    [9.5, 11.5, 26],
+    [9.5, 10.5, 29],
     [
       {text: printable(subject), bold: true, marginTop: 2},
       {...TYPE.verdict, text: verdict, color: colours[tone]},

@@ -29,7 +29,7 @@ export const TYPE = {
 } satisfies Record<string, Style>;
 
 /** Hairlines between rows and none between columns. `headerRows` of the first rows end in a firmer line. */
-export function ruled(headerRows: number, padding = 2.2): CustomTableLayout {
+export function ruled(headerRows: number, padding = 2): CustomTableLayout {
   return {
     vLineWidth: () => 0,
     hLineWidth: line => (line < headerRows ? 0 : line === headerRows ? 0.7 : 0.4),

@@ -15,6 +15,8 @@ type Grid = {shares: number[]; header?: TableCell[]; body: TableCell[][]; paddin
 
 /** A column of readings is filled with zeros to its longest, unless that is a converted unit's long tail. */
 const MOST_ALIGNED_DECIMALS = 3;
+/** Beside a longer note, a figure's label gives up some of its room. */
+const MOST_LETTERS_IN_SHORT_NOTE = 40;
 
 export function shown(cell: Cell | undefined): string {
   if (typeof cell === 'number') return figure(cell);
@@ -71,7 +73,7 @@ function tableGrid({header, rows, flagged}: BlockOf<'table'>, {printable}: Frame
         ...(isFlagged.has(position) && {bold: true, color: colours.fail}),
       })),
     ),
-    padding: 1.8,
+    padding: 1.5,
   };
 }
 
@@ -83,7 +85,11 @@ function figuresGrid(rows: Row[], {printable}: Frame): Grid {
       ? [name, {text: shown(value), bold: true, alignment: 'right'}, printable(shown(unit)), remark]
       : [name, {text: printable(shown(value)), colSpan: 2}, '', remark];
   });
-  return {shares: [19, 5, 3.5, 19], body};
+  const longestNote = Math.max(...rows.map(([, , , note]) => shown(note).length));
+  return {
+    shares: longestNote > MOST_LETTERS_IN_SHORT_NOTE ? [14, 6, 3.5, 24] : [26, 5, 3.5, 13],
+    body,
+  };
 }
 
 /** Figures among names and choices start at one edge, since there are no places to line up. */
