@@ -106,7 +106,7 @@ test('a plan goes to a unit on old firmware, with its nozzle', async ({page, ser
   await addInstrument(page, served.host);
   await shows(page, '150.2 °C');
   await button(page, 'Send nozzle/plan').click();
-  await expect(status(page)).toHaveText('Compliant');
+  await expect(status(page)).toHaveText('Compliant, geometry only');
   await row(page, 'Calculation').click();
   await button(page, 'Send').click();
   await shows(page, '5.5 mm, 4 points');

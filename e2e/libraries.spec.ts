@@ -89,6 +89,7 @@ test('a new pitot is not hidden by an old search, and its namesake is told apart
   await expect(row(page, 'Ørsted')).toHaveCount(2);
   await tab(page, 'Calculate');
   await enter(page, {});
+  await tab(page, 'Traverse');
   await expect(page.getByRole('combobox', {name: 'Pitot'}).getByRole('option')).toHaveText([
     'Not chosen',
     'Ørsted · serial A17',

@@ -75,5 +75,10 @@ test('acceptance 12: a pitot in use is duplicated inline first', async ({page}) 
   await shows(page, 'Add your first pitot');
   await tab(page, 'Calculate');
   await page.getByRole('button', {name: /\(copy\)/}).click();
-  for (const text of ['S1 (copied values)', '13.01 m/s']) await shows(page, text);
+  await shows(page, '13.01 m/s');
+  await button(page, 'Edit').click();
+  await tab(page, 'Traverse');
+  await expect(page.getByLabel('Pitot', {exact: true}).locator(':checked')).toHaveText(
+    'S1 (copied values)',
+  );
 });

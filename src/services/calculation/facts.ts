@@ -2,6 +2,7 @@ import {SECTION_FIELDS} from '../input/quantities';
 import {ownLabelOf} from '../library/items';
 import {pointCount, spacingOf} from '../sampling';
 import {figuresOf, rounded} from './figures';
+import {molarMassOf} from './gas';
 import {factsOf, type Fact} from './history';
 import type {Inputs} from './inputs';
 import type {Outcome} from './outcome';
@@ -38,6 +39,8 @@ export function settingFacts(inputs: Inputs): Fact[] {
       pitotSerial: pitot?.serial,
       coefficientKp: pitot?.coefficientKp,
       ...conditions,
+      // O₂ and CO₂ replace the typed molar mass, which is then no input.
+      molarMass: molarMassOf(conditions).source === 'analysis' ? undefined : conditions.molarMass,
       basis,
       nozzle: nozzle && ownLabelOf(nozzle),
       nozzleMm: nozzle?.diameterMm,

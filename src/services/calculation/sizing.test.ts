@@ -60,6 +60,9 @@ test('air is said to be assumed until the gas is given', () => {
   ]);
 });
 
+test('a molar mass that O₂ and CO₂ replace is not listed as an input', () =>
+  expect(toText(() => calculationParts(example('duct')))).not.toContain('28.96'));
+
 test('a nozzle under 6 mm gets a note', () => {
   const says = diameterMm => {
     const {outcome} = recordOf(
