@@ -30,9 +30,9 @@ test('a PDF loads its library on first use, shows that it works, can be cancelle
   await expect(page.getByText('Making the PDF…')).toBeVisible();
   await expect(button(page, 'PDF')).toBeDisabled();
   await button(page, 'Cancel').click();
-  release();
 
   await button(page, 'Share').click();
+  release();
   await button(page, 'PDF').dblclick();
   await expect(button(page, 'PDF')).toBeHidden({timeout: 30_000});
   await expect.poll(() => downloads.length).toBe(1);

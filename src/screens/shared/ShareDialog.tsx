@@ -7,6 +7,7 @@ import {toCsv, toText, type CsvForm, type Document} from '../../services/export/
 import {fileName, type FileSubject} from '../../services/export/fileName';
 import {useServices} from './services';
 import {useAction} from './useAction';
+import {useIsMounted} from './useIsMounted';
 import {usePdf} from './usePdf';
 
 type Props = FileSubject & {
@@ -19,11 +20,13 @@ export function ShareDialog({loadDocument, job, onClose, ...subject}: Props): Re
   const {device, database} = useServices();
   const {sharing, transfer} = device;
   const {busy, failure, run} = useAction();
+  const isMounted = useIsMounted();
   const pdf = usePdf(loadDocument, fileName(subject, 'pdf'));
   const share = (send: () => Promise<void>) => () =>
     run('Not shared.', async () => {
       await send();
-      onClose();
+      // After Cancel, `onClose` would close a dialog that was opened since.
+      if (isMounted()) onClose();
     });
   const csv = (form: CsvForm, variant: string): (() => void) =>
     share(async () =>

@@ -1,7 +1,8 @@
-import {useEffect, useRef, useState} from 'react';
+import {useState} from 'react';
 import type {Document} from '../../services/export/document';
 import {toPdf} from '../../services/export/pdf';
 import {useServices} from './services';
+import {useIsMounted} from './useIsMounted';
 
 /** Writing holds the screen still, so what says so has to be drawn first. */
 const afterNextFrame = (): Promise<void> =>
@@ -14,11 +15,7 @@ export function usePdf(
 ): {isWriting: boolean; share: () => Promise<void>} {
   const {device, database} = useServices();
   const [isWriting, setWriting] = useState(false);
-  const isWanted = useRef(false);
-  useEffect(() => {
-    isWanted.current = true;
-    return () => void (isWanted.current = false);
-  }, []);
+  const isMounted = useIsMounted();
 
   const write = async (): Promise<Uint8Array> => {
     await afterNextFrame();
@@ -31,8 +28,7 @@ export function usePdf(
   const share = async (): Promise<void> => {
     setWriting(true);
     const bytes = await write().finally(() => setWriting(false));
-    if (isWanted.current)
-      await device.sharing.shareFile({name, mimeType: 'application/pdf', bytes});
+    if (isMounted()) await device.sharing.shareFile({name, mimeType: 'application/pdf', bytes});
   };
   return {isWriting, share};
 }
