@@ -136,3 +136,17 @@ test('a backup that leaves something out says so, and set-aside text can be impo
   await press(page, 'Add to this phone', 'Done', 'Dismiss');
   await expect(field(page, 'Search')).toBeAttached();
 });
+
+test('on a fresh launch, Home reminds of a run that came after the last backup', async ({page}) => {
+  await page.clock.setFixedTime('2020-02-01T12:00:00.000Z');
+  await shows(page, 'No calculations yet');
+  const later = {...runs[0], createdAt: '2020-02-02T12:00:00.000Z'};
+  await putAllStored(page, await storedTexts({calculations: [calculation], runs: [later]}));
+  await page.reload();
+  await press(page, 'Settings');
+  await downloadBy(page, 'Back up');
+  await press(page, 'Done');
+  await page.clock.setFixedTime('2020-04-01T12:00:00.000Z');
+  await page.reload();
+  await expect(row(page, 'No recent backup')).toBeVisible();
+});

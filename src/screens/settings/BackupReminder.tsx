@@ -1,7 +1,7 @@
-import {useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {Row} from '../../components/base/Row';
-import {isBackupOverdue, REMINDER_DAYS} from '../../services/backup/lastBackup';
+import {isBackupOverdue, mayRunsBeOverdue, REMINDER_DAYS} from '../../services/backup/lastBackup';
 import {useServices} from '../shared/services';
 import {useRecord, useRecords} from '../shared/useRecord';
 
@@ -12,7 +12,12 @@ export function BackupReminder({onOpen}: {onOpen: () => void}): ReactElement | n
   const reports = useRecords(database.reports);
   const last = useRecord(database.backups, 'last');
   const [nowMs] = useState(Date.now);
-  if (!isBackupOverdue({calculations, runs, reports}, last, nowMs)) return null;
+  const isOverdue = isBackupOverdue({calculations, runs, reports}, last, nowMs);
+  const needsRuns = !isOverdue && mayRunsBeOverdue(last, nowMs);
+  useEffect(() => {
+    if (needsRuns) database.runs.load();
+  }, [database, needsRuns]);
+  if (!isOverdue) return null;
   return (
     <Row
       title="No recent backup"

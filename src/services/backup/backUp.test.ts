@@ -112,3 +112,13 @@ test.each([
   const last = {at: noon('2026-05-30'), completeAt: noon(backedUp)};
   expect(isBackupOverdue(work, last, Date.parse(noon('2026-05-31')))).toBe(expected);
 });
+
+test('yesterday’s edit does not hide old work, and weights added after a backup count', () => {
+  const [march, april, may] = ['03-01', '04-01', '05-30'].map(day => `2026-${day}T12:00:00.000Z`);
+  const now = Date.parse('2026-05-31T12:00:00.000Z');
+  const none = {calculations: [], runs: [], reports: []};
+  const calculations = [{createdAt: march, revision: `2 ${may}`}];
+  expect(isBackupOverdue({...none, calculations}, undefined, now)).toBe(true);
+  const runs = [{createdAt: march, updatedAt: april}];
+  expect(isBackupOverdue({...none, runs}, {completeAt: march}, now)).toBe(true);
+});

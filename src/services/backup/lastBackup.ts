@@ -25,20 +25,32 @@ export function noteBackup(
 }
 
 type Work = {
-  calculations: readonly Pick<CalculationSummary, 'revision'>[];
-  runs: readonly {createdAt: string}[];
+  calculations: readonly Pick<CalculationSummary, 'createdAt' | 'revision'>[];
+  runs: readonly {createdAt: string; updatedAt: string}[];
   reports: readonly {createdAt: string; copy?: unknown}[];
 };
+
+const limitAt = (nowMs: number): string => new Date(nowMs - REMINDER_DAYS * DAY_MS).toISOString();
+
+/**
+ * Whether it is worth reading the list of runs, which a launch leaves unread. Without any backup it is
+ * not, since a run's calculation is older than the run.
+ */
+export function mayRunsBeOverdue(last: LastBackup | undefined, nowMs: number): boolean {
+  return last?.completeAt !== undefined && last.completeAt < limitAt(nowMs);
+}
 
 /** Whether work older than 30 days came after the last complete backup. It reads no record. */
 export function isBackupOverdue(work: Work, last: LastBackup | undefined, nowMs: number): boolean {
   const since = last?.completeAt ?? '';
-  const limit = new Date(nowMs - REMINDER_DAYS * DAY_MS).toISOString();
+  const limit = limitAt(nowMs);
   const isOverdue = (time: string): boolean => time > since && time < limit;
   return (
     since < limit &&
-    (work.calculations.some(summary => isOverdue(changedAtOf(summary))) ||
-      work.runs.some(({createdAt}) => isOverdue(createdAt)) ||
+    (work.calculations.some(
+      summary => isOverdue(summary.createdAt) || isOverdue(changedAtOf(summary)),
+    ) ||
+      work.runs.some(({createdAt, updatedAt}) => isOverdue(createdAt) || isOverdue(updatedAt)) ||
       work.reports.some(({createdAt, copy}) => copy !== undefined && isOverdue(createdAt)))
   );
 }

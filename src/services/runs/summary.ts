@@ -4,7 +4,7 @@ import type {Run} from './run';
 import type {Verdict} from './verdict';
 
 /** Raise it with any change to what `runSummaryOf` gives, so that stored summaries are made again. */
-export const RUN_SUMMARY_VERSION = 1;
+export const RUN_SUMMARY_VERSION = 2;
 
 export type RunSummaryFigures = Pick<
   RunResults,
@@ -29,13 +29,24 @@ export type RunSummary = Pick<
   Run,
   'id' | 'calculationId' | 'calculationName' | 'number' | 'createdAt' | 'hasUnappliedEntries'
 > & {
+  /** When the run was begun, finished or last mended. */
+  updatedAt: string;
   /** Absent until the run is finished. */
   outcome?: RunSummaryFigures;
 };
 
 export function runSummaryOf(run: Run): RunSummary {
-  const {id, calculationId, calculationName, number, createdAt, hasUnappliedEntries} = run;
-  const named = {id, calculationId, calculationName, number, createdAt, hasUnappliedEntries};
+  const {id, calculationId, calculationName, number, createdAt, updatedAt, hasUnappliedEntries} =
+    run;
+  const named = {
+    id,
+    calculationId,
+    calculationName,
+    number,
+    createdAt,
+    updatedAt,
+    hasUnappliedEntries,
+  };
   if (!run.outcome) return named;
   const {judgement, results, checks, input} = run.outcome;
   const outcome = {
