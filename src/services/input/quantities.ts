@@ -200,6 +200,7 @@ const SAMPLING_RUN = {
   filterMg: {label: 'Dust on the filter', ...DUST},
   rinseMg: {label: 'Dust in the rinse', ...DUST},
   measuredO2Pct: {label: 'Measured O₂', noun: 'measured O₂', hint: 'Dry', ...SHARE},
+  assumedMoisturePct: {...GAS.moisturePct, label: 'Moisture, assumed', noun: 'assumed moisture'},
   o2RefPct: {label: 'Reference O₂', hint: 'From the permit', unit: '% vol', min: 0, max: 20.9},
 } satisfies Group;
 

@@ -51,7 +51,7 @@ export function concluded(run: Run, signature: Signature): Run {
     const timers = paused(run.timers, Date.parse(at));
     return {...applied, outcome, history, timers, finishedAt: at, updatedAt: at};
   }
-  const inputs = changesBetween(entryFacts(run.outcome), entryFacts(outcome));
+  const inputs = changesBetween(entryFacts(run, run.outcome), entryFacts(run, outcome));
   if (inputs.length === 0) return applied;
   const results = changesBetween(runResultFacts(run.outcome), runResultFacts(outcome));
   const history = [...run.history, entryOf('edited', signature, {inputs, results})];

@@ -22,8 +22,24 @@ export const WEIGHT_FIELDS = [
   'o2RefPct',
 ] as const;
 
+/** What a run copied from its calculation. Each stays blank unless the copy has to be mended. */
+export const COPIED_FIELDS = [
+  'coefficientKp',
+  'staticHPa',
+  'o2Pct',
+  'co2Pct',
+  'molarMass',
+  'assumedMoisturePct',
+] as const;
+export type CopiedField = (typeof COPIED_FIELDS)[number];
+
 /** What is entered once for the whole run. */
-export const WHOLE_RUN_FIELDS = [...BEFORE_FIELDS, ...AFTER_FIELDS, ...WEIGHT_FIELDS] as const;
+export const WHOLE_RUN_FIELDS = [
+  ...BEFORE_FIELDS,
+  ...AFTER_FIELDS,
+  ...WEIGHT_FIELDS,
+  ...COPIED_FIELDS,
+] as const;
 export type WholeRunField = (typeof WHOLE_RUN_FIELDS)[number];
 
 export const POINT_FIELDS = [

@@ -1,9 +1,11 @@
 import {CALCULATION_TERMS, type Terms} from '../calculation/factWords';
 import {factsOf, type Fact} from '../calculation/history';
 import {CHECK_OUTCOME_WORDS, CHECK_TITLES} from './checkWords';
+import {copiedValuesOf} from './copiedValues';
 import {fieldLabel} from './entries';
 import {roundedFigure, RUN_FIGURES, type RunFigureId} from './figures';
 import type {RunOutcome} from './outcome';
+import type {Run} from './run';
 import {VERDICT_WORDS} from './verdictWords';
 
 /** The words for a run's facts and history. */
@@ -13,17 +15,16 @@ export const RUN_TERMS: Terms = {
   ...Object.fromEntries(
     Object.entries(CHECK_TITLES).map(([id, label]) => [id, {label, words: CHECK_OUTCOME_WORDS}]),
   ),
-  assumedMoisturePct: {...RUN_FIGURES.moisturePct, label: 'Moisture, assumed'},
   runNumber: {label: 'Run number'},
   pointRatioPct: {label: 'Ratio at point', unit: '%'},
   pointTempC: {label: fieldLabel('pointTempC'), unit: '°C'},
   verdict: {label: 'Verdict', words: VERDICT_WORDS},
 };
 
-/** Everything that was entered. */
-export function entryFacts({values, nozzleLabel}: RunOutcome): Fact[] {
+/** Everything that was entered or copied. */
+export function entryFacts(run: Run, {values, nozzleLabel}: RunOutcome): Fact[] {
   return [
-    ...factsOf({nozzle: nozzleLabel, ...values.whole}),
+    ...factsOf({nozzle: nozzleLabel, ...values.whole, ...copiedValuesOf(run, values.whole)}),
     ...values.points.flatMap((row, position) => factsOf(row, {point: position + 1})),
   ];
 }

@@ -1,6 +1,7 @@
 import {describeFigure} from '../calculation/figures';
 import {ratioDecimals} from '../sampling';
 import {figure} from '../text/numbers';
+import {gasAndPitotOf} from './copiedValues';
 import type {RunOutcome} from './outcome';
 import type {FinishedRun} from './run';
 
@@ -102,7 +103,9 @@ export const UNAPPLIED_NOTE =
   'Entries were changed after these figures were worked out, and are not in them yet.';
 
 /** What has to be read with the figures. */
-export function runCautionsOf({gas, plan, outcome}: FinishedRun): string[] {
+export function runCautionsOf(run: FinishedRun): string[] {
+  const {plan, outcome} = run;
+  const gas = gasAndPitotOf(run, outcome.values.whole);
   const {input, results} = outcome;
   const metered = (results.spans.at(-1)?.last ?? -1) + 1;
   const read = input.points.filter(point => point.deltaPPa !== undefined).length;

@@ -1,9 +1,10 @@
 import {hasNoPressure} from '../calculation/inputs';
-import type {ReadEntry} from '../calculation/questions';
+import {questionMoisture, refuseGasShares, type ReadEntry} from '../calculation/questions';
 import type {FieldProblem} from '../input/form';
 import {QUANTITIES, type QuantityId} from '../input/quantities';
 import {readNumber, type Typed} from '../input/typedNumber';
 import {pointFlow} from '../sampling';
+import {gasAndPitotOf} from './copiedValues';
 import {
   cellId,
   cellLabel,
@@ -76,6 +77,7 @@ class EntryReader implements ReadEntries {
     this.values = {whole: {}, points: run.entries.points.map(() => ({}))};
     this.sampledCount = countSampled(run);
     this.readWholeRun();
+    this.checkGas();
     this.readPoints();
     this.checkMeter();
     this.checkWeights();
@@ -111,7 +113,22 @@ class EntryReader implements ReadEntries {
       const reason = `Enter the ${label.charAt(0).toLowerCase()}${label.slice(1)}`;
       this.refuse({field}, {message: `${reason}.`, unfinished: true}, {reason, isBlank: true});
     }
-    if (hasNoPressure({baroHPa: whole.baroHPa, staticHPa: this.run.gas.staticHPa}))
+  }
+
+  private checkGas(): void {
+    const {whole} = this.values;
+    const {baroHPa, tempC, assumedMoisturePct: moisturePct} = whole;
+    const {staticHPa, o2Pct, co2Pct} = gasAndPitotOf(this.run, whole);
+    const share = whole.co2Pct === undefined ? 'o2Pct' : 'co2Pct';
+    this.refuse({field: share}, refuseGasShares(o2Pct, co2Pct));
+    if (moisturePct !== undefined && baroHPa !== undefined && tempC !== undefined) {
+      const cell = {field: 'assumedMoisturePct'} as const;
+      this.refuse(
+        cell,
+        questionMoisture(this.typed(cell, moisturePct), {tempC, baroHPa, staticHPa}),
+      );
+    }
+    if (hasNoPressure({baroHPa, staticHPa}))
       this.refuse(
         {field: 'baroHPa'},
         {message: 'With the static pressure, it must be above zero.'},
@@ -119,7 +136,8 @@ class EntryReader implements ReadEntries {
   }
 
   private readPoints(): void {
-    const {entries, gas, pitot} = this.run;
+    const {entries} = this.run;
+    const gas = gasAndPitotOf(this.run, this.values.whole);
     const {baroHPa, tempC: runTempC} = this.values.whole;
     this.values.points.slice(0, this.sampledCount).forEach((row, position) => {
       for (const field of POINT_FIELDS) {
@@ -132,7 +150,7 @@ class EntryReader implements ReadEntries {
       const flow =
         baroHPa === undefined || tempC === undefined
           ? undefined
-          : pointFlow({...gas, baroHPa, tempC}, pitot.coefficientKp, deltaPPa);
+          : pointFlow({...gas, baroHPa, tempC}, gas.coefficientKp, deltaPPa);
       const cell = {field: 'deltaPPa', position} as const;
       this.refuse(cell, questionDeltaP(this.typed(cell, deltaPPa), flow?.velocityMs));
     });
@@ -165,7 +183,7 @@ class EntryReader implements ReadEntries {
       const value = whole[field];
       if (value !== undefined) this.refuse({field}, questionWeight(this.typed({field}, value)));
     }
-    const {gas} = this.run;
+    const gas = gasAndPitotOf(this.run, whole);
     const o2Pct = whole.measuredO2Pct ?? gas.o2Pct;
     if (o2Pct === undefined || this.problems.has('measuredO2Pct')) return;
     const field = whole.measuredO2Pct === undefined ? 'o2RefPct' : 'measuredO2Pct';

@@ -5,8 +5,10 @@ import {stamp} from '../storage/stamps';
 import {edited} from './edits';
 import {POINT_FIELDS, WHOLE_RUN_FIELDS} from './entries';
 import {RUN_TERMS} from './facts';
+import {runCautionsOf} from './figures';
 import {missingForRun, newRun, suggestedMinutes} from './newRun';
 import {readRun} from './readRun';
+import {runInputFacts} from './sheet';
 import {runSummaryOf} from './summary';
 import {
   EXAMPLE_POINTS,
@@ -161,4 +163,52 @@ test('a calculation without a pitot or a moisture supports no run', () => {
   );
   expect(missingForRun(calculation)).toEqual(['pitot', 'moisturePct']);
   expect(newRun(calculation, {...stamp(), number: 1})).toBeUndefined();
+});
+
+describe('a value that was copied from the calculation', () => {
+  const withGas = gas =>
+    exampleCalculation(
+      Object.entries(gas).map(([field, text]) => edit('typeCondition', {field, text})),
+    );
+  const changes = run => run.history.at(-1).inputs.map(change => changeRow(change, RUN_TERMS));
+
+  test('can be mended, which gives the worked example and goes into the history', () => {
+    const calculation = withGas({staticHPa: '4', o2Pct: '', co2Pct: '', moisturePct: '2'});
+    const wrong = exampleRun({
+      calculation: {...calculation, pitot: {...calculation.pitot, coefficientKp: 1}},
+    });
+    expect(runCautionsOf(wrong).join()).toContain('air assumed');
+    const run = finish(
+      typeInto(wrong, {
+        coefficientKp: 0.84,
+        staticHPa: -2,
+        o2Pct: 10,
+        co2Pct: 9,
+        assumedMoisturePct: 10,
+      }),
+    );
+    expect(run.outcome.judgement.wholePct).toBeCloseTo(96.9, 1);
+    expect(run.outcome.results.normalDryFlowM3h).toBeCloseTo(13_436, 0);
+    expect(runCautionsOf(run)).toEqual([]);
+    expect(runInputFacts(run)).toContainEqual({field: 'staticHPa', value: -2});
+    expect(changes(run)).toContainEqual({
+      label: 'Static pressure',
+      change: expect.stringMatching(/^4\shPa → −2\shPa$/),
+    });
+  });
+
+  test('gives way to a typed molar mass, and comes back when that is cleared', () => {
+    const typed = finish(typeInto(exampleRun(), {molarMass: 31}));
+    expect(typed.outcome.input.molarMass).toBe(31);
+    expect(finish(typeInto(typed, {molarMass: ''})).outcome.input.molarMass).toBeCloseTo(29.84);
+  });
+
+  test.each([
+    [{staticHPa: '2x'}, 'staticHPa'],
+    [{co2Pct: 95}, 'co2Pct'],
+    [{tempC: 40, assumedMoisturePct: 20}, 'assumedMoisturePct'],
+  ])('does not stand in for %j, which has a problem', (whole, field) => {
+    const {problems, figures} = readRun(typeInto(setUpRun(), whole));
+    expect([[...problems.keys()], figures]).toEqual([[field], undefined]);
+  });
 });

@@ -3,7 +3,8 @@ import {ownLabelOf} from '../library/items';
 import {runResults, sizeOf, sum, type RunInput, type RunPoint, type RunResults} from '../sampling';
 import {withoutNoise} from '../text/numbers';
 import {runChecks} from './checks';
-import {cellId, POINT_FIELDS} from './entries';
+import {gasAndPitotOf} from './copiedValues';
+import {cellId, COPIED_FIELDS, POINT_FIELDS} from './entries';
 import type {RunOutcome} from './outcome';
 import {readEntries, type ReadEntries} from './readEntries';
 import type {Run} from './run';
@@ -37,7 +38,8 @@ function figuresOf(
     meterTempC === undefined ||
     baroHPa === undefined ||
     tempC === undefined ||
-    problems.has('meterHPa')
+    problems.has('meterHPa') ||
+    COPIED_FIELDS.some(field => problems.has(field))
   )
     return undefined;
 
@@ -52,12 +54,12 @@ function figuresOf(
     meterHPa: row.meterHPa ?? whole.meterHPa ?? 0,
     minutes: row.minutes ?? minutesPerPoint,
   }));
-  const {staticHPa, molarMass, moisturePct, o2Pct} = run.gas;
+  const {coefficientKp, staticHPa, molarMass, moisturePct, o2Pct} = gasAndPitotOf(run, whole);
   const dust = [whole.filterMg, whole.rinseMg].filter(mg => mg !== undefined);
   const input: RunInput = {
     ...{nozzleMm, meterFactor, meterStartL, baroHPa, staticHPa, molarMass, moisturePct},
     section: sizeOf(run.section),
-    coefficientKp: run.pitot.coefficientKp,
+    coefficientKp,
     waterG: whole.waterG,
     dustMg: dust.length > 0 ? withoutNoise(sum(dust)) : undefined,
     o2Pct: whole.measuredO2Pct ?? o2Pct,

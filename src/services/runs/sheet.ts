@@ -2,6 +2,7 @@ import {factsOf, type Fact} from '../calculation/history';
 import {tableOf, type Table} from '../calculation/table';
 import type {RatedPoint} from '../drawing';
 import {accessTo, portLetter, ratioDecimals} from '../sampling';
+import {copiedValuesOf} from './copiedValues';
 import type {RunOutcome} from './outcome';
 import type {FinishedRun} from './run';
 
@@ -76,17 +77,14 @@ export function placesTable({section, plan}: FinishedRun): Table {
 }
 
 /** What was entered for the whole run, then what it copied from its calculation. */
-export function runInputFacts({details, pitot, gas, outcome}: FinishedRun): Fact[] {
-  const {staticHPa, o2Pct, co2Pct, molarMass, molarMassFrom, moisturePct} = gas;
+export function runInputFacts(run: FinishedRun): Fact[] {
+  const {details, pitot, outcome} = run;
   return factsOf({
     ...details,
     nozzle: outcome.nozzleLabel,
-    ...outcome.values.whole,
     pitot: pitot.name,
     pitotSerial: pitot.serial,
-    coefficientKp: pitot.coefficientKp,
-    ...{staticHPa, o2Pct, co2Pct},
-    molarMass: molarMassFrom === 'analysis' ? undefined : molarMass,
-    assumedMoisturePct: moisturePct,
+    ...outcome.values.whole,
+    ...copiedValuesOf(run, outcome.values.whole),
   });
 }

@@ -4,7 +4,7 @@ import {AFTER_FIELDS, BEFORE_FIELDS, POINT_FIELDS, type Cell, type PointField} f
 /** A run's steps are this, then each point's position, then the number of points for "After". */
 export const SETUP = -1;
 
-/** The step at which a cell is entered. The weights have none: they are only in the table. */
+/** The step at which a cell is entered. The weights and the copied values have none: they are only in the table. */
 export function stepOf({field, position}: Cell, pointCount: number): number | undefined {
   if (position !== undefined) return position;
   if (BEFORE_FIELDS.some(each => each === field)) return SETUP;

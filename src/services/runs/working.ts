@@ -25,6 +25,7 @@ import {
   type PointTarget,
 } from '../sampling';
 import {describeRunFigure, RUN_FIGURES, type RunFigureId} from './figures';
+import {gasAndPitotOf} from './copiedValues';
 import type {RunOutcome} from './outcome';
 import type {FinishedRun} from './run';
 import {describeRatio} from './verdictWords';
@@ -219,7 +220,9 @@ function dustSteps({input, results}: RunOutcome): Step[] {
 }
 
 /** Each stored figure's formula with its numbers. One point stands as the pattern for the others. */
-export function runWorkingOf({gas: copied, outcome}: FinishedRun): Step[] {
+export function runWorkingOf(run: FinishedRun): Step[] {
+  const {outcome} = run;
+  const copied = gasAndPitotOf(run, outcome.values.whole);
   const {input, results} = outcome;
   const {o2Pct = 0, co2Pct = 0} = copied;
   const moist = {...input, moisturePct: results.moisturePct};
@@ -242,7 +245,9 @@ export function runWorkingOf({gas: copied, outcome}: FinishedRun): Step[] {
 }
 
 /** What the working takes for granted. */
-export function runAssumptionsOf({gas, outcome: {input, results}}: FinishedRun): string[] {
+export function runAssumptionsOf(run: FinishedRun): string[] {
+  const {input, results, values} = run.outcome;
+  const gas = gasAndPitotOf(run, values.whole);
   return [
     idealGasAssumption(),
     gas.molarMassFrom === 'air' && 'The dry gas has the molar mass of air.',
@@ -251,7 +256,7 @@ export function runAssumptionsOf({gas, outcome: {input, results}}: FinishedRun):
     results.spans.some(({first, last}) => first < last) &&
       'A meter reading that covers several points takes their time-weighted mean meter temperature and pressure.',
     results.moistureFrom === 'assumed'
-      ? 'The moisture is the calculation’s assumed value.'
+      ? 'The moisture is assumed, not measured.'
       : 'The measured moisture is used throughout, so flows to set can differ from those shown while sampling.',
     input.dustMg !== undefined &&
       'No blank is taken off the dust. Its mass flow uses the concentration without the O₂ correction.',

@@ -13,7 +13,7 @@ import {signatureNow} from './signature';
 import {UnstoredNotice} from './UnstoredNotice';
 import {useRunHeader} from './useRunHeader';
 import {VerdictAhead} from './VerdictAhead';
-import {AfterPanel, BeforePanel, WeightsPanel} from './WholeRunPanels';
+import {AfterPanel, BeforePanel, CopiedPanel, WeightsPanel} from './WholeRunPanels';
 import {WithKeeper} from './WithKeeper';
 
 export function RunTableScreen({navigation, route}: StackProps<'RunTable'>): ReactElement {
@@ -82,6 +82,7 @@ function RunTable({keeper, run, part, navigation}: Props): ReactElement {
         <VerdictAhead reading={reading} />
       </AfterPanel>
       <WeightsPanel {...form} ref={view => page.registerPart('weights', view)} />
+      <CopiedPanel {...form} />
     </Page>
   );
 }

@@ -5,6 +5,7 @@ import {Notice} from '../../../components/base/Notice';
 import {Panel} from '../../../components/base/Panel';
 import {Text} from '../../../components/base/Text';
 import {reachNote} from '../../../services/calculation/positions';
+import {gasAndPitotOf} from '../../../services/runs/copiedValues';
 import {runsOf} from '../../../services/runs/summary';
 import {describeGrid, describeSize} from '../../../services/sampling';
 import {figure} from '../../../services/text/numbers';
@@ -16,13 +17,14 @@ type Props = RunForm & {onOpenRun: (id: string) => void};
 
 export function SetupStep({onOpenRun, ...form}: Props): ReactElement {
   const open = useStore(useServices().database.runs.state, state => state.pinned);
-  const {id, calculationId, calculationName, section, plan, pitot, gas} = form.run;
+  const {id, calculationId, calculationName, section, plan} = form.run;
+  const gas = gasAndPitotOf(form.run, form.reading.values.whole);
   const unfinished = runsOf(open, calculationId).find(each => !each.outcome && each.id !== id);
   const outOfReach = reachNote(section, plan);
   const copied = [
     describeSize(section),
     describeGrid(section.shape, plan),
-    `Kp ${figure(pitot.coefficientKp)}`,
+    `Kp ${figure(gas.coefficientKp)}`,
     `${figure(gas.molarMass, 2)} g/mol${gas.molarMassFrom === 'air' ? ', air assumed' : ''}`,
     `moisture ${figure(gas.moisturePct)} %`,
   ];

@@ -3,9 +3,11 @@ import type {ViewInstance} from 'react-native';
 import {Panel} from '../../../components/base/Panel';
 import {Text} from '../../../components/base/Text';
 import {fieldAfter} from '../../../services/input/quantities';
+import {copiedValuesOf, gasAndPitotOf} from '../../../services/runs/copiedValues';
 import {
   AFTER_FIELDS,
   BEFORE_FIELDS,
+  COPIED_FIELDS,
   WEIGHT_FIELDS,
   type WholeRunField,
 } from '../../../services/runs/entries';
@@ -79,7 +81,7 @@ export function AfterPanel({children, ...form}: RunForm & {children?: ReactNode}
 }
 
 export function WeightsPanel({ref, ...form}: RunForm & {ref: Ref<ViewInstance>}): ReactElement {
-  const {o2Pct} = form.run.gas;
+  const {o2Pct} = gasAndPitotOf(form.run, form.reading.values.whole);
   const hints = {
     waterG: 'Replaces the assumed moisture',
     measuredO2Pct:
@@ -91,6 +93,29 @@ export function WeightsPanel({ref, ...form}: RunForm & {ref: Ref<ViewInstance>})
         All optional. They can be added days later.
       </Text>
       <Fields {...form} fields={WEIGHT_FIELDS} hints={hints} fallbacks={{measuredO2Pct: o2Pct}} />
+    </Panel>
+  );
+}
+
+const COPIED_HINTS = {
+  o2Pct: '',
+  co2Pct: '',
+  molarMass: 'If typed, it counts instead of O₂ and CO₂',
+};
+
+export function CopiedPanel(form: RunForm): ReactElement {
+  return (
+    <Panel title="From the calculation">
+      <Text face="small" tone="muted">
+        Copied when the run began, and shown in grey. Type over one that was wrong. That changes
+        only this run.
+      </Text>
+      <Fields
+        {...form}
+        fields={COPIED_FIELDS}
+        hints={COPIED_HINTS}
+        fallbacks={copiedValuesOf(form.run, form.reading.values.whole)}
+      />
     </Panel>
   );
 }
