@@ -27,6 +27,27 @@ body {
   max-width: 600px;
 }
 
+/* The rest changes nothing on screen. It cuts the browser's work at each keystroke. */
+
+/* A change inside a contained box of fixed size and place is laid out no further than that box. */
 input {
   contain: strict;
+}
+
+#root [data-part='page'] {
+  contain: strict;
+  position: absolute;
+  inset: 0;
+}
+
+/* A flex column lays out its children twice, once to measure them. A block does it once. */
+#root [data-part='page'],
+#root [data-part='rows'] {
+  display: block;
+}
+
+/* Every View is a paint layer, and each frame sorts them all. One for each row is enough. */
+#root [data-part='row'] div {
+  position: static;
+  z-index: auto;
 }

@@ -3,6 +3,7 @@ import {useContext, useState, type ReactElement, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colours, space, useLargeText} from '../theme';
+import {cssPart} from './cssPart';
 import {PageContext, PageController} from './pageController';
 
 type FrameProps = {
@@ -55,6 +56,7 @@ export function Page({
     <PageContext value={page}>
       <Frame {...frame}>
         <ScrollView
+          {...cssPart('page')}
           ref={setScroller}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Platform, StyleSheet, View, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {cssPart} from '../base/cssPart';
 import {Text} from '../base/Text';
 import {space, useLargeText} from '../theme';
 
@@ -28,7 +29,7 @@ export function CellRow({
 }: Props): ReactElement {
   const hasLargeText = useLargeText();
   return (
-    <View style={styles.whole}>
+    <View {...cssPart('row')} style={styles.whole}>
       {hasLargeText && (
         <View style={styles.above}>
           {lead}
@@ -48,7 +49,7 @@ export function CellRow({
 
 /** Holds a table's rows. */
 export function CellRows({children}: {children: ReactNode}): ReactElement {
-  return <View style={styles.rows}>{children}</View>;
+  return <View {...cssPart('rows')}>{children}</View>;
 }
 
 export function CellHeading({children}: {children: string}): ReactElement {
@@ -60,8 +61,6 @@ export function CellHeading({children}: {children: string}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // When one row changes, a browser lays out all of a flex column again, but only that row of a block.
-  rows: (Platform.OS === 'web' ? {display: 'block'} : {}) as ViewStyle,
   whole: {gap: space.xs, paddingVertical: space.xs},
   above: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m},
   line: {flexDirection: 'row', alignItems: 'center', gap: 6},

@@ -17,10 +17,12 @@ import {
 } from 'react-native';
 import type {Problem} from '../../services/input/typedNumber';
 import type {ButtonProps} from '../base/Button';
+import {cssPart} from '../base/cssPart';
 import {PageContext} from '../base/pageController';
 import {Text} from '../base/Text';
 import {colours, faces, RADIUS, space, TARGET, useLargeText, useTextScale} from '../theme';
 import {FieldMessage} from './FieldMessage';
+import {InputSlot} from './InputSlot';
 import {keepLineBreaks} from './keepLineBreaks';
 
 export type FieldProps<Id extends string> = {
@@ -120,7 +122,7 @@ export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
         isWrong && styles.wrong,
       ]}
     >
-      <View style={[styles.slot, {height}]}>
+      <InputSlot height={height}>
         <TextInput
           {...input}
           ref={textInput}
@@ -153,7 +155,7 @@ export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
             page?.keepInView(null);
           }}
         />
-      </View>
+      </InputSlot>
       {unit && !hideUnit && !isCell ? (
         <Text face="small" tone="muted" style={styles.unit} aria-hidden>
           {unit}
@@ -177,7 +179,7 @@ export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
       </>
     );
   return (
-    <View ref={whole} collapsable={false} style={styles.field}>
+    <View {...cssPart('row')} ref={whole} collapsable={false} style={styles.field}>
       <View style={beside ? styles.beside : aside ? styles.withAside : styles.field}>
         <View style={beside ? styles.words : aside ? styles.wholeLine : undefined}>
           <Text>{label}</Text>
@@ -223,12 +225,13 @@ const styles = StyleSheet.create({
   readOnly: {borderColor: colours.rule, backgroundColor: colours.page},
   focused: {borderColor: colours.accent, backgroundColor: colours.accentTint},
   wrong: {borderColor: colours.fail},
-  // The input takes its size from the slot, so typing in it does not lay the page out again.
-  slot: {flex: 1},
   lines: {paddingVertical: space.s, textAlignVertical: 'top'},
   input: {
     ...bodyFace,
+    // With its place and size fixed by the slot, typing in it does not lay the page out again.
     position: 'absolute',
+    top: 0,
+    left: 0,
     width: '100%',
     height: '100%',
     paddingHorizontal: space.s,
