@@ -1,7 +1,9 @@
 import {isHeldForAnswer} from '../en15259';
-import type {Draft} from './draft';
+import {draftSchema, type Draft} from './draft';
 import {sameNozzle} from '../calculation/libraryCopies';
 import type {DraftState} from './readDraft';
+
+const ENTRY_PARTS = draftSchema.keyof().options.filter(part => part !== 'step');
 
 /** The library now has a nozzle nearer the ideal than the one that the draft was opened with. */
 export function hasNewNozzle(opened: Draft, {inputs}: DraftState): boolean {
@@ -9,7 +11,10 @@ export function hasNewNozzle(opened: Draft, {inputs}: DraftState): boolean {
 }
 
 export function hasNewEntries(draft: Draft, opened: Draft): boolean {
-  return JSON.stringify({...draft, step: opened.step}) !== JSON.stringify(opened);
+  // An edit replaces only the parts that it changes, so the rest need not be compared as text.
+  const differs = (part: keyof Draft): boolean =>
+    draft[part] !== opened[part] && JSON.stringify(draft[part]) !== JSON.stringify(opened[part]);
+  return ENTRY_PARTS.some(differs);
 }
 
 export function hasChanges(draft: Draft, opened: Draft, state: DraftState): boolean {

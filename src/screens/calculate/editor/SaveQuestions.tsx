@@ -1,15 +1,17 @@
 import {useState, type ReactElement} from 'react';
 import {Dialog} from '../../../components/base/Dialog';
 import {OUTLET_QUESTION, OUTLET_QUESTION_REASON} from '../../../services/en15259';
-import type {Draft} from '../../../services/editor/draft';
 import {openQuestion} from '../../../services/editor/draftChanges';
+import type {DraftStore} from '../../../services/editor/draftStore';
 import {reduceDraft, type Edit} from '../../../services/editor/edits';
 import {readDraft} from '../../../services/editor/readDraft';
+import {useDraft} from './useDraft';
 
-type Props = {draft: Draft; onAnswered: (answers: Edit[]) => void; onClose: () => void};
+type Props = {store: DraftStore; onAnswered: (answers: Edit[]) => void; onClose: () => void};
 
 /** Asks about an open proposal and then about the outlet. Nothing changes until the last answer. */
-export function SaveQuestions({draft, onAnswered, onClose}: Props): ReactElement {
+export function SaveQuestions({store, onAnswered, onClose}: Props): ReactElement {
+  const draft = useDraft(store, read => read.draft);
   const [answers, setAnswers] = useState<Edit[]>([]);
   const questionAfter = (edits: Edit[]): ReturnType<typeof openQuestion> =>
     openQuestion(readDraft(edits.reduce(reduceDraft, draft)));
