@@ -56,7 +56,7 @@ async function press(page, ...names) {
 test('a new phone carries on from a backup that went through Windows', async ({page, other}) => {
   await seed(page);
   await row(page, 'No recent backup').click();
-  await field(page, 'Operator').fill('A. Tester');
+  await field(page, 'Operator').fill('Day shift');
   await shows(page, 'Saved');
   await expect(seen(page, 'last-backup')).toHaveText('Last backup: none yet');
   const backup = await downloadBy(page, 'Back up');
@@ -74,7 +74,7 @@ test('a new phone carries on from a backup that went through Windows', async ({p
   await offer(other, `\ufeff${backup.replaceAll('\n', '\r\n')}`);
   await expect(seen(other, 'import-new')).toContainText('1 calculation, 2 runs and settings');
   await press(other, 'Add to this phone', 'Done');
-  await expect(field(other, 'Operator')).toHaveValue('A. Tester');
+  await expect(field(other, 'Operator')).toHaveValue('Day shift');
   await offer(other, backup);
   await shows(other, 'Nothing to add');
   await other.reload();

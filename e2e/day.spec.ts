@@ -44,7 +44,7 @@ for (const percent of [100, 200]) {
     await shows(page, 'No calculations yet');
     await look('empty');
     await press('Settings');
-    await fill(page, {Operator: 'A. Berg'});
+    await fill(page, {Operator: 'Day shift'});
     await look('settings');
     await press('Back');
     await addNozzles(page, '5', '5,5', '6');

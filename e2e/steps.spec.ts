@@ -174,18 +174,18 @@ test('Settings remembers the operator for new calculations and new visits', asyn
 }, info) => {
   await page.screenshot({path: info.outputPath('home.png')});
   await button(page, 'Settings').click();
-  await fill(page, {Operator: 'A. Berg'});
+  await fill(page, {Operator: 'Day shift'});
   await shows(page, /^Saved$/);
   await shows(page, /^Version \d+\.\d+\.\d+/);
   await page.screenshot({path: info.outputPath('settings.png')});
   await page.reload();
   await enter(page, DUCT);
-  await expect(field(page, 'Operator')).toHaveValue('A. Berg');
-  await fill(page, {Operator: 'C. Dahl', 'Δp 1,': '100'});
+  await expect(field(page, 'Operator')).toHaveValue('Day shift');
+  await fill(page, {Operator: 'Night shift', 'Δp 1,': '100'});
   await button(page, 'Save').click();
   await button(page, 'Duplicate').click();
   await button(page, 'New visit').click();
-  await expect(field(page, 'Operator')).toHaveValue('A. Berg');
+  await expect(field(page, 'Operator')).toHaveValue('Day shift');
 });
 
 test('the editor says when Save will replace the saved figures', async ({page}) => {

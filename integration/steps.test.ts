@@ -15,9 +15,9 @@ test('a problem’s message opens its step, which outlives a restart', async () 
 test('a new calculation starts with the operator from Settings', async () => {
   const phone = await launch();
   await phone.press('Settings');
-  await phone.fill({Operator: 'A. Berg'});
+  await phone.fill({Operator: 'Day shift'});
   await phone.sees('Saved');
   await phone.launch();
   await phone.press('New calculation');
-  expect(await phone.textIn('Operator')).toBe('A. Berg');
+  expect(await phone.textIn('Operator')).toBe('Day shift');
 });

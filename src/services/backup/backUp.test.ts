@@ -24,7 +24,7 @@ test('a new phone carries on where the old one stopped', async () => {
 test('a job file holds one calculation with its runs, and nothing else', async () => {
   const [old, fresh] = [await usedPhone(), await phone()];
   const preview = await fresh.take(await old.jobFile(old.id));
-  expect(preview.cover).toMatchObject({kind: 'job', operator: 'A. Tester'});
+  expect(preview.cover).toMatchObject({kind: 'job', operator: 'Day shift'});
   expect(preview.counts.new).toEqual({calculations: 1, runs: 2});
   expect(old.device.transfer.shared[0].name).toMatch(/^job-Kiln-2-\d{4}-\d\d-\d\d\.json$/);
   expect(old.backups.items).toEqual([]);

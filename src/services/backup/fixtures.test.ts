@@ -29,7 +29,7 @@ test.each([
     pitots: [{name: 'S1', coefficientKp: 0.84}],
     nozzles: [{diameterMm: 7}],
     instruments: [{serial: '5001'}],
-    preferences: [{operator: 'A. Tester', basis: 'duct'}],
+    preferences: [{operator: 'Day shift', basis: 'duct'}],
     runNumbers: [{highestDeleted: 3}],
     drafts: [{name: 'Left for later', section: {texts: {diameterMm: '1200'}}}],
     unlisted: [],

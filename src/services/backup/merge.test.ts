@@ -129,10 +129,12 @@ test('a report’s verdict comes from its points, and a lost file is mended', as
 
 test('this phone’s preferences and instrument addresses stay', async () => {
   const [a, b] = [await usedPhone(), await phone()];
-  await remember(b.preferences, {operator: 'B. Other'});
+  await remember(b.preferences, {operator: 'Night shift'});
   await b.instruments.save({...a.instruments.items[0], ...stamp(), host: '127.0.0.1:10'});
   await b.take(await a.backUp());
-  expect(b.preferences.items).toEqual([{id: 'preferences', operator: 'B. Other', basis: 'duct'}]);
+  expect(b.preferences.items).toEqual([
+    {id: 'preferences', operator: 'Night shift', basis: 'duct'},
+  ]);
   expect(b.instruments.items.map(({host}) => host)).toEqual(['127.0.0.1:10']);
 });
 

@@ -9,7 +9,7 @@ import {expectToAddUp} from './testing/working';
 import {APP_VERSION} from './version';
 import {workingOf} from './working';
 
-const LATER = {at: '2028-03-01T09:30:00.000Z', operator: 'R. Lab'};
+const LATER = {at: '2028-03-01T09:30:00.000Z', operator: 'Night shift'};
 const NOZZLES = [{id: 'six', label: '6 mm', diameterMm: 6}];
 
 const example = (...steps) =>

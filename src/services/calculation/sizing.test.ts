@@ -1,5 +1,5 @@
 import {readDraft} from '../editor/readDraft';
-import {after, duct, edit, exampleGas, read, saved, type} from '../editor/testing/drafts';
+import {after, duct, exampleGas, read, saved, type} from '../editor/testing/drafts';
 import {calculationParts} from '../export/calculation';
 import {toText} from '../export/document';
 import {recordOf} from './calculation';

@@ -8,7 +8,7 @@ const JOB = {client: 'Northern Cement', site: 'Works 2', jobNumber: 'J-17'};
 const DETAILS = {
   ...JOB,
   measuredOn: '2026-05-04',
-  operator: 'A. Berg',
+  operator: 'Day shift',
   notes: 'Rain.\nPort 2 stiff.',
 };
 const typed = after(
@@ -25,9 +25,9 @@ test('details are saved trimmed, and survive an edit and an exact copy', () => {
 });
 
 test('a new visit keeps the job, drops the date and the notes, and takes today’s operator', () => {
-  expect(saved(draftForNewVisit(saved(typed), [], 'C. Dahl')).details).toEqual({
+  expect(saved(draftForNewVisit(saved(typed), [], 'Night shift')).details).toEqual({
     ...JOB,
-    operator: 'C. Dahl',
+    operator: 'Night shift',
   });
   expect(saved(draftForNewVisit(saved(typed), [])).details).toEqual(JOB);
 });

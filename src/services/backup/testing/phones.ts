@@ -125,7 +125,7 @@ export async function usedPhone() {
     host: '127.0.0.1:9',
     lastSeen: stamp().createdAt,
   });
-  await remember(used.preferences, {operator: 'A. Tester', basis: 'duct'});
+  await remember(used.preferences, {operator: 'Day shift', basis: 'duct'});
   const content = reportOf([
     [10, 10],
     [10.4, 10],

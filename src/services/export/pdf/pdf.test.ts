@@ -34,7 +34,7 @@ describe('20 points with three runs', () => {
       'Nordzement AG',
       'Werk Süd, Lägerdorf',
       '4 May 2026',
-      'A. Tester',
+      'Day shift',
       'Run 1 ✓ Pass',
       'Run 2 ✗ Fail Outside 95 to 115 %: point 7.',
       'Dust, normal dry (mg/m³)',

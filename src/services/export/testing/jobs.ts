@@ -12,7 +12,7 @@ export const DETAILS = {
   site: 'Werk Süd, Lägerdorf',
   jobNumber: 'EM-2026-0412',
   measuredOn: '2026-05-04',
-  operator: 'A. Tester',
+  operator: 'Day shift',
 };
 
 export const planAlone = (...steps) =>

@@ -4,7 +4,7 @@ import {concluded, edited} from '../edits';
 import {newRun} from '../newRun';
 import {runSchema} from '../run';
 
-export const SIGNATURE = {at: '2026-05-04T10:00:00.000Z', operator: 'A. Tester'};
+export const SIGNATURE = {at: '2026-05-04T10:00:00.000Z', operator: 'Day shift'};
 
 /** Ø 800 with four points, Kp 0.84 and the gas of the worked example. `steps` edit its draft further. */
 export function exampleCalculation(...steps) {
