@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
 import {Button, ButtonRow} from '../../components/base/Button';
+import {Link} from '../../components/base/Link';
 import {Notice} from '../../components/base/Notice';
 import {Page} from '../../components/base/Page';
 import {Panel} from '../../components/base/Panel';
@@ -94,6 +95,11 @@ function Finished({navigation, run}: Props): ReactElement {
           points={ratedPointsOf(run)}
         />
         <Text face="small" tone="muted">{`Typed in · ${dateTime(createdAt)}`}</Text>
+        <Link
+          icon="next"
+          label="Open the calculation"
+          onPress={() => navigation.popTo('Result', {id: run.calculationId})}
+        />
         <DifferenceNotice
           differences={runDifferencesToday(run)}
           terms={RUN_TERMS}
