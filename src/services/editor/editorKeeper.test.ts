@@ -70,3 +70,27 @@ test('a draft that cannot be stored waits in memory, and is stored once there is
   expect(editorKeeper.state.getState().failure).toBeUndefined();
   expect(leftNames(await keeperOn(memoryDevice({values: device.values})))).toEqual(['Kiln']);
 });
+
+describe('a reload while the store takes no write', () => {
+  async function afterReload(lastAction) {
+    const device = memoryDevice();
+    let lastText;
+    const acrossReload = (_name, text) => void (lastText = text);
+    const keeper = await keeperOn({...device, tabs: {...device.tabs, acrossReload}});
+    await type(keeper, 'Ki');
+    failing(device.store, WRITES, () => true);
+    await lastAction(keeper);
+    const tabs = {...device.tabs, acrossReload: () => lastText()};
+    return keeperOn(memoryDevice({values: device.values, tabs}));
+  }
+
+  test('keeps the last keystrokes', async () => {
+    const keeper = await afterReload(each => type(each, 'Kiln'));
+    expect([keeper.open.draft.name, leftNames(keeper)]).toEqual(['Kiln', []]);
+  });
+
+  test('does not bring back a draft that was given up', async () => {
+    const keeper = await afterReload(each => each.forget());
+    expect([keeper.open, leftNames(keeper)]).toEqual([undefined, []]);
+  });
+});

@@ -1,13 +1,15 @@
+import {z} from 'zod';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {shallow} from 'zustand/vanilla/shallow';
 import type {Calculations} from '../calculation/store';
 import type {Tabs} from '../platform/types';
 import type {Collection} from '../storage/collection';
 import {stamp} from '../storage/stamps';
+import {parseJson} from '../text/json';
 import {messageOf} from '../text/words';
 import type {Draft} from './draft';
 import {hasNewEntries} from './draftChanges';
-import type {OpenEditor} from './openEditor';
+import {openEditorSchema, type OpenEditor} from './openEditor';
 
 type KeeperState = {
   /** Drafts with changes that no tab has open, the latest first. */
@@ -16,6 +18,8 @@ type KeeperState = {
   failure?: string;
   unstoredIds: readonly string[];
 };
+
+const unwrittenSchema = z.array(z.tuple([z.string(), openEditorSchema.nullable()])).catch([]);
 
 const claimName = (id: string): string => `draft.${id}`;
 
@@ -46,8 +50,9 @@ export class EditorKeeper {
     tabs: Tabs,
   ): Promise<EditorKeeper> {
     const keeper = new EditorKeeper(collection, calculations, tabs);
+    await keeper.finishCutWrites();
     await keeper.findLeft();
-    const last = collection.items.find(({id}) => keeper.abandoned.has(id));
+    const last = keeper.withUnwritten(collection.items).find(({id}) => keeper.abandoned.has(id));
     if (last) keeper.resume(last);
     collection.state.subscribe(() => keeper.findLeft());
     return keeper;
@@ -100,6 +105,14 @@ export class EditorKeeper {
 
   retry(): void {
     if (this.state.getState().failure !== undefined) this.flush();
+  }
+
+  /** Stores the changes that were still on their way when the page was reloaded. */
+  private async finishCutWrites(): Promise<void> {
+    const text = this.tabs.acrossReload('editor', () => JSON.stringify([...this.unwritten]));
+    for (const [id, editor] of unwrittenSchema.parse(parseJson(text ?? '[]')))
+      this.unwritten.set(id, editor ?? undefined);
+    if (this.unwritten.size > 0) await this.flush();
   }
 
   private begin({id}: Draft): Pick<OpenEditor, 'id' | 'seenRevision'> {
@@ -161,7 +174,9 @@ export class EditorKeeper {
 
   /** Asks which of the stored drafts other tabs have open, and again when such a tab lets go. */
   private async findLeft(): Promise<void> {
-    const others = this.collection.items.filter(({id, isLeft}) => id !== this.open?.id && !isLeft);
+    const others = this.withUnwritten(this.collection.items).filter(
+      ({id, isLeft}) => id !== this.open?.id && !isLeft,
+    );
     const claims = others.length > 0 ? await this.tabs.claims().catch((): string[] => []) : [];
     const claimed = others.map(({id}) => id).filter(id => claims.includes(claimName(id)));
     for (const id of claimed)

@@ -8,4 +8,5 @@ export const tabs: Tabs = {
   claim: () => () => undefined,
   claims: async () => [],
   released: async () => undefined,
+  acrossReload: () => undefined,
 };

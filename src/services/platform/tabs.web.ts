@@ -31,6 +31,29 @@ function insideTransaction<T>(job: () => Promise<T>): Promise<T> {
   );
 }
 
+/** Session storage is written at once. A browser may refuse it, and then only the store counts. */
+function inSession<T>(job: (session: Storage) => T): T | undefined {
+  try {
+    return job(sessionStorage);
+  } catch {
+    return undefined;
+  }
+}
+
+function acrossReload(name: string, lastText: () => string): string | undefined {
+  const key = `${NAME}.${name}`;
+  const take = (): string | undefined =>
+    inSession(session => {
+      const text = session.getItem(key) ?? undefined;
+      session.removeItem(key);
+      return text;
+    });
+  addEventListener('pagehide', () => inSession(session => session.setItem(key, lastText())));
+  // A page that comes back from the browser's cache goes on, so its text would grow old.
+  addEventListener('pageshow', take);
+  return take();
+}
+
 export const tabs: Tabs = {
   exclusively: async job => (locks ? locks.request(NAME, job) : insideTransaction(job)),
   announce: keys => channel.postMessage(keys),
@@ -46,4 +69,5 @@ export const tabs: Tabs = {
     return held.flatMap(({name, mode}) => (name && mode === 'exclusive' ? name : []));
   },
   released: async name => locks?.request(name, {mode: 'shared'}, () => undefined),
+  acrossReload,
 };

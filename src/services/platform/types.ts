@@ -22,6 +22,11 @@ export type Tabs = {
   /** The names in use in any tab. Empty where the browser cannot tell. */
   claims(): Promise<string[]>;
   released(name: string): Promise<void>;
+  /**
+   * A reload does not wait for the store. So `lastText` is asked as the page goes, and the same call
+   * gives that text back after the reload, once.
+   */
+  acrossReload(name: string, lastText: () => string): string | undefined;
 };
 
 export type SharedFile = {name: string; mimeType: string} & ({text: string} | {bytes: Uint8Array});

@@ -24,6 +24,7 @@ export function memoryBrowser(values = {}) {
       },
       claims: async () => [...claims.keys()],
       released: async name => claims.get(name),
+      acrossReload: tabs.acrossReload,
     };
     const close = () => [open.delete(tab), tab.releases.forEach(release => release())];
     return memoryDevice({values, tabs: own, close});
