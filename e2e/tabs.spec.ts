@@ -94,3 +94,20 @@ test('a calculation that another tab deletes says so', async ({page}) => {
   await other.getByRole('dialog').getByRole('button', {name: 'Delete'}).click();
   await shows(page, 'This calculation has been deleted.');
 });
+
+test('a Save over a calculation that another tab deleted says so', async ({page}) => {
+  await enter(page, {...DUCT, Name: 'Kiln'});
+  await save(page);
+  const other = await secondTab(page);
+  await button(page, 'Edit').click();
+  await field(page, 'Diameter').fill('900');
+  await row(other, 'Kiln').click();
+  await button(other, 'Delete').click();
+  await other.getByRole('dialog').getByRole('button', {name: 'Delete'}).click();
+  await shows(other, 'No calculations yet');
+  await button(page, 'Save').click();
+  await shows(page, 'has since been deleted');
+  await button(page, 'OK').click();
+  await button(page, 'View positions').waitFor();
+  await expect(row(other, 'Kiln')).toContainText('900 mm');
+});

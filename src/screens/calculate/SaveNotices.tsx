@@ -7,24 +7,36 @@ import {Failure} from '../../components/base/Notice';
 import {useLargeText} from '../../components/theme';
 import {useServices} from '../shared/services';
 import {useShareDraft} from '../shared/useShareDraft';
+import type {Saved} from '../../services/calculation/store';
 import type {Saving} from './useSave';
 
-type Props = Pick<Saving, 'failure' | 'keptBoth'>;
+type Props = Pick<Saving, 'failure' | 'conflict'>;
 
-/** Goes beside Save: why the draft or the calculation is not stored, or that two versions now are. */
-export function SaveNotices({failure, keptBoth}: Props): ReactElement | null {
+function describeConflict({name, besideName, wasDeleted}: Saved): {title: string; text: string} {
+  return wasDeleted
+    ? {
+        title: 'Saved as a new calculation',
+        text: `The one that you opened has since been deleted, with its history and runs. Yours is saved as “${name}”.`,
+      }
+    : {
+        title: 'Both versions are kept',
+        text: `“${besideName}” was changed after you opened it, and stays as it is. Yours is saved as “${name}”.`,
+      };
+}
+
+/** Goes beside Save: why the draft or the calculation is not stored, or that it was saved as a new one. */
+export function SaveNotices({failure, conflict}: Props): ReactElement | null {
   const {editorKeeper} = useServices();
   const draftFailure = useStore(editorKeeper.state, state => state.failure);
   const hasLargeText = useLargeText();
   const sharing = useShareDraft();
-  if (keptBoth) {
+  if (conflict) {
     return (
       <Dialog
-        title="Both versions are kept"
-        text={`“${keptBoth.besideName}” was changed after you opened it, and stays as it is. Yours is saved as “${keptBoth.name}”.`}
+        {...describeConflict(conflict)}
         actions={[]}
         closeLabel="OK"
-        onClose={keptBoth.acknowledge}
+        onClose={conflict.acknowledge}
       />
     );
   }

@@ -10,8 +10,8 @@ export type Saving = {
   save: (draft: Draft) => void;
   busy: boolean;
   failure?: string;
-  /** Set from a Save that kept two versions until the user has been told. */
-  keptBoth?: Saved & {acknowledge: () => void};
+  /** Set from a Save that kept two versions, or found its calculation deleted, until the user has been told. */
+  conflict?: Saved & {acknowledge: () => void};
   /** The calculation's id, once it is written and there is nothing more to tell. */
   savedId?: string;
 };
@@ -41,8 +41,8 @@ export function useSave(opened: Draft): Saving {
       setSaved(result);
     });
   };
-  if (saved?.besideName === undefined)
+  if (saved?.besideName === undefined && !saved?.wasDeleted)
     return {save, busy: busy || Boolean(saved), failure, savedId: saved?.id};
-  const acknowledge = (): void => setSaved({...saved, besideName: undefined});
-  return {save, busy: true, keptBoth: {...saved, acknowledge}};
+  const acknowledge = (): void => setSaved({id: saved.id, name: saved.name});
+  return {save, busy: true, conflict: {...saved, acknowledge}};
 }

@@ -49,6 +49,15 @@ describe('Save', () => {
     ]);
   });
 
+  test('over a calculation that has been deleted makes a new one, and tells so', async () => {
+    const {calculations, save, seen, id} = await opened();
+    await calculations.remove(id);
+    const result = await save({swirlDeg: 9}, seen);
+    expect(result).toMatchObject({name: 'A', wasDeleted: true});
+    expect(result.id).not.toBe(id);
+    expect(await allRecords(calculations)).toMatchObject([{id: result.id, swirlDeg: 9}]);
+  });
+
   test('of what another tab has already saved makes no copy', async () => {
     const {calculations, save, seen} = await opened();
     await save({swirlDeg: 9}, seen);

@@ -7,12 +7,19 @@ import {revisionOf, type CalculationSummary} from './summary';
 
 export type Calculations = IndexedCollection<Calculation, CalculationSummary>;
 
-/** `besideName` names the version that the user had not seen, if this one was saved beside it. */
-export type Saved = {id: string; name: string; besideName?: string};
+export type Saved = {
+  id: string;
+  name: string;
+  /** Names the version that the user had not seen, if this one was saved beside it. */
+  besideName?: string;
+  /** The calculation that was opened is gone, so this is a new one. */
+  wasDeleted?: true;
+};
 
 /**
  * Saves an edit of the revision `seen`, which is null for a new calculation and undefined where it
- * is not known. Any other stored revision stays, and the edit becomes a calculation of its own.
+ * is not known. Any other stored revision stays, as does a deletion, and the edit becomes a
+ * calculation of its own.
  */
 export async function saveCalculation(
   calculations: Calculations,
@@ -23,6 +30,11 @@ export async function saveCalculation(
   let saved: Saved = {id: inputs.id, name: inputs.name};
   await calculations.update([inputs.id], records => {
     const stored = records.get(inputs.id);
+    if (!stored && seen) {
+      // The id stays with the old record and its history, which exports and backups may still hold.
+      saved = {id: stamp().id, name: inputs.name, wasDeleted: true};
+      return [recordOf({...inputs, id: saved.id}, signature)];
+    }
     const edited = recordOf(inputs, signature, stored);
     if (!stored || seen === undefined) return [edited];
     if ([seen, revisionOf(edited)].includes(revisionOf(stored))) return [edited];

@@ -37,7 +37,7 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
 
   const footer = (
     <>
-      <SaveNotices failure={saving.failure} keptBoth={saving.keptBoth} />
+      <SaveNotices failure={saving.failure} conflict={saving.conflict} />
       <EditorBar
         {...{store, step}}
         busy={saving.busy}
