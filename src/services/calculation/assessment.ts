@@ -71,7 +71,7 @@ export function assess(survey: Survey): Assessment {
   const flow = {
     ...readingsIn(own),
     earlier: earlier
-      .filter(each => countRead(each) > 0 && !isSuperseded(each, traverses))
+      .filter(each => countRead(each) > 0 && !isSuperseded(each, traverses, section))
       .map(readingsIn),
     swirlDeg,
     reverseFlow,

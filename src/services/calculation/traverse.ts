@@ -1,6 +1,6 @@
 import {z} from 'zod';
-import type {Readings} from '../en15259';
-import {isValidGrid, pointCount, sameGrid} from '../sampling';
+import {meetsMinimum, type Readings} from '../en15259';
+import {isValidGrid, pointCount, sameGrid, type Size} from '../sampling';
 import {shapeSchema} from '../library/duct';
 import {numberSchema, optionalNumbers, READING_FIELDS} from '../input/quantities';
 
@@ -66,8 +66,17 @@ export function latestFirst(traverses: readonly Traverse[]): Traverse[] {
   return [...traverses].sort((a, b) => lastTurn(b) - lastTurn(a));
 }
 
-/** Another traverse has been read at every point since. Retyping one of its readings is not enough. */
-export function isSuperseded(traverse: Traverse, all: readonly Traverse[]): boolean {
+/**
+ * Another traverse has been read at every point since. Retyping one of its readings is not enough,
+ * and nor is a thinner traverse with too few points for the duct, such as one reading at the centre.
+ */
+export function isSuperseded(traverse: Traverse, all: readonly Traverse[], size: Size): boolean {
   const last = lastTurn(traverse);
-  return all.some(other => isComplete(other) && turnsOf(other).every(turn => turn > last));
+  const hasEnoughPoints = (other: Traverse): boolean =>
+    pointCount(other) >= pointCount(traverse) ||
+    (other.shape === size.shape && meetsMinimum(size, other));
+  return all.some(
+    other =>
+      isComplete(other) && hasEnoughPoints(other) && turnsOf(other).every(turn => turn > last),
+  );
 }

@@ -39,12 +39,15 @@ class Notebook {
   }
 
   /** A zero fails both Δp rules. The other values that are typed fail neither. */
-  hasStandingFailure(own) {
+  hasStandingFailure(own, diameterMm) {
+    const count = ({grid}) => grid.lines * grid.pointsPerLine;
+    const least = {120: 1, 400: 4, 800: 4, 1200: 8, 1250: 8, 2500: 20}[diameterMm];
     const times = set => [...set.readings.values()].map(({time}) => time);
     const isRedone = set =>
       [...this.sets.values()].some(
         other =>
-          other.readings.size === other.grid.lines * other.grid.pointsPerLine &&
+          other.readings.size === count(other) &&
+          count(other) >= Math.min(count(set), least) &&
           Math.min(...times(other)) > Math.max(...times(set)),
       );
     return [...this.sets].some(
@@ -200,7 +203,7 @@ test('no reading is lost unasked, and a failure counts until it is redone or del
           each.rows.map(row => [row.deltaPPa, row.pointTempC]),
         ]);
         expect(Object.fromEntries(kept)).toEqual(notebook.values);
-        const fails = notebook.hasStandingFailure(calculation.grid);
+        const fails = notebook.hasStandingFailure(calculation.grid, calculation.section.diameterMm);
         expect(assessment.verdict.failed.includes('min-pressure')).toBe(fails);
         if (fails) expect(assessment.verdict.status).toBe('noncompliant');
         failuresSeen += Number(fails);

@@ -32,6 +32,16 @@ const notice = (of, draft) => of(draft, readDraft(draft));
 const firstDepth = draft => readDraft(draft).plan.points[0].depthMm;
 
 describe('a failure in a traverse', () => {
+  test.each([
+    [1, 'noncompliant'],
+    [4, 'noncompliant'],
+    [16, 'compliant'],
+  ])('of 12 points, with %i read since where 8 are needed, leaves it %s', (count, expected) => {
+    const failed = after(duct('1200'), readAll(8, '100'), points('12'), read(0));
+    const redone = after(failed, points(String(count)), readAll(count, '100'), points('8'));
+    expect(status(redone)).toBe(expected);
+  });
+
   const failed = after(duct('1200'), points('4'), read(100, 0, 100, 100), accept);
   const twoGridsOn = after(failed, read(100), points('12'), accept);
 

@@ -3,7 +3,7 @@ export * from './changes';
 export * from './changeWords';
 export * from './check';
 export * from './correct';
-export {suggestGrid} from './grids';
+export {meetsMinimum, suggestGrid} from './grids';
 export * from './lengths';
 export {LIMITS} from './limits';
 export * from './rules';

@@ -92,7 +92,7 @@ export function traverseRule<Figures>(criterion: Criterion<Figures>): Rule<Trave
       });
       if (outcome === 'pass') return {measured, required, met};
       const note = isEarlier
-        ? 'This counts until every point of a traverse has been read since, or that traverse is deleted.'
+        ? 'This counts until every point of a traverse has been read since, or that traverse is deleted. The new one needs as many points, or enough for the duct.'
         : undefined;
       return {measured: measured + label, required, note, explanation, deviation};
     },
