@@ -40,6 +40,13 @@ describe('the history', () => {
     );
   });
 
+  test('says when a status rests on the geometry only', () => {
+    const measured = resaved(example(), edit('set', {values: {reverseFlow: false, swirlDeg: '5'}}));
+    expect(lines(measured.history[1].results)).toEqual([
+      'Status: Compliant, geometry only → Compliant',
+    ]);
+  });
+
   test('shows a reading that was erased', () =>
     expect(lines(resaved(example(), readAt(0, '')).history[1].inputs)).toEqual([
       'Δp 1, 4-point traverse: 100 Pa → blank',

@@ -1,4 +1,4 @@
-import {OUTCOME_WORDS, RULE_IDS, RULES} from '../en15259';
+import {OUTCOME_WORDS, RULE_IDS, RULES, statusLabel, statusSchema} from '../en15259';
 import {QUANTITIES} from '../input/quantities';
 import {withUnit} from '../input/typedNumber';
 import {pointCount} from '../sampling';
@@ -17,6 +17,13 @@ type Term = {
 export type Terms = Record<string, Term | undefined>;
 
 const YES_NO = {true: 'Yes', false: 'No'};
+
+const STATUS_WORDS = Object.fromEntries(
+  statusSchema.options.flatMap(status => [
+    [status, statusLabel({status, flow: 'checked'})],
+    [`${status}-geometry`, statusLabel({status, flow: 'unmeasured'})],
+  ]),
+);
 
 export const CALCULATION_TERMS: Terms = {
   ...QUANTITIES,
@@ -38,7 +45,7 @@ export const CALCULATION_TERMS: Terms = {
   nozzle: {label: 'Nozzle label'},
   nozzleMm: {label: 'Nozzle diameter', unit: 'mm'},
   remarks: {label: 'Sentences added to the statement'},
-  status: {label: 'Status', words: capitalised},
+  status: {label: 'Status', words: STATUS_WORDS},
   pointDepthMm: {label: 'Depth of point', unit: 'mm'},
   lineOffsetMm: {label: 'Offset of line', unit: 'mm'},
 };

@@ -1,3 +1,4 @@
+import {isGeometryOnly} from '../en15259';
 import {SECTION_FIELDS} from '../input/quantities';
 import {ownLabelOf} from '../library/items';
 import {pointCount, spacingOf} from '../sampling';
@@ -71,7 +72,7 @@ export function inputFacts(inputs: Inputs): Fact[] {
 export function resultFacts({verdict, results}: Outcome): Fact[] {
   const figures = figuresOf(results).filter(({id}) => id !== 'chosenMm');
   return factsOf({
-    status: verdict.status,
+    status: isGeometryOnly(verdict) ? `${verdict.status}-geometry` : verdict.status,
     ...Object.fromEntries(figures.map(figure => [figure.id, rounded(figure)])),
   });
 }

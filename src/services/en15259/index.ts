@@ -8,6 +8,7 @@ export * from './lengths';
 export {LIMITS} from './limits';
 export * from './rules';
 export * from './statement';
+export {statusSchema} from './types';
 export type * from './types';
 export * from './verdict';
 export * from './verdictWords';

@@ -57,6 +57,6 @@ export function isHeldForAnswer({awaitsAnswer, failed}: Standing): boolean {
 }
 
 /** Nothing fails, but only because the flow has not been put to the test. */
-export function isGeometryOnly({status, flow}: Standing): boolean {
+export function isGeometryOnly({status, flow}: Pick<Standing, 'status' | 'flow'>): boolean {
   return (status === 'compliant' || status === 'corrected') && flow !== 'checked';
 }

@@ -25,7 +25,7 @@ export function describeFinding(finding: Finding, section: Section): string {
   return finding.applicable === false ? measured : `${measured}, needs ${required}`;
 }
 
-export function statusLabel(standing: Standing): string {
+export function statusLabel(standing: Pick<Standing, 'status' | 'flow'>): string {
   return capitalised(standing.status) + (isGeometryOnly(standing) ? ', geometry only' : '');
 }
 
