@@ -3,6 +3,7 @@ import {areaM2, MOST_DIVISIONS, pointCount, type Grid, type Section, type Size} 
 import {withoutNoise} from '../text/numbers';
 import {LIMITS} from './limits';
 import {gridFactsSchema} from './types';
+import {NARROWEST_MM, narrowSideMm} from './wall';
 
 /** What a grid must reach: in all, and each way. */
 export const minimumSchema = gridFactsSchema.extend({points: z.int()});
@@ -80,9 +81,10 @@ export function raiseGrid(section: Size & Pick<Section, 'portCount'>, floor: Gri
 
 /**
  * Twice the suggested points, up to the limit, on no more lines than it takes, so that no further port
- * is needed. Undefined if `grid` has as many already.
+ * is needed. Undefined if `grid` has as many already, or the wall leaves no room for more.
  */
 export function denserGrid(section: Section, grid: Grid): Grid | undefined {
+  if (narrowSideMm(section) <= NARROWEST_MM) return undefined;
   const suggested = suggestGrid(section);
   const {lines} = suggested;
   const points = Math.min(2 * pointCount(suggested), LIMITS.mostOfferedPoints);

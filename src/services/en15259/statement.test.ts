@@ -1,4 +1,4 @@
-import {deviationStatement} from '.';
+import {deviationStatement, portAdvice} from '.';
 import {box, judged, round} from './testing/sections';
 
 const KNOWN = {portCount: 2, endsAtOutlet: false};
@@ -28,6 +28,16 @@ test.each([
     'upstream, by a hair',
     [round(800, {...KNOWN, upstreamStraightMm: 3999}), [2, 2]],
     `The ports are 3999 mm (just under 5 hydraulic diameters) after a disturbance, where EN 15259 recommends 4000 mm (5). ${UNMEASURED} ${FOUR}`,
+  ],
+  [
+    'lengths of next to nothing',
+    [round(2500, {...KNOWN, upstreamStraightMm: 100, downstreamStraightMm: 0}), [1, 1]],
+    `The ports are 100 mm (under 0.1 hydraulic diameters) after a disturbance, where EN 15259 recommends 12\u202f500 mm (5). The ports are 0 mm (0 hydraulic diameters) before a disturbance, where EN 15259 recommends 5000 mm (2). ${UNMEASURED} The plan has 1 point, at the centre. In a duct of this size EN 15259 requires at least 20 points, on at least 2 lines.`,
+  ],
+  [
+    'one point, which has no ratio',
+    [round(200, {...KNOWN, upstreamStraightMm: 500}), [1, 1], {...GOOD, deltaPPa: [50]}],
+    'The ports are 500 mm (2.5 hydraulic diameters) after a disturbance, where EN 15259 recommends 1000 mm (5). A 1-point traverse met the flow criteria: lowest pitot pressure 50 Pa, no velocity ratio with one point, largest flow angle 9°, no reverse flow. The plan has 1 point, at the centre.',
   ],
   [
     'downstream, with little known',
@@ -92,3 +102,8 @@ test('the technician’s sentences end it', () =>
 
 test('a section that is not noncompliant has none', () =>
   expect(statement(round(1200), [2, 2])).toBeUndefined());
+
+test('more points are not advised where not even one is clear of the wall', () => {
+  const {section, plan, verdict} = judged(round(80, {upstreamStraightMm: 100}), [1, 1]);
+  expect(portAdvice(section, plan, verdict).denser).toBeUndefined();
+});

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {hydraulicDiameterMm, type Section} from '../../sampling';
-import {figureNear, mm, withoutNoise} from '../../text/numbers';
+import {figure, figureNear, mm, withoutNoise} from '../../text/numbers';
 import {requiredMm, spareMm, type LengthId} from '../lengths';
 import {LIMITS} from '../limits';
 import type {Rule} from '../types';
@@ -22,6 +22,8 @@ type Length = Pick<Rule<LengthFacts>, 'title' | 'topic' | 'plainTopic'> & {
   matters: string;
 };
 
+const LEAST_SHOWN_DH = 0.1;
+
 /** A failing length is under its multiple of Dh, even where only rounding the limit up fails it. */
 function multipleOf(
   section: Section,
@@ -31,6 +33,7 @@ function multipleOf(
 ): string {
   const multiple = lengthMm / hydraulicDiameterMm(section);
   if (!fails) return figureNear(multiple, 0, 1);
+  if (multiple < LEAST_SHOWN_DH) return lengthMm === 0 ? '0' : `under ${figure(LEAST_SHOWN_DH)}`;
   return figureNear(Math.min(multiple, requiredDh - 1e-6), requiredDh, 1);
 }
 

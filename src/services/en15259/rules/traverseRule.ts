@@ -28,6 +28,7 @@ export type TraverseFacts<Figures> = {
 
 /** A traverse in words. */
 type Source = {
+  points: number;
   /** For the technician: nothing for the plan's own, else " in the earlier 4-point traverse". */
   label: string;
   /** For the statement: "a 9-point traverse". */
@@ -87,6 +88,7 @@ export function traverseRule<Figures>(criterion: Criterion<Figures>): Rule<Trave
       const {points, isEarlier} = decidedBy;
       const label = isEarlier ? ` in the earlier ${points}-point traverse` : '';
       const {measured, met, explanation, deviation} = criterion.words(decidedBy.figures, {
+        points,
         label,
         name: traverseName(points, isEarlier),
       });

@@ -34,7 +34,7 @@ export const velocityRatio = traverseRule({
       : `${figureNear(ratioOf(fastest, slowest), LIMITS.velocityRatio, 1)} : 1`;
     return {
       measured,
-      met: `velocity ratio ${measured}`,
+      met: source.points > 1 ? `velocity ratio ${measured}` : 'no velocity ratio with one point',
       explanation: {
         shortfall: isStill
           ? `Δp is ${atPoint(slowest)}${source.label}, so no ratio can be met.`
