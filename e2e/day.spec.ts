@@ -142,6 +142,10 @@ for (const percent of [100, 200]) {
     await shows(page, 'Stale values');
     await look('lost');
     await served.control('fault', {fault: 'none'});
+    // The retries last 7 s, so on a slow machine they have run out by now.
+    const sampling = seen(page, 'state').filter({hasText: /^Sampling$/});
+    await sampling.or(button(page, 'Reconnect')).waitFor();
+    if (!(await sampling.isVisible())) await press('Reconnect');
     await expect(seen(page, 'state')).toHaveText('Sampling');
     await press('Reports');
     await row(page, 'Midday run').click();
