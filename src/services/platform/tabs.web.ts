@@ -54,8 +54,33 @@ function acrossReload(name: string, lastText: () => string): string | undefined 
   return take();
 }
 
+const LAST_TURN = 'isokinetic-last-turn';
+let holdsLastTurn = false;
+
+/** The tab that had the last turn holds this lock. Stealing it tells that tab, and waits for nobody. */
+function takeLastTurn(manager: LockManager): Promise<void> {
+  return new Promise(taken => {
+    const hold = (): Promise<never> => {
+      holdsLastTurn = true;
+      taken();
+      return new Promise(() => undefined);
+    };
+    manager.request(LAST_TURN, {steal: true}, hold).catch(() => {
+      holdsLastTurn = false;
+      taken();
+    });
+  });
+}
+
 export const tabs: Tabs = {
-  exclusively: async job => (locks ? locks.request(NAME, job) : insideTransaction(job)),
+  async exclusively(job) {
+    if (!locks) return insideTransaction(() => job(false));
+    return locks.request(NAME, async () => {
+      const hadLastTurn = holdsLastTurn;
+      if (!hadLastTurn) await takeLastTurn(locks);
+      return job(hadLastTurn);
+    });
+  },
   announce: keys => channel.postMessage(keys),
   onAnnounced: then => channel.addEventListener('message', ({data}) => then(data)),
   claim(name) {

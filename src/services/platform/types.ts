@@ -12,8 +12,8 @@ export type KeyValueStore = {
 
 /** The other copies of the app that use the same store, which only a browser has. */
 export type Tabs = {
-  /** Runs the job while no other tab runs one. */
-  exclusively<T>(job: () => Promise<T>): Promise<T>;
+  /** Runs the job while no other tab runs one. `hadLastTurn` is true only if the job before was this tab's. */
+  exclusively<T>(job: (hadLastTurn: boolean) => Promise<T>): Promise<T>;
   /** Tells the other tabs which keys were written. */
   announce(keys: string[]): void;
   onAnnounced(then: (keys: string[]) => void): void;

@@ -1,6 +1,7 @@
 import type {KeyValueStore, Tabs} from '../platform/types';
 import {messageOf} from '../text/words';
 import {createQueue} from './queue';
+import {RememberingStore} from './rememberingStore';
 
 /** SQLite on Android 10 and older takes at most 999 keys in one call. */
 export const KEYS_PER_CALL = 500;
@@ -39,21 +40,29 @@ export class Batch {
 
 /** The key-value store, shared in turns between collections and between browser tabs. */
 export class Storage {
+  readonly store: RememberingStore;
   private readonly queue = createQueue();
 
   constructor(
-    readonly store: KeyValueStore,
+    store: KeyValueStore,
     readonly tabs: Tabs,
-  ) {}
+  ) {
+    this.store = new RememberingStore(store);
+  }
 
   /** Nothing else reads or writes during the job, which therefore must not ask for a turn itself. */
   inTurn<R>(job: () => Promise<R>): Promise<R> {
-    return this.queue(() => this.tabs.exclusively(job));
+    return this.takeTurn(() => {
+      // Loading and mending always start from what is really stored.
+      this.store.forget();
+      return job();
+    });
   }
 
   /** Rejects, with nothing changed, unless all that the job added to the batch was written. */
   transact<R>(job: (batch: Batch) => Promise<R>): Promise<R> {
-    return this.inTurn(async () => {
+    return this.takeTurn(async hadLastTurn => {
+      if (!hadLastTurn) this.store.forget();
       const batch = new Batch();
       const result = await job(batch);
       await this.write([...batch.texts]);
@@ -90,5 +99,9 @@ export class Storage {
 
   async remove(keys: readonly string[]): Promise<void> {
     for (const chunk of chunksOf(keys)) await this.store.removeMany(chunk);
+  }
+
+  private takeTurn<R>(job: (hadLastTurn: boolean) => Promise<R>): Promise<R> {
+    return this.queue(() => this.tabs.exclusively(job));
   }
 }

@@ -5,14 +5,20 @@ import {memoryTransfer} from './memoryTransfer';
 
 /** One browser's store. Each call of `openTab` gives a device on it, with a `close`. */
 export function memoryBrowser(values = {}) {
-  const exclusively = createQueue();
+  const queue = createQueue();
+  let lastInTurn;
   const open = new Set();
   const claims = new Map();
   function openTab() {
     const tab = {listeners: [], releases: []};
     open.add(tab);
     const own = {
-      exclusively,
+      exclusively: job =>
+        queue(() => {
+          const hadLastTurn = lastInTurn === tab;
+          lastInTurn = tab;
+          return job(hadLastTurn);
+        }),
       announce: keys =>
         open.forEach(other => other !== tab && other.listeners.forEach(listener => listener(keys))),
       onAnnounced: listener => tab.listeners.push(listener),
@@ -39,7 +45,8 @@ export function memoryDevice({values = {}, texts = {}, ...more} = {}) {
     values,
     texts,
     store: memoryStore(values),
-    tabs,
+    // A test or another device may write to `values` at any time.
+    tabs: {...tabs, exclusively: job => job(false)},
     files: {
       list: async () => Object.keys(texts),
       tidy: async () => undefined,

@@ -307,11 +307,10 @@ export class IndexedCollection<
       const row = record && {order, summary: definition.summaryOf(record)};
       if (JSON.stringify(row) !== JSON.stringify(listed.get(id))) rows.set(id, row);
     }
-    const {index, writes} = encodeIndex(
-      definition,
-      {pages: withRows(old.pages, rows), setAside},
-      old.pages,
-    );
+    const {index, writes} =
+      rows.size === 0 && setAside === old.setAside
+        ? {index: old, writes: []}
+        : encodeIndex(definition, {pages: withRows(old.pages, rows), setAside}, old.pages);
     const isIndexChanged = index.rootText !== old.rootText;
     batch.add(definition.key, isIndexChanged ? [...texts, ...writes] : texts, () => {
       const hadStale = this.staleIds.size > 0;
