@@ -46,7 +46,7 @@ input {
   display: block;
 }
 
-/* Every View is a paint layer, and each frame sorts them all. One for each row is enough. */
+/* Every View is a paint layer, and each frame sorts them all. In a long table, one for a row is enough. */
 #root [data-part='row'] div {
   position: static;
   z-index: auto;

@@ -10,7 +10,6 @@ import {
 } from '../../services/en15259';
 import {describeGrid, type Section} from '../../services/sampling';
 import {Button} from '../base/Button';
-import {cssPart} from '../base/cssPart';
 import {Disclosure} from '../base/Disclosure';
 import {Text} from '../base/Text';
 import {OutcomeLine, useOutcomeIndent} from './OutcomeLine';
@@ -41,7 +40,7 @@ export function FindingRow({finding, section, onTakeOffer}: Props): ReactElement
   const {rule, outcome, offer} = finding;
   const {note, explanation} = wordsOf(finding, section);
   return (
-    <View {...cssPart('row')} testID={`finding-${rule}`} style={styles.finding}>
+    <View testID={`finding-${rule}`} style={styles.finding}>
       <OutcomeLine title={RULES[rule].title} outcome={outcome} word={outcomeWord(finding)} />
       <View style={[styles.body, {paddingLeft}]}>
         {explanation && (

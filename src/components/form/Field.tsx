@@ -17,7 +17,6 @@ import {
 } from 'react-native';
 import type {Problem} from '../../services/input/typedNumber';
 import type {ButtonProps} from '../base/Button';
-import {cssPart} from '../base/cssPart';
 import {PageContext} from '../base/pageController';
 import {Text} from '../base/Text';
 import {colours, faces, RADIUS, space, TARGET, useLargeText, useTextScale} from '../theme';
@@ -179,7 +178,7 @@ export function Field<Id extends string>(props: FieldProps<Id>): ReactElement {
       </>
     );
   return (
-    <View {...cssPart('row')} ref={whole} collapsable={false} style={styles.field}>
+    <View ref={whole} collapsable={false} style={styles.field}>
       <View style={beside ? styles.beside : aside ? styles.withAside : styles.field}>
         <View style={beside ? styles.words : aside ? styles.wholeLine : undefined}>
           <Text>{label}</Text>
