@@ -59,6 +59,18 @@ test('a nearer nozzle added from the editor is chosen, and counts as a change', 
   await expect(picked(page)).toHaveText('6 mm');
 });
 
+test('a reading that makes another nozzle the nearest says so beside Save', async ({page}) => {
+  await addNozzles(page, '5.5', '6');
+  await traverse(page, 'At duct conditions');
+  await button(page, 'Edit').click();
+  // The mean velocity falls by a tenth, so the ideal goes from 5.71 to 6.02 mm.
+  await fill(page, {'Δp 1': '36'});
+  await expect(page.getByText('Save changes the nozzle: 5.5 → 6 mm')).toBeInViewport();
+  await button(page, 'Keep 5.5 mm').click();
+  await tab(page, 'Nozzle');
+  await expect(picked(page)).toHaveText('5.5 mm');
+});
+
 test('a discarded edit does not change the remembered basis', async ({page}) => {
   await traverse(page, 'At duct conditions');
   await button(page, 'Edit').click();

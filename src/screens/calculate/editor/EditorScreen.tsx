@@ -6,6 +6,7 @@ import type {Edit} from '../../../services/editor/edits';
 import {useLeaveGuard} from '../../shared/useLeaveGuard';
 import {EditorBar} from './EditorBar';
 import {EditorTabs} from './EditorTabs';
+import {NozzleChange} from './NozzleChange';
 import {RecalculationNotice} from './RecalculationNotice';
 import {SaveQuestions} from './SaveQuestions';
 import {ShownStep} from './ShownStep';
@@ -38,6 +39,7 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
   const footer = (
     <>
       <SaveNotices failure={saving.failure} conflict={saving.conflict} />
+      {step !== 'nozzle' && <NozzleChange store={store} />}
       <EditorBar
         {...{store, step}}
         busy={saving.busy}
