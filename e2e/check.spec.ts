@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {button, enter, field, fill, reach, status, tab, test} from './app';
+import {button, enter, field, fill, pick, reach, status, tab, test} from './app';
 
 const FOUR_POINTS = {Diameter: '1200', Upstream: '8000', Downstream: '8000', Points: '4'};
 async function corrected(page) {
@@ -100,4 +100,13 @@ test('a calculation is edited, duplicated and deleted', async ({page}, info) => 
   await page.getByRole('dialog').getByRole('button', {name: 'Delete'}).click();
   await expect(page.getByRole('button', {name: /Ø 1200 mm/})).toHaveCount(1);
   await page.screenshot({path: info.outputPath('home.png')});
+});
+
+test('a long row of the change list stays on the screen', async ({page}) => {
+  await enter(page, {Upstream: '20000', Downstream: '20000'});
+  await pick(page, 'Shape', 'Rectangular');
+  await fill(page, {Width: '3000', Depth: '3000', Lines: '30', Points: '30'});
+  await button(page, 'Correct automatically').click();
+  const {x, width} = await page.getByText(/^Points 30, 60/).boundingBox();
+  expect(x + width).toBeLessThan(page.viewportSize().width);
 });

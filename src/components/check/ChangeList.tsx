@@ -20,7 +20,9 @@ function Change({subject, change, rule, reason}: ChangeWords): ReactElement {
   return (
     <View testID="change" style={styles.change}>
       <View style={styles.line}>
-        <Text face="strong">{subject}</Text>
+        <View style={styles.subject}>
+          <Text face="strong">{subject}</Text>
+        </View>
         <Text face="figure" tone="accent">
           {change}
         </Text>
@@ -74,6 +76,7 @@ export function ChangeList({
 
 const styles = StyleSheet.create({
   change: {paddingVertical: 6, borderTopWidth: 1, borderColor: colours.rule},
+  subject: {flexShrink: 1},
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
