@@ -65,7 +65,7 @@ test('a reading that makes another nozzle the nearest says so beside Save', asyn
   await button(page, 'Edit').click();
   // The mean velocity falls by a tenth, so the ideal goes from 5.71 to 6.02 mm.
   await fill(page, {'Δp 1': '36'});
-  await expect(page.getByText('Save changes the nozzle: 5.5 → 6 mm')).toBeInViewport();
+  await expect(page.getByText('Nozzle now 6 mm')).toBeInViewport();
   await button(page, 'Keep 5.5 mm').click();
   await tab(page, 'Nozzle');
   await expect(picked(page)).toHaveText('5.5 mm');

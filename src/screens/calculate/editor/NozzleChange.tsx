@@ -4,7 +4,7 @@ import {Button} from '../../../components/base/Button';
 import {Text} from '../../../components/base/Text';
 import {chosenNozzle} from '../../../services/calculation/results';
 import type {DraftStore} from '../../../services/editor/draftStore';
-import {figure, mm} from '../../../services/text/numbers';
+import {mm} from '../../../services/text/numbers';
 import {useDraft} from './useDraft';
 
 /** One edited reading can make another nozzle the nearest, so the other steps say it beside Save. */
@@ -21,10 +21,10 @@ export function NozzleChange({store}: {store: DraftStore}): ReactElement | null 
     <View style={styles.row}>
       <View style={styles.message}>
         <Text face="smallStrong" tone="caution">
-          {`Save changes the nozzle: ${figure(held.diameterMm)} → ${mm(chosenMm)}`}
+          {`Nozzle now ${mm(chosenMm)}`}
         </Text>
       </View>
-      <Button kind="quiet" label="Keep" name={`Keep ${mm(held.diameterMm)}`} onPress={keep} />
+      <Button kind="quiet" label={`Keep ${mm(held.diameterMm)}`} onPress={keep} />
     </View>
   );
 }
