@@ -229,6 +229,15 @@ test('the statement takes the user’s name, else the library duct’s, else non
   ]);
 });
 
+test('a duplicate that takes another duct does not name it after the original', () => {
+  const named = after(duct('80'), edit('typeName', {name: 'Boiler 2'}));
+  const original = saved(named);
+  const take = edit('takeDuct', {duct: {id: 'dryer', name: 'Dryer', section: original.section}});
+  const statement = draft => statementOf(saved(draft), readDraft(draft).assessment);
+  expect(statement(take(draftForNewVisit(original, [])))).toContain('"Dryer"');
+  expect(statement(take(named))).toContain('"Boiler 2"');
+});
+
 describe('the nearest nozzle', () => {
   const nozzle = diameterMm => ({id: `n${diameterMm}`, label: `${diameterMm} mm`, diameterMm});
   const opened = draftOf(saved(after(duct('800'), exampleGas, readAll(4, 100)), [nozzle(6)]));

@@ -45,6 +45,11 @@ export type Edit =
   | {type: 'confirmReadings'}
   | {type: 'deleteTraverse'; grid: TraverseGrid};
 
+/** A duplicate inherits the name that its original was given, which is not another duct's. */
+function givenNameFor({name, givenName, duct}: Draft, taken: Duct): string | undefined {
+  return name === givenName || duct?.libraryId === taken.id ? givenName : undefined;
+}
+
 function apply(draft: Draft, edit: Edit): Draft {
   switch (edit.type) {
     case 'set':
@@ -62,6 +67,7 @@ function apply(draft: Draft, edit: Edit): Draft {
     case 'takeDuct':
       return {
         ...(edit.clearMeasurements ? withoutMeasurements(draft) : draft),
+        givenName: givenNameFor(draft, edit.duct),
         section: sectionForm(edit.duct.section),
         duct: {libraryId: edit.duct.id, name: edit.duct.name},
       };
