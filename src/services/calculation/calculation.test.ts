@@ -1,10 +1,20 @@
 import {draftOf} from '../editor/draft';
 import {readDraft} from '../editor/readDraft';
-import {after, duct, edit, exampleGas, readAll, readAt, saved} from '../editor/testing/drafts';
+import {
+  after,
+  duct,
+  edit,
+  exampleGas,
+  points,
+  readAll,
+  readAt,
+  saved,
+} from '../editor/testing/drafts';
 import {calculationParts} from '../export/calculation';
 import {toCsv, toText} from '../export/document';
 import {differencesToday, recordOf} from './calculation';
 import {changeRow} from './factWords';
+import {readingTables} from './readingTable';
 import {expectToAddUp} from './testing/working';
 import {APP_VERSION} from './version';
 import {workingOf} from './working';
@@ -47,6 +57,13 @@ describe('the history', () => {
     ]);
   });
 
+  test('tells a rectangle’s traverses of one count apart', () => {
+    const grid = {shape: 'rectangular', lines: 4, pointsPerLine: 3};
+    expect(lines([{field: 'deltaPPa', point: 1, grid, to: 90}])).toEqual([
+      'Δp 1, 12-point traverse (4 × 3): blank → 90 Pa',
+    ]);
+  });
+
   test('shows a reading that was erased', () =>
     expect(lines(resaved(example(), readAt(0, '')).history[1].inputs)).toEqual([
       'Δp 1, 4-point traverse: 100 Pa → blank',
@@ -58,6 +75,13 @@ describe('the history', () => {
     expect([history, updatedAt]).toEqual([calculation.history, calculation.updatedAt]);
   });
 });
+
+test.each([
+  [7, 'Earlier traverse, 4 points on 2 lines'],
+  [8, 'Earlier traverse, 4 points on 2 lines, replaced by a later one'],
+])('after %i of 8 new readings, the old ones are headed “%s”', (count, title) =>
+  expect(readingTables(example(points('8'), readAll(count, 90)))[1].title).toBe(title),
+);
 
 describe('figures from another version', () => {
   const old = example();

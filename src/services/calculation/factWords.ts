@@ -53,7 +53,10 @@ export const CALCULATION_TERMS: Terms = {
 /** "Δp 3, 8-point traverse". */
 function labelOf({field, point, grid}: Place, terms: Terms): string {
   const label = [terms[field]?.label ?? field, point].filter(Boolean).join(' ');
-  return grid ? `${label}, ${pointCount(grid)}-point traverse` : label;
+  if (!grid) return label;
+  // 4 × 3 and 3 × 4 are two traverses of one count.
+  const layout = grid.shape === 'rectangular' ? ` (${grid.lines} × ${grid.pointsPerLine})` : '';
+  return `${label}, ${pointCount(grid)}-point traverse${layout}`;
 }
 
 function shownValue(value: Value, term: Term | undefined): number | string {
