@@ -56,7 +56,7 @@ function Result({navigation, calculation}: Props): ReactElement {
         <ImportedMark at={lastImportOf(history)?.at} />
         <VersionNotice calculation={calculation} />
       </LeadPanel>
-      <RunsPanel runs={runs} onOpen={run => navigation.navigate('Run', {id: run})} />
+      <RunsPanel {...{runs, calculation}} onOpen={run => navigation.navigate('Run', {id: run})} />
       <FlowPanel calculation={calculation} />
       <SavedCheckPanel calculation={calculation} />
       <PositionsPanel calculation={calculation} />

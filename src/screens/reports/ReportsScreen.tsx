@@ -1,10 +1,12 @@
 import type {ReactElement} from 'react';
+import {useStore} from 'zustand';
 import {EmptyState} from '../../components/base/EmptyState';
 import {List} from '../../components/base/List';
 import {Frame} from '../../components/base/Page';
 import {RunRow} from '../../components/runs/RunRow';
 import type {TabProps} from '../../navigation/routes';
 import {isTypedRun, reportsAndRuns} from '../../services/reports/listed';
+import type {RunSummary} from '../../services/runs/summary';
 import {useServices} from '../shared/services';
 import {StorageNotice} from '../shared/StorageNotice';
 import {useRecords} from '../shared/useRecord';
@@ -13,14 +15,20 @@ import {ReportRow} from './ReportRow';
 import {UnlistedFiles} from './UnlistedFiles';
 
 export function ReportsScreen({navigation}: TabProps): ReactElement | undefined {
-  const {reports, runs} = useServices().database;
+  const {calculations, reports, runs} = useServices().database;
   const items = useRecords(reports);
   const typed = useAllRuns();
+  const jobs = useStore(calculations.state, state => state.summaries);
   if (!typed) return undefined;
+  const names = new Map(jobs.map(({id, name}) => [id, name]));
+  const named = typed.map((run): RunSummary => ({
+    ...run,
+    calculationName: names.get(run.calculationId) ?? run.calculationName,
+  }));
   return (
     <Frame inTab>
       <List
-        data={reportsAndRuns(items, typed)}
+        data={reportsAndRuns(items, named)}
         renderItem={({item}) =>
           isTypedRun(item) ? (
             <RunRow run={item} isAmongReports onOpen={id => navigation.navigate('Run', {id})} />

@@ -15,6 +15,7 @@ import {ImportedMark} from '../../components/record/ImportedMark';
 import {lastImportOf} from '../../services/calculation/history';
 import type {StackProps} from '../../navigation/routes';
 import {runParts} from '../../services/export/run';
+import {withJobOf} from '../../services/runs/againstCalculation';
 import {WEIGHT_FIELDS} from '../../services/runs/entries';
 import {RUN_TERMS} from '../../services/runs/facts';
 import {UNAPPLIED_NOTE} from '../../services/runs/figures';
@@ -55,9 +56,11 @@ export function RunScreen({navigation, route}: StackProps<'Run'>): ReactElement 
 type Props = Pick<StackProps<'Run'>, 'navigation'> & {run: FinishedRun};
 
 /** Shows the stored outcome. Nothing here is worked out again, except to say that it would differ. */
-function Finished({navigation, run}: Props): ReactElement {
+function Finished({navigation, run: stored}: Props): ReactElement {
   const {database} = useServices();
+  const calculation = useStoredRecord(database.calculations, stored.calculationId);
   const [dialog, setDialog] = useState<'share' | 'delete'>();
+  const run = calculation.kind === 'whole' ? withJobOf(stored, calculation.record) : stored;
   const {id, number, calculationName, createdAt, outcome} = run;
   const close = (): void => setDialog(undefined);
   const mend = (): void => navigation.navigate('RunTable', {id});
@@ -105,7 +108,7 @@ function Finished({navigation, run}: Props): ReactElement {
           terms={RUN_TERMS}
           savedVersion={outcome.version}
           onRecalculate={signature =>
-            database.runs.replace(id, stored => recalculated(stored, signature))
+            database.runs.replace(id, latest => recalculated(latest, signature))
           }
         />
       </Panel>

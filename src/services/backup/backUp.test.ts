@@ -1,5 +1,5 @@
 import {originIn, newPlanId, sourceOf} from '../instruments/planOrigin';
-import {calculationParts} from '../export/calculation';
+import {calculationDocument, calculationParts} from '../export/calculation';
 import {toText} from '../export/document';
 import {reportParts} from '../export/report';
 import {runParts} from '../export/run';
@@ -121,4 +121,13 @@ test('yesterday’s edit does not hide old work, and weights added after a backu
   expect(isBackupOverdue({...none, calculations}, undefined, now)).toBe(true);
   const runs = [{createdAt: march, updatedAt: april}];
   expect(isBackupOverdue({...none, runs}, {completeAt: march}, now)).toBe(true);
+});
+
+test('neither a job file nor an export leaves out runs whose list cannot be read', async () => {
+  const {values, texts} = (await usedPhone()).device;
+  const locked = await phone({values: {...values, runs: '{"version":99}'}, texts});
+  const [{id}] = locked.calculations.summaries;
+  const {record} = await locked.calculations.read(id);
+  await expect(locked.jobFile(id)).rejects.toThrow('Its runs could not be read.');
+  await expect(calculationDocument(record, locked.runs)).rejects.toThrow('Its runs could not be read.');
 });

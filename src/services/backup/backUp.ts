@@ -3,7 +3,7 @@ import {fileName} from '../export/fileName';
 import type {OutgoingFile, Transfer} from '../platform/types';
 import type {Archive} from '../reports/archive';
 import {toFileJson} from '../reports/file';
-import {runsOf} from '../runs/summary';
+import {loadRunsOf} from '../runs/store';
 import {chunksOf} from '../storage/storage';
 import {packed, packedItem} from './entries';
 import type {LeftOut} from './format';
@@ -105,9 +105,7 @@ export async function shareJobFile(
   transfer: Transfer,
   {id, name, updatedAt}: {id: string; name: string; updatedAt: string},
 ): Promise<void> {
-  await store.runs.load();
-  if (store.runs.state.getState().locked) throw new Error('Its runs could not be read.');
-  const runIds = runsOf(store.runs.summaries, id).map(run => run.id);
+  const runIds = (await loadRunsOf(store.runs, id)).map(run => run.id);
   const file = await transfer.create(fileName({kind: 'job', name, date: updatedAt}, 'json'));
   const writer = new FileWriter(store, file);
   await writer.begin('job', new Date().toISOString());

@@ -11,9 +11,9 @@ import {assumptionsOf, workingOf} from '../calculation/working';
 import {profileLayout, profileScene} from '../drawing';
 import {sharedSpotNote, statusLabel, summaryOf} from '../en15259';
 import {describeDuct} from '../library/duct';
+import {describeDepartures, withJobOf} from '../runs/againstCalculation';
 import {isFinished, type Run} from '../runs/run';
-import type {Runs} from '../runs/store';
-import {runsOf} from '../runs/summary';
+import {loadRunsOf, type Runs} from '../runs/store';
 import {dateTime} from '../text/dates';
 import type {Block, Chapter, Part} from './blocks';
 import {checkParts, sectionFinding} from './check';
@@ -71,7 +71,7 @@ function summaryParts(calculation: Calculation, runs: readonly Run[]): Part[] {
       ],
     },
     {title: 'Runs', blocks: [{kind: 'verdicts', findings: runFindings, only: 'rows'}]},
-    comparisonPart(runs),
+    comparisonPart(runs, calculation),
     {
       title: runs.length > 0 ? 'Results of the calculation' : 'Results',
       blocks: [
@@ -116,7 +116,7 @@ function pointParts(calculation: Calculation, {section, plan}: Assessment): Part
 /** The saved record and its runs, with everything that an assessor needs to redo the sums. */
 export function calculationParts(calculation: Calculation, runs: readonly Run[] = []): Part[] {
   const assessment = savedAssessment(calculation);
-  const finished = runs.filter(isFinished).flatMap(runParts);
+  const finished = runs.filter(isFinished).flatMap(run => runParts(withJobOf(run, calculation)));
   // Runs come between the calculation's own parts, which then have to say whose they are.
   const heading = (label: string, only?: 'pages'): Part[] => [
     {
@@ -140,7 +140,7 @@ export function calculationParts(calculation: Calculation, runs: readonly Run[] 
 
 /** Refuses rather than leave a run out, which would change the means unnoticed. */
 export async function calculationDocument(calculation: Calculation, runs: Runs): Promise<Document> {
-  const listed = runsOf(runs.summaries, calculation.id);
+  const listed = await loadRunsOf(runs, calculation.id);
   const stored = await runs.readMany(listed.map(run => run.id));
   const records = stored.map((each, place) => {
     if (each.kind !== 'whole') throw new Error(`Run ${listed[place]?.number} could not be read.`);

@@ -1,4 +1,6 @@
+import type {Calculation} from '../calculation/calculation';
 import {lastImportOf, withoutImports} from '../calculation/history';
+import {describeDepartures} from '../runs/againstCalculation';
 import {describeFailedChecks} from '../runs/checkWords';
 import {compareRuns, describeBlank, describeMean, rowLabel} from '../runs/comparison';
 import {RUN_TERMS} from '../runs/facts';
@@ -157,8 +159,9 @@ export function runFinding(run: Run): Finding {
 }
 
 /** The finished runs side by side. */
-export function comparisonPart(runs: readonly Run[]): Part {
-  const comparison = compareRuns(runs.map(runSummaryOf));
+export function comparisonPart(runs: readonly Run[], calculation: Calculation): Part {
+  const summaries = runs.map(runSummaryOf);
+  const comparison = compareRuns(summaries);
   const {finished, hasMean} = comparison;
   const rows = comparison.rows.map(({id, values, mean}) => {
     const cell = (value: number | undefined, blank: string): Cell =>
@@ -178,7 +181,11 @@ export function comparisonPart(runs: readonly Run[]): Part {
     title: 'Runs side by side',
     blocks:
       finished.length > 0
-        ? [{kind: 'table', header, rows}, notes('key', describeMean(comparison))]
+        ? [
+            {kind: 'table', header, rows},
+            notes('key', describeMean(comparison)),
+            notes('caution', ...describeDepartures(summaries, calculation)),
+          ]
         : [],
   };
 }

@@ -20,6 +20,13 @@ export function nextRunNumber({runs, runNumbers}: RunStore, calculationId: strin
   return 1 + Math.max(highest, runNumbers.find(calculationId)?.highestDeleted ?? 0);
 }
 
+/** Rejects while the list cannot be read, since an empty one would pass for no runs. */
+export async function loadRunsOf(runs: Runs, calculationId: string): Promise<RunSummary[]> {
+  await runs.load();
+  if (runs.state.getState().locked) throw new Error('Its runs could not be read.');
+  return runsOf(runs.summaries, calculationId);
+}
+
 /** A calculation's next run, from the settings of its last. It is not stored yet. */
 export async function prepareRun(
   store: RunStore,

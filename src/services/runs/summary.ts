@@ -1,10 +1,10 @@
-import type {RunResults} from '../sampling';
+import type {RunInput, RunResults, Size} from '../sampling';
 import {countFailed} from './checks';
 import type {Run} from './run';
 import type {Verdict} from './verdict';
 
 /** Raise it with any change to what `runSummaryOf` gives, so that stored summaries are made again. */
-export const RUN_SUMMARY_VERSION = 2;
+export const RUN_SUMMARY_VERSION = 3;
 
 export type RunSummaryFigures = Pick<
   RunResults,
@@ -22,6 +22,8 @@ export type RunSummaryFigures = Pick<
   isComplete: boolean;
   failedChecks: number;
   o2RefPct?: number;
+  /** What it was worked out with, to be held against its calculation. */
+  basis: Pick<RunInput, 'coefficientKp' | 'staticHPa' | 'molarMass'> & {size: Size};
 };
 
 /** What lists know without opening a run. Typing leaves it as it is, so a keystroke writes no index. */
@@ -49,6 +51,7 @@ export function runSummaryOf(run: Run): RunSummary {
   };
   if (!run.outcome) return named;
   const {judgement, results, checks, input} = run.outcome;
+  const {section: size, coefficientKp, staticHPa, molarMass} = input;
   const outcome = {
     verdict: judgement.verdict,
     wholePct: judgement.wholePct,
@@ -62,6 +65,7 @@ export function runSummaryOf(run: Run): RunSummary {
     atReferenceO2MgM3: results.atReferenceO2MgM3,
     massFlowKgH: results.massFlowKgH,
     o2RefPct: input.o2RefPct,
+    basis: {size, coefficientKp, staticHPa, molarMass},
   };
   return {...named, outcome};
 }

@@ -1,17 +1,21 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {Notice} from '../../../components/base/Notice';
 import {Panel} from '../../../components/base/Panel';
 import {RunComparison} from '../../../components/runs/RunComparison';
 import {RunRow} from '../../../components/runs/RunRow';
 import {colours, space} from '../../../components/theme';
+import type {Calculation} from '../../../services/calculation/calculation';
+import {describeDepartures} from '../../../services/runs/againstCalculation';
 import {compareRuns} from '../../../services/runs/comparison';
 import type {RunSummary} from '../../../services/runs/summary';
 
-type Props = {runs: readonly RunSummary[]; onOpen: (id: string) => void};
+type Props = {runs: readonly RunSummary[]; calculation: Calculation; onOpen: (id: string) => void};
 
-export function RunsPanel({runs, onOpen}: Props): ReactElement | null {
+export function RunsPanel({runs, calculation, onOpen}: Props): ReactElement | null {
   if (runs.length === 0) return null;
   const comparison = compareRuns(runs);
+  const departures = describeDepartures(runs, calculation);
   return (
     <Panel title="Runs" testID="runs">
       <View style={styles.rows}>
@@ -20,6 +24,12 @@ export function RunsPanel({runs, onOpen}: Props): ReactElement | null {
         ))}
       </View>
       {comparison.finished.length > 0 && <RunComparison comparison={comparison} />}
+      {departures.length > 0 && (
+        <Notice
+          tone="caution"
+          text={`${departures.join(' ')} Editing a calculation leaves its runs alone. A run’s gas and Kp are under “Mend entries”.`}
+        />
+      )}
     </Panel>
   );
 }

@@ -30,7 +30,11 @@ const OPTIONS = [
 ] as const;
 
 /** Where the label is too long for its column. */
-const HEADINGS: Partial<Record<PointField, string>> = {pointTempC: 'Gas', meterTempC: 'Meter'};
+const HEADINGS: Partial<Record<PointField, string>> = {
+  meterL: 'Meter',
+  pointTempC: 'Gas',
+  meterTempC: 'Meter',
+};
 
 function pairHolding(id: string, count: number): Pair | undefined {
   const positions = Array.from({length: count}, (_, position) => position);
