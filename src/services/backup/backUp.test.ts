@@ -129,5 +129,7 @@ test('neither a job file nor an export leaves out runs whose list cannot be read
   const [{id}] = locked.calculations.summaries;
   const {record} = await locked.calculations.read(id);
   await expect(locked.jobFile(id)).rejects.toThrow('Its runs could not be read.');
-  await expect(calculationDocument(record, locked.runs)).rejects.toThrow('Its runs could not be read.');
+  await expect(calculationDocument(record, locked.runs)).rejects.toThrow(
+    'Its runs could not be read.',
+  );
 });
