@@ -58,8 +58,8 @@ export const HELP_TOPICS: HelpTopic[] = [
   {
     title: 'Backup and import',
     paragraphs: [
-      'Your work is only on this phone until you share it. “Back up” in Settings makes one file of everything: send it somewhere off the phone. To pass a colleague one calculation with its runs, share it as a “Job file”.',
-      '“Import” in Settings takes either file, and shows what is new, the same and different before you tap “Add to this phone”. It deletes nothing. Where both sides changed a record it keeps both, and importing a file twice changes nothing.',
+      'Your work is only on this phone until you share it. “Back up” in Settings makes one file of everything: send it somewhere off the phone. Settings shows the last backup. To pass a colleague one calculation with its runs, share it as a “Job file”.',
+      '“Import” in Settings takes either file, and shows what is new, the same and different before you tap “Add to this phone”. It deletes nothing. A record that changed only on the other phone is brought up to date. Where both sides changed a record it keeps both, and importing a file twice changes nothing.',
     ],
   },
 ];
