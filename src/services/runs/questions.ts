@@ -45,6 +45,13 @@ function isPlausibleFlow(lmin: number): boolean {
   return lmin >= PLAUSIBLE.leastMeterLmin && lmin <= PLAUSIBLE.mostMeterLmin;
 }
 
+/** Whether the meter can well have come to `litres` since the earlier reading. */
+export function followsFrom(earlier: EarlierReading, litres: number): boolean {
+  return earlier.minutesSince === 0
+    ? litres === earlier.litres
+    : isPlausibleFlow((litres - earlier.litres) / earlier.minutesSince);
+}
+
 export function questionMeter(typed: ReadEntry, earlier: EarlierReading): RunProblem | undefined {
   const {litres, point, minutesSince} = earlier;
   const flowTo = (readingL: number): number => withoutNoise((readingL - litres) / minutesSince);

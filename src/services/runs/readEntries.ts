@@ -16,6 +16,7 @@ import {
   type WholeRunField,
 } from './entries';
 import {
+  followsFrom,
   questionDeltaP,
   questionMeter,
   questionWeight,
@@ -156,21 +157,38 @@ class EntryReader implements ReadEntries {
     });
   }
 
+  /**
+   * A meter in m³ shows three decimals, so "1.135" would be questioned at every point. Where only one
+   * of its meanings follows from the earlier reading, this drops the question and gives that one.
+   */
+  private settleAmbiguous(cell: Cell, earlier: EarlierReading): number | undefined {
+    const [only, other] = (this.problems.get(cellId(cell))?.choices ?? [])
+      .flatMap(({text}) => readNumber(text, QUANTITIES.meterL).value ?? [])
+      .filter(litres => followsFrom(earlier, litres));
+    if (only === undefined || other !== undefined) return undefined;
+    this.problems.delete(cellId(cell));
+    return only;
+  }
+
   /** Each reading is held against the last one that was accepted. */
   private checkMeter(): void {
-    const {meterStartL, meterEndL, minutesPerPoint = NaN} = this.values.whole;
+    const {whole} = this.values;
+    const {meterStartL, minutesPerPoint = NaN} = whole;
     if (meterStartL === undefined) return;
     let earlier: EarlierReading = {litres: meterStartL, minutesSince: 0};
     this.values.points.slice(0, this.sampledCount).forEach((row, position) => {
       earlier.minutesSince += row.minutes ?? minutesPerPoint;
-      if (row.meterL === undefined) return;
       const cell = {field: 'meterL', position} as const;
+      row.meterL ??= this.settleAmbiguous(cell, earlier);
+      if (row.meterL === undefined) return;
       const problem = questionMeter(this.typed(cell, row.meterL), earlier);
       if (problem) this.refuse(cell, problem);
       else earlier = {litres: row.meterL, point: position + 1, minutesSince: 0};
     });
-    if (meterEndL === undefined) return;
     const end = {field: 'meterEndL'} as const;
+    whole.meterEndL ??= this.settleAmbiguous(end, earlier);
+    const {meterEndL} = whole;
+    if (meterEndL === undefined) return;
     if (earlier.point !== this.sampledCount)
       this.refuse(end, questionMeter(this.typed(end, meterEndL), earlier));
     else if (meterEndL !== earlier.litres)

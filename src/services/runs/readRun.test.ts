@@ -212,3 +212,31 @@ describe('a value that was copied from the calculation', () => {
     expect([[...problems.keys()], figures]).toEqual([[field], undefined]);
   });
 });
+
+describe('a meter reading with three decimals', () => {
+  const inM3 = EXAMPLE_POINTS.map(row => ({
+    ...row,
+    meterL: `${(row.meterL / 1000).toFixed(3)} m³`,
+  }));
+
+  test.each([
+    ['in m³ at each point', {meterEndL: '1.584 m³'}, inM3],
+    ['in m³ at the end alone', {meterEndL: '1,584 m³'}, withoutMeter],
+    ['in grouped litres', {}, withRow(1, {meterL: '1,287'})],
+  ])(
+    'is not questioned where one meaning follows from the reading before: %s',
+    (_, whole, rows) => {
+      expect(exampleRun({whole, rows}).outcome.results.sampleNormalDryM3).toBeCloseTo(0.5317, 4);
+    },
+  );
+
+  test.each([
+    [{meterStartL: '1.000 m³'}, inM3, 'meterStartL'],
+    [{}, [{deltaPPa: 80, meterL: '9.135 m³'}], 'meterL.0'],
+  ])('is questioned where nothing tells its meanings apart: %j', (whole, rows, field) => {
+    expect(problemsOf(typeInto(setUpRun(), whole, rows))[0]).toMatchObject({
+      field,
+      message: expect.stringContaining('Which did you mean?'),
+    });
+  });
+});
