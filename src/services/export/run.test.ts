@@ -72,3 +72,10 @@ describe('a calculation’s export', () => {
     expect(textWith()).not.toContain('RUNS');
   });
 });
+
+test('the comparison names a run whose dust is from one weight alone', () => {
+  const textOf = runs => toText(() => calculationParts(calculation, runs));
+  const filterOnly = exampleRun({calculation, number: 2, whole: {filterMg: 3}});
+  expect(textOf([weighed, filterOnly])).toContain('The dust of run 2 lacks');
+  expect(textOf([weighed, exampleRun({calculation, number: 2})])).not.toContain('The dust of');
+});

@@ -2,7 +2,13 @@ import type {Calculation} from '../calculation/calculation';
 import {lastImportOf, withoutImports} from '../calculation/history';
 import {describeDepartures} from '../runs/againstCalculation';
 import {describeFailedChecks} from '../runs/checkWords';
-import {compareRuns, describeBlank, describeMean, rowLabel} from '../runs/comparison';
+import {
+  compareRuns,
+  describeBlank,
+  describeMean,
+  describePartialDust,
+  rowLabel,
+} from '../runs/comparison';
 import {RUN_TERMS} from '../runs/facts';
 import {
   decimalsOf,
@@ -184,7 +190,11 @@ export function comparisonPart(runs: readonly Run[], calculation: Calculation): 
         ? [
             {kind: 'table', header, rows},
             notes('key', describeMean(comparison)),
-            notes('caution', ...describeDepartures(summaries, calculation)),
+            notes(
+              'caution',
+              describePartialDust(comparison),
+              ...describeDepartures(summaries, calculation),
+            ),
           ]
         : [],
   };

@@ -109,3 +109,10 @@ export function describeMean(comparison: Comparison): string | undefined {
     .filter(Boolean)
     .join(' ');
 }
+
+export function describePartialDust({finished}: Comparison): string | undefined {
+  const numbers = numbersOf(finished.filter(({outcome}) => outcome.isDustPartial));
+  return numbers.length > 0
+    ? `The dust of ${numbered('run', numbers)} lacks the filter’s weight or the rinse’s.`
+    : undefined;
+}

@@ -22,6 +22,8 @@ export type RunSummaryFigures = Pick<
   isComplete: boolean;
   failedChecks: number;
   o2RefPct?: number;
+  /** Only one of the filter and the rinse is weighed. */
+  isDustPartial: boolean;
   /** What it was worked out with, to be held against its calculation. */
   basis: Pick<RunInput, 'coefficientKp' | 'staticHPa' | 'molarMass'> & {size: Size};
 };
@@ -50,7 +52,7 @@ export function runSummaryOf(run: Run): RunSummary {
     hasUnappliedEntries,
   };
   if (!run.outcome) return named;
-  const {judgement, results, checks, input} = run.outcome;
+  const {judgement, results, checks, input, values} = run.outcome;
   const {section: size, coefficientKp, staticHPa, molarMass} = input;
   const outcome = {
     verdict: judgement.verdict,
@@ -65,6 +67,7 @@ export function runSummaryOf(run: Run): RunSummary {
     atReferenceO2MgM3: results.atReferenceO2MgM3,
     massFlowKgH: results.massFlowKgH,
     o2RefPct: input.o2RefPct,
+    isDustPartial: (values.whole.filterMg === undefined) !== (values.whole.rinseMg === undefined),
     basis: {size, coefficientKp, staticHPa, molarMass},
   };
   return {...named, outcome};

@@ -7,7 +7,7 @@ import {RunRow} from '../../../components/runs/RunRow';
 import {colours, space} from '../../../components/theme';
 import type {Calculation} from '../../../services/calculation/calculation';
 import {describeDepartures} from '../../../services/runs/againstCalculation';
-import {compareRuns} from '../../../services/runs/comparison';
+import {compareRuns, describePartialDust} from '../../../services/runs/comparison';
 import type {RunSummary} from '../../../services/runs/summary';
 
 type Props = {runs: readonly RunSummary[]; calculation: Calculation; onOpen: (id: string) => void};
@@ -15,6 +15,7 @@ type Props = {runs: readonly RunSummary[]; calculation: Calculation; onOpen: (id
 export function RunsPanel({runs, calculation, onOpen}: Props): ReactElement | null {
   if (runs.length === 0) return null;
   const comparison = compareRuns(runs);
+  const partialDust = describePartialDust(comparison);
   const departures = describeDepartures(runs, calculation);
   return (
     <Panel title="Runs" testID="runs">
@@ -24,6 +25,7 @@ export function RunsPanel({runs, calculation, onOpen}: Props): ReactElement | nu
         ))}
       </View>
       {comparison.finished.length > 0 && <RunComparison comparison={comparison} />}
+      {partialDust && <Notice tone="caution" text={partialDust} />}
       {departures.length > 0 && (
         <Notice
           tone="caution"
