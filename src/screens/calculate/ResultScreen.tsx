@@ -14,6 +14,7 @@ import {NewRunButton} from '../runs/entry/NewRunButton';
 import {useServices} from '../shared/services';
 import {ShareDialog} from '../shared/ShareDialog';
 import {useRunsOf} from '../shared/useRunsOf';
+import {useTopAfterChange} from '../shared/useTopAfterChange';
 import {WithCalculation} from '../shared/WithCalculation';
 import {Actions} from './result/Actions';
 import {RunsPanel} from './result/RunsPanel';
@@ -37,6 +38,7 @@ function Result({navigation, calculation}: Props): ReactElement {
   const {id, name, updatedAt, history} = calculation;
   const {database} = useServices();
   const runs = useRunsOf(id);
+  const page = useTopAfterChange(updatedAt);
   const [sharing, setSharing] = useState(false);
   const footer = (
     <ButtonRow>
@@ -51,7 +53,7 @@ function Result({navigation, calculation}: Props): ReactElement {
     </ButtonRow>
   );
   return (
-    <Page footer={footer}>
+    <Page controller={page} footer={footer}>
       <LeadPanel calculation={calculation}>
         <ImportedMark at={lastImportOf(history)?.at} />
         <VersionNotice calculation={calculation} />

@@ -30,6 +30,7 @@ import {MissingRecord} from '../shared/MissingRecord';
 import {useServices} from '../shared/services';
 import {ShareDialog} from '../shared/ShareDialog';
 import {useStoredRecord} from '../shared/useStoredRecord';
+import {useTopAfterChange} from '../shared/useTopAfterChange';
 
 /** A finished run. One that is not finished is handed on to where it stopped. */
 export function RunScreen({navigation, route}: StackProps<'Run'>): ReactElement | null {
@@ -59,6 +60,7 @@ type Props = Pick<StackProps<'Run'>, 'navigation'> & {run: FinishedRun};
 function Finished({navigation, run: stored}: Props): ReactElement {
   const {database} = useServices();
   const calculation = useStoredRecord(database.calculations, stored.calculationId);
+  const page = useTopAfterChange(stored.updatedAt);
   const [dialog, setDialog] = useState<'share' | 'delete'>();
   const run = calculation.kind === 'whole' ? withJobOf(stored, calculation.record) : stored;
   const {id, number, calculationName, createdAt, outcome} = run;
@@ -84,7 +86,7 @@ function Finished({navigation, run: stored}: Props): ReactElement {
     </ButtonRow>
   );
   return (
-    <Page footer={footer}>
+    <Page controller={page} footer={footer}>
       <Panel title={`Run ${number} · ${calculationName}`}>
         <ImportedMark at={lastImportOf(run.history)?.at} />
         {run.hasUnappliedEntries && (
