@@ -4,7 +4,7 @@ import {exampleCalculation, exampleRun} from '../src/services/runs/testing/runs'
 import {stamp} from '../src/services/storage/stamps';
 import {button, pick, row, seen, shows, test} from './app';
 import {audit, setTextSize} from './audit';
-import {entry, openCalculation, press, SETUP, startRun, type} from './runEntry';
+import {entry, openCalculation, press, SETUP, startRun, type, typeDown} from './runEntry';
 
 test.use({viewport: {width: 360, height: 640}});
 
@@ -18,14 +18,6 @@ const conditions = values =>
 async function figureAfter(page, label) {
   const text = await page.locator('body').innerText();
   return Number(new RegExp(`${label}\\s+([\\d.]+)`).exec(text)[1]);
-}
-
-async function typeDown(page, first, texts) {
-  await entry(page, first).click();
-  for (const text of texts) {
-    await page.keyboard.type(String(text));
-    await page.keyboard.press('Enter');
-  }
 }
 
 /** Waits for the storage lock, and so for the write that holds it. */

@@ -12,6 +12,14 @@ export async function type(page, values) {
   for (const [label, text] of Object.entries(values)) await entry(page, label).fill(String(text));
 }
 
+export async function typeDown(page, first, texts) {
+  await entry(page, first).click();
+  for (const text of texts) {
+    await page.keyboard.type(String(text));
+    await page.keyboard.press('Enter');
+  }
+}
+
 export async function press(page, ...names) {
   for (const name of names) await button(page, name).click();
 }
