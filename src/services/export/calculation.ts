@@ -11,7 +11,7 @@ import {assumptionsOf, workingOf} from '../calculation/working';
 import {profileLayout, profileScene} from '../drawing';
 import {sharedSpotNote, statusLabel, summaryOf} from '../en15259';
 import {describeDuct} from '../library/duct';
-import {describeDepartures, withJobOf} from '../runs/againstCalculation';
+import {withJobOf} from '../runs/againstCalculation';
 import {isFinished, type Run} from '../runs/run';
 import {loadRunsOf, type Runs} from '../runs/store';
 import {dateTime} from '../text/dates';
