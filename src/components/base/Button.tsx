@@ -4,6 +4,7 @@ import {colours, RADIUS, space, TARGET, useLargeText} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Tappable} from './Tappable';
 import {Text} from './Text';
+import {useLatestHandler} from './useLatestHandler';
 
 const INKS = {primary: 'inverse', secondary: 'accent', quiet: 'accent', danger: 'fail'} as const;
 
@@ -35,6 +36,7 @@ export function Button({
   repeats,
 }: ButtonProps): ReactElement {
   const hasLargeText = useLargeText();
+  const press = useLatestHandler(onPress);
   const tone = disabled ? 'muted' : INKS[kind];
   return (
     <Tappable
@@ -42,7 +44,7 @@ export function Button({
       aria-label={name}
       disabled={disabled}
       repeats={repeats}
-      onPress={onPress}
+      onPress={press}
       style={({pressed}) => [
         styles.button,
         styles[kind],

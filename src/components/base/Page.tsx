@@ -58,15 +58,14 @@ export function Page({
         <ScrollView
           {...cssPart('page')}
           ref={setScroller}
+          innerViewRef={setContent}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={50}
           onScroll={event => page.scrolledTo(event.nativeEvent.contentOffset.y)}
           onLayout={event => page.resized(event.nativeEvent.layout.height)}
         >
-          <View ref={setContent} collapsable={false}>
-            {children}
-          </View>
+          {children}
         </ScrollView>
       </Frame>
     </PageContext>

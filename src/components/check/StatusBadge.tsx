@@ -37,13 +37,14 @@ type Props = {
 
 /** The status, and under it what fails and what was not checked, cut to `lines` if given. */
 export function StatusBadge({verdict, lines, failure}: Props): ReactElement {
+  const summary = failure || summaryOf(verdict);
   const look = isGeometryOnly(verdict) ? GEOMETRY_ONLY : LOOKS[verdict.status];
   return (
     <>
       <Badge testID="status" label={statusLabel(verdict)} {...look} />
       {lines !== 0 && (
         <Text face="small" tone={failure ? 'fail' : 'muted'} numberOfLines={lines}>
-          {failure || summaryOf(verdict)}
+          {summary}
         </Text>
       )}
     </>
