@@ -36,6 +36,17 @@ test('a write that reports a failure but was stored is read back', async () => {
   expect(values.k).toBe('abc');
 });
 
+test('another tab is told of a key once, and again after it has read', async () => {
+  const browser = memoryBrowser();
+  const [writer, reader] = [open(browser.openTab()), open(browser.openTab())];
+  const told = jest.fn();
+  reader.tabs.onAnnounced(told);
+  for (const key of 'kkl') await append(writer, key, 'a');
+  await reader.inTurn(() => reader.read(['l']));
+  await append(writer, 'l', 'b');
+  expect(told.mock.calls).toEqual([[['k']], [['l']], [['l']]]);
+});
+
 test('two tabs that append and remove in any order never work from old text', () => {
   const step = fc.record({
     tab: fc.constantFrom(0, 0, 0, 1),

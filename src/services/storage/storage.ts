@@ -1,3 +1,4 @@
+import {shallow} from 'zustand/vanilla/shallow';
 import type {KeyValueStore, Tabs} from '../platform/types';
 import {messageOf} from '../text/words';
 import {createQueue} from './queue';
@@ -42,6 +43,8 @@ export class Batch {
 export class Storage {
   readonly store: RememberingStore;
   private readonly queue = createQueue();
+  /** The keys last announced, while no other tab has had a turn since. */
+  private announced: string[] | undefined;
 
   constructor(
     store: KeyValueStore,
@@ -61,8 +64,7 @@ export class Storage {
 
   /** Rejects, with nothing changed, unless all that the job added to the batch was written. */
   transact<R>(job: (batch: Batch) => Promise<R>): Promise<R> {
-    return this.takeTurn(async hadLastTurn => {
-      if (!hadLastTurn) this.store.forget();
+    return this.takeTurn(async () => {
       const batch = new Batch();
       const result = await job(batch);
       await this.write([...batch.texts]);
@@ -91,7 +93,7 @@ export class Storage {
     } catch (error) {
       throw FULL_MESSAGE.test(messageOf(error)) ? new StorageFull() : error;
     }
-    this.tabs.announce(entries.map(([key]) => key));
+    this.announce(entries.map(([key]) => key));
     const deleted = entries.flatMap(([key, text]) => (text === DELETED ? key : []));
     // A key that stays reads as absent all the same.
     await this.remove(deleted).catch(() => undefined);
@@ -101,7 +103,21 @@ export class Storage {
     for (const chunk of chunksOf(keys)) await this.store.removeMany(chunk);
   }
 
-  private takeTurn<R>(job: (hadLastTurn: boolean) => Promise<R>): Promise<R> {
-    return this.queue(() => this.tabs.exclusively(job));
+  private takeTurn<R>(job: () => Promise<R>): Promise<R> {
+    return this.queue(() =>
+      this.tabs.exclusively(hadLastTurn => {
+        if (!hadLastTurn) {
+          this.store.forget();
+          this.announced = undefined;
+        }
+        return job();
+      }),
+    );
+  }
+
+  /** A tab that has been told and has not read yet will find the latest text, so it is not told twice. */
+  private announce(keys: string[]): void {
+    if (!shallow(keys, this.announced)) this.tabs.announce(keys);
+    this.announced = keys;
   }
 }
