@@ -118,3 +118,20 @@ describe('a launch', () => {
     expect(idsOf(runs.state.getState().pinned)).toEqual([open.id]);
   });
 });
+
+test('an entry whose write a reload cuts off is stored after the reload', async () => {
+  const device = memoryDevice();
+  let lastText;
+  const acrossReload = (_name, text) => void (lastText = text);
+  const {keepers} = await launch({...device, tabs: {...device.tabs, acrossReload}});
+  const keeper = keepers.begin(setUpRun());
+  keeper.edit(deltaP(0, '8'));
+  await idle();
+  failing(device.store, WRITES, () => true);
+  keeper.edit(deltaP(0, '80'));
+  await idle();
+  const tabs = {...device.tabs, acrossReload: () => lastText()};
+  const {stored} = await launch(memoryDevice({values: device.values, tabs}));
+  await idle();
+  expect(readingsOf(await stored(keeper.id))[0]).toBe('80');
+});

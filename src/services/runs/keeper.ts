@@ -53,6 +53,17 @@ export class RunKeeper {
     this.retry();
   };
 
+  /** The entries that are typed and not stored yet. */
+  get unwrittenEntries(): RunEdit[] {
+    return this.unwritten.filter(edit => edit.type === 'type');
+  }
+
+  /** Takes over entries whose write a reload cut off. They need not wait for the run to be read. */
+  recover(edits: readonly RunEdit[]): void {
+    this.unwritten.push(...edits);
+    this.retry();
+  }
+
   /** Writes the edits that are still to be written. */
   readonly retry = (): void => {
     this.queue(async () => this.unwritten.length > 0 && this.write()).catch(error =>
