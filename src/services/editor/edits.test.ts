@@ -238,6 +238,18 @@ test('a duplicate that takes another duct does not name it after the original', 
   expect(statement(take(named))).toContain('"Boiler 2"');
 });
 
+test('a plan made before the climb is dated by its first reading, unless a date was typed', () => {
+  jest.useFakeTimers({now: new Date(2026, 4, 1, 12)});
+  const plan = after(duct('800'), type('upstreamStraightMm', '1000'));
+  const dayOf = (...steps) => readDraft(after(plan, ...steps)).inputs.details?.measuredOn;
+  const sameDay = dayOf(read(100));
+  jest.setSystemTime(new Date(2026, 4, 4, 12));
+  const typed = edit('typeDetail', {field: 'measuredOn', text: '2026-05-03'});
+  const days = [sameDay, dayOf(), dayOf(read(100)), dayOf(typed, read(100))];
+  jest.useRealTimers();
+  expect(days).toEqual([undefined, undefined, '2026-05-04', '2026-05-03']);
+});
+
 describe('the nearest nozzle', () => {
   const nozzle = diameterMm => ({id: `n${diameterMm}`, label: `${diameterMm} mm`, diameterMm});
   const opened = draftOf(saved(after(duct('800'), exampleGas, readAll(4, 100)), [nozzle(6)]));

@@ -1,4 +1,5 @@
 import type {Grid} from '../sampling';
+import {longDate} from '../text/dates';
 import type {ConditionField} from '../calculation/inputs';
 import type {DetailField} from '../calculation/details';
 import type {ReadingQuantity} from '../input/quantities';
@@ -112,9 +113,21 @@ function sizeAndGridTexts({section: {shape, texts}, grids}: Draft): string {
   return JSON.stringify([shape, texts.diameterMm, texts.widthMm, texts.depthMm, grids[shape]]);
 }
 
+/**
+ * Without a date of measurement, a report gives the day that the calculation was begun. So a plan that
+ * was made before the day of the climb gets its date from its first reading.
+ */
+function withDayOfFirstReading(before: Draft, after: Draft): Draft {
+  const isFirst = before.traverses.length === 0 && after.traverses.length > 0;
+  if (!isFirst || after.details.measuredOn.trim() !== '') return after;
+  const measuredOn = longDate(new Date());
+  if (measuredOn === longDate(after.createdAt)) return after;
+  return {...after, details: {...after.details, measuredOn}};
+}
+
 /** The one way in which a draft changes. A change of size or grid withdraws an open proposal. */
 export function reduceDraft(draft: Draft, edit: Edit): Draft {
-  const next = apply(draft, edit);
+  const next = withDayOfFirstReading(draft, apply(draft, edit));
   const withdraws = draft.proposing && sizeAndGridTexts(draft) !== sizeAndGridTexts(next);
   return withdraws ? {...next, proposing: false} : next;
 }
