@@ -123,3 +123,15 @@ test('exports carry the geometry-only badge and the note on shared spots', async
   expect(text).toContain('Status | Corrected, geometry only');
   expect(text).toContain('Points 1 and 2 share one spot');
 });
+
+test('a change of size under readings is said in view', async ({page}) => {
+  await page.setViewportSize({width: 360, height: 640});
+  await enterReadings(page, DUCT, 100);
+  await fill(page, {Diameter: '900'});
+  await expect(seen(page, 'readings-change')).toHaveText(/^Points moved/);
+  await fill(page, {Diameter: '1200'});
+  await expect(seen(page, 'readings-change')).toHaveText(/^New grid/);
+  await expect(seen(page, 'readings-change')).toBeInViewport();
+  await fill(page, {Diameter: '800'});
+  await expect(seen(page, 'readings-change')).toHaveCount(0);
+});

@@ -8,6 +8,7 @@ import {EditorBar} from './EditorBar';
 import {EditorTabs} from './EditorTabs';
 import {NozzleChange} from './NozzleChange';
 import {RecalculationNotice} from './RecalculationNotice';
+import {ReadingsChange} from './ReadingsChange';
 import {SaveQuestions} from './SaveQuestions';
 import {ShownStep} from './ShownStep';
 import {useDraft, useDraftStore} from './useDraft';
@@ -39,6 +40,7 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
   const footer = (
     <>
       <SaveNotices failure={saving.failure} conflict={saving.conflict} />
+      {step === 'section' && <ReadingsChange store={store} />}
       {step !== 'nozzle' && <NozzleChange store={store} />}
       <EditorBar
         {...{store, step}}
