@@ -58,14 +58,15 @@ export function Page({
         <ScrollView
           {...cssPart('page')}
           ref={setScroller}
-          innerViewRef={setContent}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={50}
           onScroll={event => page.scrolledTo(event.nativeEvent.contentOffset.y)}
           onLayout={event => page.resized(event.nativeEvent.layout.height)}
         >
-          {children}
+          <View ref={setContent} collapsable={false}>
+            {children}
+          </View>
         </ScrollView>
       </Frame>
     </PageContext>

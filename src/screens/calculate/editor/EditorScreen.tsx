@@ -2,6 +2,7 @@ import {useEffect, useState, type ReactElement} from 'react';
 import {Page} from '../../../components/base/Page';
 import type {StackProps} from '../../../navigation/routes';
 import {hasChanges} from '../../../services/editor/draftChanges';
+import {DraftStore} from '../../../services/editor/draftStore';
 import type {Edit} from '../../../services/editor/edits';
 import {useLeaveGuard} from '../../shared/useLeaveGuard';
 import {EditorBar} from './EditorBar';
@@ -11,14 +12,14 @@ import {RecalculationNotice} from './RecalculationNotice';
 import {ReadingsChange} from './ReadingsChange';
 import {SaveQuestions} from './SaveQuestions';
 import {ShownStep} from './ShownStep';
-import {useDraft, useDraftStore} from './useDraft';
+import {useDraft} from './useDraft';
 import {useStepMoves} from './useStepMoves';
 import {SaveNotices} from '../SaveNotices';
 import {useSave} from '../useSave';
 
 export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>): ReactElement {
   const {opened} = params;
-  const store = useDraftStore(opened, params.resumed);
+  const [store] = useState(() => new DraftStore(params.resumed ?? opened));
   const id = useDraft(store, ({draft}) => draft.id);
   const step = useDraft(store, ({draft}) => draft.step);
   const changed = useDraft(store, ({draft, state}) => hasChanges(draft, opened, state));
@@ -59,7 +60,7 @@ export function EditorScreen({navigation, route: {params}}: StackProps<'Editor'>
       footer={footer}
     >
       <RecalculationNotice id={id} />
-      <ShownStep {...{store, changed, navigation}} />
+      <ShownStep {...{store, opened, changed, navigation}} />
       {asking && <SaveQuestions store={store} onAnswered={save} onClose={() => setAsking(false)} />}
       {guard}
     </Page>
