@@ -172,7 +172,11 @@ test('one bad entry in a listing costs only itself', () => {
 });
 
 test('a report with a long title and an offset in its times can be read', () => {
-  const report = {...MESSAGES.at(-1)[1], title: 'x'.repeat(300), endedAt: '2026-05-04T03:05:00-05:00'};
+  const report = {
+    ...MESSAGES.at(-1)[1],
+    title: 'x'.repeat(300),
+    endedAt: '2026-05-04T03:05:00-05:00',
+  };
   expect(decodeMessage(CURRENT.report, JSON.stringify(report))).toMatchObject({
     title: 'x'.repeat(199) + '…',
     endedAt: '2026-05-04T08:05:00.000Z',
