@@ -74,13 +74,13 @@ test('a draft that cannot be stored waits in memory, and is stored once there is
 describe('a reload while the store takes no write', () => {
   async function afterReload(lastAction) {
     const device = memoryDevice();
-    let lastText;
-    const acrossReload = (_name, text) => void (lastText = text);
+    const lastTexts = {};
+    const acrossReload = (name, text) => void (lastTexts[name] = text);
     const keeper = await keeperOn({...device, tabs: {...device.tabs, acrossReload}});
     await type(keeper, 'Ki');
     failing(device.store, WRITES, () => true);
     await lastAction(keeper);
-    const tabs = {...device.tabs, acrossReload: () => lastText()};
+    const tabs = {...device.tabs, acrossReload: name => lastTexts[name]()};
     return keeperOn(memoryDevice({values: device.values, tabs}));
   }
 
