@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {saveCalculation, type Saved} from '../../services/calculation/store';
 import type {Draft} from '../../services/editor/draft';
 import {readDraft} from '../../services/editor/readDraft';
-import {remember} from '../../services/settings/preferences';
+import {remember, signatureNow} from '../../services/settings/preferences';
 import {useServices} from '../shared/services';
 import {useAction} from '../shared/useAction';
 
@@ -25,8 +25,7 @@ export function useSave(opened: Draft): Saving {
     const {inputs} = readDraft(draft, nozzles.items);
     if (!inputs) return;
     const {basis, details} = inputs;
-    const operator = preferences.items[0]?.operator ?? details?.operator;
-    const signature = {at: new Date().toISOString(), operator};
+    const signature = signatureNow(preferences, details);
     run('Not saved.', async () => {
       const result = await saveCalculation(
         calculations,

@@ -6,6 +6,7 @@ import type {Signature} from '../../services/calculation/calculation';
 import type {Terms} from '../../services/calculation/factWords';
 import type {Change} from '../../services/calculation/history';
 import {APP_VERSION} from '../../services/calculation/version';
+import {signatureNow} from '../../services/settings/preferences';
 import {useServices} from './services';
 import {useAction} from './useAction';
 
@@ -22,10 +23,8 @@ export function DifferenceNotice(props: Props): ReactElement | null {
   const {preferences} = useServices().database;
   const {run, busy, failure} = useAction();
   if (differences.length === 0) return null;
-  const recalculate = (): void => {
-    const signature = {at: new Date().toISOString(), operator: preferences.items[0]?.operator};
-    run('Not changed.', () => onRecalculate(signature));
-  };
+  const recalculate = (): void =>
+    run('Not changed.', () => onRecalculate(signatureNow(preferences)));
   return (
     <Notice
       tone="caution"

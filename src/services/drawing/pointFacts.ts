@@ -1,5 +1,5 @@
 import {clearanceMm} from '../en15259';
-import {breadthMm, lineLengthMm, type Plan, type ProbePoint, type Size} from '../sampling';
+import {breadthMm, lineLengthMm, spotKey, type Plan, type ProbePoint, type Size} from '../sampling';
 import {withoutNoise} from '../text/numbers';
 
 export type WallBreach = {wall: 'near' | 'far' | 'left' | 'right'; gapMm: number; neededMm: number};
@@ -30,10 +30,7 @@ export function wallBreaches(size: Size, point: ProbePoint): WallBreach[] {
 }
 
 /** The positions of all the points on this point's spot, its own included. */
-export function positionsOnSpot(plan: Plan, {line, depthMm, offsetMm}: ProbePoint): number[] {
-  return plan.points.flatMap((other, position) =>
-    other.depthMm === depthMm && (other.offsetMm ?? other.line) === (offsetMm ?? line)
-      ? position
-      : [],
-  );
+export function positionsOnSpot(plan: Plan, point: ProbePoint): number[] {
+  const spot = spotKey(point);
+  return plan.points.flatMap((other, position) => (spotKey(other) === spot ? position : []));
 }

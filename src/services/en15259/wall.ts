@@ -1,4 +1,4 @@
-import {breadthMm, lineLengthMm, type Plan, type Size} from '../sampling';
+import {breadthMm, lineLengthMm, spotKey, type Plan, type Size} from '../sampling';
 import {withoutNoise} from '../text/numbers';
 import {capitalised, numbered} from '../text/words';
 import {LIMITS} from './limits';
@@ -40,7 +40,7 @@ export function clearOfWall(size: Size, plan: Plan): Plan {
 export function sharedSpotNote(plan: Plan): string | undefined {
   const spots = new Map<string, number[]>();
   plan.points.forEach((point, position) => {
-    const spot = `${point.offsetMm ?? point.line}/${point.depthMm}`;
+    const spot = spotKey(point);
     spots.set(spot, [...(spots.get(spot) ?? []), position + 1]);
   });
   const shared = [...spots.values()].filter(numbers => numbers.length > 1);

@@ -1,6 +1,6 @@
 import {modelOf} from '../instruments/models';
 import type {Identity} from '../instruments/messages';
-import {ratioDecimals} from '../sampling';
+import {ratioDecimals, sum} from '../sampling';
 import type {StoredPoint, StoredReport} from './file';
 import {ratioOf} from './verification';
 
@@ -47,5 +47,5 @@ export function columnsOf(instrument: Identity): Column[] {
 }
 
 export function samplingTimeS({points}: StoredReport): number {
-  return points.reduce((sum, point) => sum + point.durationS, 0);
+  return sum(points.map(point => point.durationS));
 }

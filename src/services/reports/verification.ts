@@ -1,7 +1,7 @@
 import {timeChecks, type RunCheck} from '../runs/checks';
 import {isOutside, judgeRun} from '../runs/verdict';
 import type {Gap, Judgement, PointGapId, Verdict} from '../runs/verdict';
-import {isokineticPct, wholeRunPct} from '../sampling';
+import {isokineticPct, sum, wholeRunPct} from '../sampling';
 import type {StoredPoint, StoredReport} from './file';
 
 export function ratioOf({nozzleVelMs, ductVelMs}: StoredPoint): number | undefined {
@@ -71,7 +71,7 @@ export function verify(report: StoredReport): Verification {
   const rated = ratedPoints(report);
   const unrated = numbersOf(report.points.filter(point => !hasRatio(point)));
   const allRated = rated.length > 0 && unrated.length === 0;
-  const sumPct = rated.reduce((sum, {ratioPct = 0}) => sum + ratioPct, 0);
+  const sumPct = sum(rated.map(({ratioPct = 0}) => ratioPct));
   const judgement = judgeRun({
     points: rated,
     wholePct: allRated ? wholeRunPct(report.points.filter(hasRatio)) : undefined,

@@ -1,4 +1,5 @@
 import {decimalsApart, withoutNoise} from '../text/numbers';
+import {sum} from './means';
 
 /** Both limits pass. */
 export const ISOKINETIC_PCT = {least: 95, most: 115} as const;
@@ -24,7 +25,7 @@ export function wholeRunPct(
   points: readonly {nozzleVelMs: number; ductVelMs: number; durationS: number}[],
 ): number | undefined {
   return isokineticPct(
-    points.reduce((sum, point) => sum + point.nozzleVelMs * point.durationS, 0),
-    points.reduce((sum, point) => sum + point.ductVelMs * point.durationS, 0),
+    sum(points.map(point => point.nozzleVelMs * point.durationS)),
+    sum(points.map(point => point.ductVelMs * point.durationS)),
   );
 }

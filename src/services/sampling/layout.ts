@@ -78,6 +78,11 @@ export function layOut(size: Size, grid: Grid): Plan {
   return {...gridOf(grid), points};
 }
 
+/** The same for points that wall moves have put in one place. */
+export function spotKey({line, depthMm, offsetMm}: ProbePoint): string {
+  return `${offsetMm ?? line}/${depthMm}`;
+}
+
 /** Every line has the same depths. Only a rectangle's lines have offsets. */
 export type Spacing = {depthsMm: number[]; offsetsMm: number[]};
 

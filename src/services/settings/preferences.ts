@@ -1,4 +1,6 @@
 import {z} from 'zod';
+import type {Signature} from '../calculation/calculation';
+import type {Details} from '../calculation/details';
 import {basisSchema} from '../calculation/inputs';
 import {nameSchema} from '../input/form';
 import type {UnitId} from '../input/units';
@@ -34,4 +36,9 @@ export function rememberUnit(
   return preferences.update(([old]) => [
     {...old, units: {...old?.units, [unitSwitch]: unit}, id: 'preferences'},
   ]);
+}
+
+/** This moment, and whoever uses the phone, or else the job's operator. */
+export function signatureNow(preferences: Collection<Preferences>, job?: Details): Signature {
+  return {at: new Date().toISOString(), operator: preferences.items[0]?.operator ?? job?.operator};
 }

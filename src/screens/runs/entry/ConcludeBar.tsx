@@ -8,7 +8,7 @@ import type {RunKeeper} from '../../../services/runs/keeper';
 import {describeGap} from '../../../services/runs/verdictWords';
 import {useServices} from '../../shared/services';
 import {useAction} from '../../shared/useAction';
-import {signatureNow} from './signature';
+import {runSignature} from './signature';
 
 type Props = {
   keeper: RunKeeper;
@@ -34,7 +34,7 @@ export function ConcludeBar({
   const conclude = (): void => {
     setLacking(undefined);
     action.run(wasFinished ? 'Not saved.' : 'Not finished.', async () => {
-      const stored = await keeper.conclude(signatureNow(database, keeper));
+      const stored = await keeper.conclude(runSignature(database, keeper));
       // Otherwise another tab has typed something that needs mending, which is now on show.
       if (isFinished(stored) && !stored.hasUnappliedEntries) onConcluded?.();
     });

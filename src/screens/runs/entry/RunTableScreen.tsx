@@ -9,7 +9,7 @@ import type {RunKeeper} from '../../../services/runs/keeper';
 import {useServices} from '../../shared/services';
 import {ConcludeBar} from './ConcludeBar';
 import {PointTable} from './PointTable';
-import {signatureNow} from './signature';
+import {runSignature} from './signature';
 import {UnstoredNotice} from './UnstoredNotice';
 import {useRunHeader} from './useRunHeader';
 import {VerdictAhead} from './VerdictAhead';
@@ -32,7 +32,7 @@ function useApplyOnLeaving(keeper: RunKeeper): void {
     () => () => {
       // Entries that are not applied stay stored, and Home offers them.
       if (keeper.state.getState().run?.hasUnappliedEntries)
-        keeper.conclude(signatureNow(database, keeper)).catch(() => undefined);
+        keeper.conclude(runSignature(database, keeper)).catch(() => undefined);
     },
     [database, keeper],
   );
